@@ -1,0 +1,311 @@
+rules_version = '2';
+
+// firestore.rules is generated from rules/template.rules by `npm run build:rules`.
+// Every path without a match below is denied to all clients.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getHeadPath(uid) {
+      return /databases/$(database)/documents/users/$(uid)/sync/head;
+    }
+
+    // Only the server creates sync/head, and deleting it ends access before the ID token expires.
+    function hasAccount() {
+      return request.auth != null && exists(getHeadPath(request.auth.uid));
+    }
+
+    function isOwner(uid) {
+      return hasAccount() && request.auth.uid == uid;
+    }
+
+    function isSharedByLink(link, kind) {
+      return link.status == 'active' && (kind in ['carePlan', 'careSummary']
+        || (link.shareMeds == true && kind in ['medication', 'infusion'])
+        || (link.shareSymptoms == true && kind in ['symptom']));
+    }
+
+    function isSharedWithCaller(uid, kind) {
+      return hasAccount() && exists(getHeadPath(uid))
+        && isSharedByLink(get(/databases/$(database)/documents/careLinks/$(uid + '_' + request.auth.uid)).data, kind);
+    }
+
+    function isValidEnvelope(record) {
+      return record.keys().hasOnly(['kind', 'version', 'deleted', 'data', 'stamps', 'seq', 'at'])
+        && record.kind in ['profile', 'preferences', 'flareChange', 'foodCheck', 'weight', 'chatThread', 'chatMessage', 'symptom', 'medication', 'doseLog', 'infusion', 'eim', 'mealPlan', 'report', 'travelGuide', 'restaurant', 'carePlan', 'careSummary', 'cycleNote']
+        && isInteger(record.version, 1, 1000)
+        && record.deleted is bool
+        && record.data is map
+        && record.at == record.data.get('at', '')
+        && record.stamps.deleted is string
+        && record.stamps.size() <= 2000
+        && record.stamps.values().join(',').matches('^([0-9a-z]{9}-[0-9a-z]{8},?)+$');
+    }
+
+    function hasNextSeq(uid, seq) {
+      return seq is int && seq > get(getHeadPath(uid)).data.seq && seq <= getAfter(getHeadPath(uid)).data.seq;
+    }
+
+    function isString(value, min, max) {
+      return value is string && value.size() >= min && value.size() <= max;
+    }
+
+    function isInteger(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isNumber(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    function isList(value, min, max) {
+      return value is list && value.size() >= min && value.size() <= max;
+    }
+
+    function isValidProfile(data) {
+      return data.keys().hasOnly(['displayName', 'diagnosis', 'diagnosisYear', 'dietType', 'sex', 'country', 'gutFactors', 'allergies', 'surgeries', 'doctorName', 'doctorPhone', 'emergencyName', 'emergencyPhone', 'flareStatus', 'disclaimerAcceptedAt', 'heightCm', 'birthYear', 'isPregnant'])
+        && isString(data.displayName, 1, 160)
+        && data.diagnosis in ['crohns', 'uc', 'unspecified']
+        && (!('diagnosisYear' in data) || (isInteger(data.diagnosisYear, 1930, 2100)))
+        && data.dietType in ['none', 'lowFodmap', 'lowResidue', 'vegetarian', 'other']
+        && data.sex in ['female', 'male', 'other', 'undisclosed']
+        && data.country.matches('^[A-Z]{2}$')
+        && isList(data.gutFactors, 0, 3) && data.gutFactors.hasOnly(['stricture', 'stoma', 'pouch'])
+        && isList(data.allergies, 0, 100) && data.allergies.join('').size() <= 16000
+        && isList(data.surgeries, 0, 100) && data.surgeries.join('').size() <= 24000
+        && isString(data.doctorName, 0, 160)
+        && data.doctorPhone.matches('^$|^[0-9+ ().-]{2,24}[0-9]$')
+        && isString(data.emergencyName, 0, 160)
+        && data.emergencyPhone.matches('^$|^[0-9+ ().-]{2,24}[0-9]$')
+        && data.flareStatus in ['remission', 'mild', 'flare']
+        && data.disclaimerAcceptedAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && (!('heightCm' in data) || (isNumber(data.heightCm, 100, 250)))
+        && (!('birthYear' in data) || (isInteger(data.birthYear, 1900, 2100)))
+        && (!('isPregnant' in data) || (data.isPregnant is bool));
+    }
+
+    function isValidPreferences(data) {
+      return data.keys().hasOnly(['aiConsent', 'weightUnit', 'areDoseRemindersEnabled', 'areDrugNamesOnLockScreen'])
+        && (!('aiConsent' in data) || (data.aiConsent in ['granted', 'declined']))
+        && (!('weightUnit' in data) || (data.weightUnit in ['kg', 'lb', 'st']))
+        && (!('areDoseRemindersEnabled' in data) || (data.areDoseRemindersEnabled is bool))
+        && (!('areDrugNamesOnLockScreen' in data) || (data.areDrugNamesOnLockScreen is bool));
+    }
+
+    function isValidFlareChange(data) {
+      return data.keys().hasOnly(['at', 'flareStatus'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && data.flareStatus in ['remission', 'mild', 'flare'];
+    }
+
+    function isValidFoodCheck(data) {
+      return data.keys().hasOnly(['at', 'query', 'rating', 'reasons', 'tip', 'flareStatusAtCheck', 'source'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.query, 1, 1000)
+        && data.rating in ['safe', 'caution', 'avoid']
+        && isList(data.reasons, 0, 20) && data.reasons.join('').size() <= 16000
+        && isString(data.tip, 0, 800)
+        && data.flareStatusAtCheck in ['remission', 'mild', 'flare']
+        && data.source in ['offlineEstimate', 'ai'];
+    }
+
+    function isValidWeight(data) {
+      return data.keys().hasOnly(['at', 'kg', 'enteredValue', 'enteredUnit', 'note'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isNumber(data.kg, 20, 400)
+        && isNumber(data.enteredValue, 0, 1000)
+        && data.enteredUnit in ['kg', 'lb', 'st']
+        && (!('note' in data) || (isString(data.note, 0, 1000)));
+    }
+
+    function isValidChatThread(data) {
+      return data.keys().hasOnly(['at', 'mode', 'title'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && data.mode in ['general', 'reframing']
+        && isString(data.title, 1, 240);
+    }
+
+    function isValidChatMessage(data) {
+      return data.keys().hasOnly(['at', 'threadId', 'role', 'text'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.threadId, 1, 400)
+        && data.role in ['user', 'assistant']
+        && isString(data.text, 1, 16000);
+    }
+
+    function isValidSymptom(data) {
+      return data.keys().hasOnly(['at', 'stoolCount', 'bristol', 'pain', 'blood', 'urgency', 'fatigue', 'note'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isInteger(data.stoolCount, 0, 40)
+        && (!('bristol' in data) || (isInteger(data.bristol, 1, 7)))
+        && isInteger(data.pain, 0, 10)
+        && data.blood is bool
+        && isInteger(data.urgency, 0, 10)
+        && isInteger(data.fatigue, 0, 10)
+        && isString(data.note, 0, 4000);
+    }
+
+    function isValidMedication(data) {
+      return data.keys().hasOnly(['name', 'registryId', 'dose', 'times', 'schedule', 'doseSteps', 'active', 'startDate', 'endDate', 'history'])
+        && isString(data.name, 1, 240)
+        && (!('registryId' in data) || (isString(data.registryId, 0, 120)))
+        && isString(data.dose, 0, 160)
+        && isList(data.times, 0, 12)
+        && data.schedule.keys().hasOnly(['type', 'weekdays', 'intervalDays', 'anchorDate'])
+        && data.schedule.type in ['daily', 'weekdays', 'interval', 'asNeeded']
+        && (!('weekdays' in data.schedule) || (isList(data.schedule.weekdays, 0, 7)))
+        && (!('intervalDays' in data.schedule) || (isInteger(data.schedule.intervalDays, 1, 366)))
+        && (!('anchorDate' in data.schedule) || (data.schedule.anchorDate.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')))
+        && isList(data.doseSteps, 0, 40)
+        && data.active is bool
+        && data.startDate.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
+        && (!('endDate' in data) || (data.endDate.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')))
+        && isList(data.history, 0, 500);
+    }
+
+    function isValidDoseLog(data) {
+      return data.keys().hasOnly(['at', 'medicationId', 'status', 'loggedAt'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.medicationId, 1, 400)
+        && data.status in ['taken', 'skipped']
+        && data.loggedAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$');
+    }
+
+    function isValidInfusion(data) {
+      return data.keys().hasOnly(['at', 'site', 'note', 'drug', 'drugStoppedOn', 'reminderSet'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.site, 0, 240)
+        && isString(data.note, 0, 4000)
+        && isString(data.drug, 0, 240)
+        && (!('drugStoppedOn' in data) || (data.drugStoppedOn.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')))
+        && data.reminderSet is bool;
+    }
+
+    function isValidEim(data) {
+      return data.keys().hasOnly(['at', 'area', 'severity', 'note', 'photoKey'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && data.area in ['joints', 'skin', 'eyes', 'mouth', 'liver', 'other']
+        && isInteger(data.severity, 0, 10)
+        && isString(data.note, 0, 4000)
+        && (!('photoKey' in data) || (isString(data.photoKey, 0, 400)));
+    }
+
+    function isValidMealPlan(data) {
+      return data.keys().hasOnly(['at', 'likedFoods', 'days', 'content'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isList(data.likedFoods, 0, 40) && data.likedFoods.join('').size() <= 6400
+        && isInteger(data.days, 1, 7)
+        && isList(data.content, 0, 7);
+    }
+
+    function isValidReport(data) {
+      return data.keys().hasOnly(['at', 'fileKey', 'mimeType', 'sizeBytes', 'extractedText', 'explanation', 'status'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.fileKey, 1, 400)
+        && data.mimeType in ['application/pdf', 'image/jpeg', 'image/png']
+        && isInteger(data.sizeBytes, 0, 15728640)
+        && isString(data.extractedText, 0, 100000)
+        && (!('explanation' in data) || (data.explanation.keys().hasOnly(['tested', 'outOfRange', 'questions'])
+        && isList(data.explanation.tested, 0, 30) && data.explanation.tested.join('').size() <= 60000
+        && isList(data.explanation.outOfRange, 0, 30) && data.explanation.outOfRange.join('').size() <= 60000
+        && isList(data.explanation.questions, 0, 30) && data.explanation.questions.join('').size() <= 60000))
+        && data.status in ['uploading', 'reading', 'explaining', 'ready', 'failed'];
+    }
+
+    function isValidTravelGuide(data) {
+      return data.keys().hasOnly(['at', 'destination', 'startDate', 'endDate', 'content'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.destination, 1, 240)
+        && data.startDate.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
+        && data.endDate.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
+        && data.content.keys().hasOnly(['bathroomAccess', 'foodRisks', 'medicationCarrying', 'insuranceChecklist'])
+        && isList(data.content.bathroomAccess, 0, 30) && data.content.bathroomAccess.join('').size() <= 60000
+        && isList(data.content.foodRisks, 0, 30) && data.content.foodRisks.join('').size() <= 60000
+        && isList(data.content.medicationCarrying, 0, 30) && data.content.medicationCarrying.join('').size() <= 60000
+        && isList(data.content.insuranceChecklist, 0, 30) && data.content.insuranceChecklist.join('').size() <= 60000;
+    }
+
+    function isValidRestaurant(data) {
+      return data.keys().hasOnly(['name', 'city', 'rating', 'note'])
+        && isString(data.name, 1, 240)
+        && isString(data.city, 0, 240)
+        && (!('rating' in data) || (isInteger(data.rating, 1, 5)))
+        && isString(data.note, 0, 4000);
+    }
+
+    function isValidCarePlan(data) {
+      return data.keys().hasOnly(['text', 'updatedAt'])
+        && isString(data.text, 0, 20000)
+        && data.updatedAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$');
+    }
+
+    function isValidCareSummary(data) {
+      return data.keys().hasOnly(['displayName', 'diagnosis', 'allergies', 'doctorName', 'doctorPhone', 'emergencyName', 'emergencyPhone'])
+        && isString(data.displayName, 1, 160)
+        && data.diagnosis in ['crohns', 'uc', 'unspecified']
+        && isList(data.allergies, 0, 100) && data.allergies.join('').size() <= 16000
+        && isString(data.doctorName, 0, 160)
+        && data.doctorPhone.matches('^$|^[0-9+ ().-]{2,24}[0-9]$')
+        && isString(data.emergencyName, 0, 160)
+        && data.emergencyPhone.matches('^$|^[0-9+ ().-]{2,24}[0-9]$');
+    }
+
+    function isValidCycleNote(data) {
+      return data.keys().hasOnly(['at', 'note'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.note, 1, 4000);
+    }
+
+    function isValidData(kind, data) {
+      return (kind == 'profile' && isValidProfile(data))
+        || (kind == 'preferences' && isValidPreferences(data))
+        || (kind == 'flareChange' && isValidFlareChange(data))
+        || (kind == 'foodCheck' && isValidFoodCheck(data))
+        || (kind == 'weight' && isValidWeight(data))
+        || (kind == 'chatThread' && isValidChatThread(data))
+        || (kind == 'chatMessage' && isValidChatMessage(data))
+        || (kind == 'symptom' && isValidSymptom(data))
+        || (kind == 'medication' && isValidMedication(data))
+        || (kind == 'doseLog' && isValidDoseLog(data))
+        || (kind == 'infusion' && isValidInfusion(data))
+        || (kind == 'eim' && isValidEim(data))
+        || (kind == 'mealPlan' && isValidMealPlan(data))
+        || (kind == 'report' && isValidReport(data))
+        || (kind == 'travelGuide' && isValidTravelGuide(data))
+        || (kind == 'restaurant' && isValidRestaurant(data))
+        || (kind == 'carePlan' && isValidCarePlan(data))
+        || (kind == 'careSummary' && isValidCareSummary(data))
+        || (kind == 'cycleNote' && isValidCycleNote(data));
+    }
+
+    match /users/{uid} {
+      allow get: if isOwner(uid);
+
+      match /sync/head {
+        allow get: if isOwner(uid);
+        allow update: if isOwner(uid)
+          && request.resource.data.keys().hasOnly(['seq'])
+          && isInteger(request.resource.data.seq, resource.data.seq + 1, resource.data.seq + 500);
+      }
+
+      match /records/{recordId} {
+        allow read: if isOwner(uid) || isSharedWithCaller(uid, resource.data.kind);
+        // One statement for all kinds, because a write may evaluate only 1,000 expressions.
+        // The kind is immutable, so a private record cannot be relabelled as a shared one.
+        allow create, update: if isOwner(uid)
+          && (resource == null || resource.data.kind == request.resource.data.kind)
+          && isValidEnvelope(request.resource.data)
+          && hasNextSeq(uid, request.resource.data.seq)
+          && (request.resource.data.deleted
+            ? request.resource.data.data.size() == 0
+            : isValidData(request.resource.data.kind, request.resource.data.data));
+      }
+    }
+
+    match /careLinks/{linkId} {
+      allow read: if isOwner(resource.data.patientId) || isOwner(resource.data.caregiverId);
+    }
+
+    match /invitations/{invitationId} {
+      allow read: if isOwner(resource.data.patientId);
+    }
+  }
+}
