@@ -1,0 +1,32 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+
+/** The document id for a normalised address, in `emailIndex` and `signInCodes`. */
+export function hashEmail(email: string): string {
+  return createHash('sha256').update(email).digest('hex');
+}
+
+export function getHeadReference(firestore: Firestore, uid: string): DocumentReference {
+  return firestore.doc(`users/${uid}/sync/head`);
+}
+
+/**
+ * Returns the uid for a verified address. The mapping is held in Firestore because an Auth
+ * user's email can be registered by someone who does not own it.
+ */
+export function findOrCreateAccount(firestore: Firestore, email: string): Promise<string> {
+  const indexReference = firestore.doc(`emailIndex/${hashEmail(email)}`);
+  return firestore.runTransaction(async transaction => {
+    const indexEntry = await transaction.get(indexReference);
+    if (indexEntry.exists) return indexEntry.get('uid');
+    const uid = randomUUID();
+    transaction.create(indexReference, { uid });
+    transaction.create(firestore.doc(`users/${uid}`), {
+      email,
+      role: 'patient',
+      createdAt: FieldValue.serverTimestamp(),
+    });
+    transaction.create(getHeadReference(firestore, uid), { seq: 0 });
+    return uid;
+  });
+}

@@ -1,0 +1,2 @@
+export * from './food';
+export * from './signIn';
