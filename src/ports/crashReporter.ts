@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Implementations must drop `error.message`, which can contain health data. */
+  report(error: unknown): void;
+}
