@@ -1,0 +1,22 @@
+import { getApps } from '@react-native-firebase/app';
+import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import type { CrashReporter } from '../src/ports/crashReporter';
+
+const STACK_FRAME_PATTERN = /^\s+at .+:\d+\)?$/;
+
+/** Keeps the error's name and stack frames; its message can quote health data. */
+function redactError(error: unknown): Error {
+  const { name, stack = '' } = error instanceof Error ? error : new Error();
+  const redacted = new Error(name);
+  redacted.stack = [name, ...stack.split('\n').filter(line => STACK_FRAME_PATTERN.test(line))].join(
+    '\n',
+  );
+  return redacted;
+}
+
+export const crashReporter: CrashReporter = {
+  report(error) {
+    // A build without the Firebase config files has no native app to report to.
+    if (getApps().length > 0) recordError(getCrashlytics(), redactError(error));
+  },
+};

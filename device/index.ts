@@ -1,0 +1,30 @@
+import { getCountry, getTimeZone } from 'react-native-localize';
+import type { Ports } from '../src/ports';
+import { clock } from './clock';
+import { connectivity } from './connectivity';
+import { crashReporter } from './crashReporter';
+import DateTimePicker from './DateTimePicker';
+import { documentSharer } from './documentSharer';
+import { filePicker } from './filePicker';
+import { fileStore } from './fileStore';
+import { createFirebaseClients } from './firebase';
+import { keyValueStore } from './keyValueStore';
+import { notifier } from './notifier';
+import { secretStore } from './secretStore';
+
+export function createDevicePorts(): Ports {
+  return {
+    clock,
+    connectivity,
+    crashReporter,
+    DateTimePicker,
+    documentSharer,
+    filePicker,
+    fileStore,
+    firebase: createFirebaseClients(secretStore),
+    keyValueStore,
+    locale: { getCountry, getTimeZone },
+    notifier,
+    secretStore,
+  };
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import ScreenFrame, { type ScreenFrameProps } from './ScreenFrame';
+import { useScrollProps } from './useScrollProps';
+
+/** A scrolling screen. Use `ListScreen` for a list that grows over time. */
+export default function Screen({
+  children,
+  canPullToSync = false,
+  ...frameProps
+}: ScreenFrameProps & { canPullToSync?: boolean }): ReactElement {
+  const scrollProps = useScrollProps(canPullToSync);
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScrollView {...scrollProps}>{children}</ScrollView>
+    </ScreenFrame>
+  );
+}

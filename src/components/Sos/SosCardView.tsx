@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { RADII, SPACING } from '../../constants/theme';
+import { useRuntime } from '../../context/RuntimeContext';
+import {
+  NONE_RECORDED,
+  describeDiagnosis,
+  listContacts,
+  listSosSections,
+} from '../../helpers/sosCard.helper';
+import { useToday } from '../../hooks/useClock';
+import { useObservable } from '../../hooks/useObservable';
+import { createThemedStyles } from '../../hooks/useTheme';
+import AppText from '../AppText';
+import Card from '../Card';
+import EmptyState from '../EmptyState';
+import Icon from '../Icon';
+import Stack from '../Stack';
+import ContactCard from './ContactCard';
+
+export default function SosCardView(): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+  const card = useObservable(useRuntime().session.sosCard);
+  if (!card) {
+    return (
+      <EmptyState
+        icon="card-account-details-outline"
+        title="No emergency card yet"
+        hint="Once you have signed in and set up your profile, your card shows here, even with no signal."
+      />
+    );
+  }
+  return (
+    <>
+      <Stack row accessible style={styles.identity}>
+        <Stack fill gap="none">
+          <AppText variant="heading" color="onSos">
+            {card.profile.displayName}
+          </AppText>
+          <AppText variant="label" color="onSos">
+            {describeDiagnosis(card.profile)}
+          </AppText>
+        </Stack>
+        <Icon name="medical-bag" size={40} color="onSos" />
+      </Stack>
+      <Card>
+        {listSosSections(card, today).map(({ title, lines }) => (
+          <Stack key={title} gap="none">
+            <AppText variant="captionBold" color="muted" role="heading">
+              {title}
+            </AppText>
+            {lines.map((line, index) => (
+              <AppText key={index} variant="subheading" selectable>
+                {line}
+              </AppText>
+            ))}
+            {lines.length === 0 && <AppText color="muted">{NONE_RECORDED}</AppText>}
+          </Stack>
+        ))}
+      </Card>
+      {listContacts(card.profile).map(contact => (
+        <ContactCard key={contact.role} contact={contact} />
+      ))}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  identity: { padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.sos },
+}));

@@ -1,0 +1,21 @@
+import type { ScreenMap, Shortcut } from '../navigation.type';
+import { accountNavigation, type AccountParamList } from './account.navigation';
+import { foodNavigation, type FoodParamList } from './food.navigation';
+import { mindNavigation, type MindParamList } from './mind.navigation';
+import { weightNavigation, type WeightParamList } from './weight.navigation';
+
+export type FeatureParamList = FoodParamList & WeightParamList & MindParamList & AccountParamList;
+
+// The order of the features is the order of their tiles on Home.
+const FEATURES = [foodNavigation, weightNavigation, mindNavigation, accountNavigation];
+
+export const PATIENT_SCREENS: ScreenMap = Object.assign(
+  {},
+  ...FEATURES.map(feature => feature.screens),
+);
+export const PUBLIC_SCREENS: ScreenMap = Object.assign(
+  {},
+  ...FEATURES.map(feature => feature.publicScreens),
+);
+export const HOME_TILES: Shortcut[] = FEATURES.flatMap(feature => feature.homeTiles ?? []);
+export const LOG_SHORTCUTS: Shortcut[] = FEATURES.flatMap(feature => feature.logShortcuts ?? []);

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import Disclaimer from '../components/Disclaimer';
+import FlareStatusCard from '../components/Home/FlareStatusCard';
+import Greeting from '../components/Home/Greeting';
+import SymptomsCard from '../components/Home/SymptomsCard';
+import Screen from '../components/Screen/Screen';
+import SectionHeading from '../components/SectionHeading';
+import SyncNotice from '../components/Sync/SyncNotice';
+import TileGrid from '../components/TileGrid';
+import { HOME_TILES } from '../navigation/features';
+import { openRoute } from '../navigation/navigationRef';
+
+export default function HomeScreen(): ReactElement {
+  return (
+    <Screen title={<Greeting />} canPullToSync>
+      <SyncNotice />
+      <FlareStatusCard />
+      <SymptomsCard />
+      <SectionHeading title="Your care" />
+      <TileGrid tiles={HOME_TILES} onPress={tile => openRoute(tile.route)} />
+      <Disclaimer />
+    </Screen>
+  );
+}

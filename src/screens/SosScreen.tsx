@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import Button from '../components/Button';
+import Screen from '../components/Screen/Screen';
+import SosCardView from '../components/Sos/SosCardView';
+import { useRuntime } from '../context/RuntimeContext';
+import { buildSosDocument } from '../helpers/sosCard.helper';
+import { useToday } from '../hooks/useClock';
+import { useObservable } from '../hooks/useObservable';
+import { useSharePdf } from '../hooks/useSharePdf';
+import type { SosCard } from '../types/sosCard.type';
+
+function ShareCardButton({ card }: { card: SosCard }): ReactElement {
+  const today = useToday();
+  const { share, isSharing } = useSharePdf('emergency-card', () => buildSosDocument(card, today));
+  return (
+    <Button
+      label="Print or share this card"
+      icon="printer-outline"
+      variant="secondary"
+      isLoading={isSharing}
+      onPress={share}
+    />
+  );
+}
+
+export default function SosScreen(): ReactElement {
+  const card = useObservable(useRuntime().session.sosCard);
+  return (
+    <Screen title="Emergency card">
+      <SosCardView />
+      {card && <ShareCardButton card={card} />}
+    </Screen>
+  );
+}
