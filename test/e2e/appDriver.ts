@@ -1,0 +1,137 @@
+import { expect, test as base } from '@playwright/test';
+import { controlApi, createUniqueEmail, readSignInCode } from '../support/controlApi';
+
+/** Drives one browser profile, which stands for one phone. */
+export class AppDriver {
+  errors = [];
+
+  constructor(page) {
+    this.page = page;
+    this.phone = page.locator('#phone');
+    page.on('pageerror', error => this.errors.push(error.message));
+    page.on(
+      'console',
+      message => message.text().startsWith('Crash report') && this.errors.push(message.text()),
+    );
+  }
+
+  async launch() {
+    await this.page.goto('/');
+    await expect(this.getButton('SOS')).toBeVisible();
+  }
+
+  /** Seeds an account (see `SeedRequest`), signs in and waits for the first sync. */
+  async signIn(seed = {}) {
+    const account = await controlApi.seedAccount({ email: createUniqueEmail(), ...seed });
+    await this.launch();
+    await this.page.evaluate(
+      ({ email, customToken }) => window.evengut.runtime.session.signIn(email, customToken),
+      account,
+    );
+    await this.syncNow();
+    await expect(this.getButton('SOS')).toBeVisible();
+    return account;
+  }
+
+  async signInWithMailedCode(email) {
+    await this.tap('Continue with email');
+    await this.fillField('Email address', email);
+    await this.tap('Send code');
+    await expect(this.getText('Check your email')).toBeVisible();
+    await this.fillField('Six-digit code', await readSignInCode(email));
+    await this.tap('Sign in');
+  }
+
+  getButton(name) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getField(name) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  /** Ignores the screens beneath the top one, which stay mounted. */
+  getText(text) {
+    return this.page
+      .getByText(text)
+      .and(this.page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true });
+  }
+
+  /** The content of the PDF in the open share sheet. */
+  getSharedDocument() {
+    return this.page.frameLocator('iframe[title="Document"]').locator('body');
+  }
+
+  tap(buttonName) {
+    return this.getButton(buttonName).click();
+  }
+
+  selectOption(name) {
+    return this.page
+      .getByRole('radio', { name, exact: true })
+      .or(this.page.getByRole('checkbox', { name, exact: true }))
+      .click();
+  }
+
+  fillField(name, text) {
+    return this.getField(name).fill(text);
+  }
+
+  /** `value` is `YYYY-MM-DD` or `HH:mm`. */
+  async pickDateTime(label, value) {
+    await this.tap(new RegExp(`^${label}:`));
+    const picker = this.page.getByRole('dialog', { name: 'Picker' });
+    await picker.locator('input').fill(value);
+    await picker.getByRole('button', { name: 'Done' }).click();
+  }
+
+  openTab(name) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  setOnline(isOnline) {
+    return this.page.evaluate(
+      value => window.evengut.ports.connectivity.isOnline.set(value),
+      isOnline,
+    );
+  }
+
+  setClock(localDateTime) {
+    return this.page.evaluate(value => window.evengut.ports.clock.setTime(value), localDateTime);
+  }
+
+  syncNow() {
+    return this.page.evaluate(() => window.evengut.runtime.session.getAccount().sync.syncNow());
+  }
+
+  listRecords(kind) {
+    return this.page.evaluate(
+      value => window.evengut.runtime.session.getAccount().store.list(value),
+      kind,
+    );
+  }
+}
+
+async function provideDriver(page, provide) {
+  const driver = new AppDriver(page);
+  await provide(driver);
+  expect(driver.errors, 'uncaught errors and crash reports').toEqual([]);
+}
+
+export const test = base.extend({
+  app: ({ page }, provide) => provideDriver(page, provide),
+  secondApp: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provideDriver(await context.newPage(), provide);
+    await context.close();
+  },
+});
+
+export const AI_CONSENT_RECORD = {
+  kind: 'preferences',
+  id: 'preferences',
+  data: { aiConsent: 'granted' },
+};
+
+export { expect };
