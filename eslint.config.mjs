@@ -24,7 +24,6 @@ const NATIVE_ONLY_MODULES = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-localize',
-  'react-native-pdf-page-image',
   'react-native-share',
   'rn-mlkit-ocr',
 ];

@@ -76,6 +76,8 @@ export function createViteConfig(settings: PageSettings): InlineConfig {
       outDir: resolve(`.dev/app-${settings.ports.app}`),
       emptyOutDir: true,
       chunkSizeWarningLimit: 10_000,
+      // tesseract.js finds its language data by file name.
+      rolldownOptions: { output: { assetFileNames: 'assets/[name][extname]' } },
     },
     server: address,
     preview: address,

@@ -21,7 +21,7 @@ module.exports = {
       setupFilesAfterEnv: ['./test/support/nativeSetup.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|@noble|@?firebase|nanoid|p-timeout|quick-lru|d3-[^/]+|internmap)/)',
+        'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|@notifee|@noble|@?firebase|nanoid|p-timeout|quick-lru|d3-[^/]+|internmap)/)',
       ],
     },
   ],
