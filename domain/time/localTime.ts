@@ -1,4 +1,6 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -22,4 +24,18 @@ export function getDatePart(dateTime: LocalDateTime): LocalDate {
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+export function addLocalMonths(date: LocalDate, monthCount: number): LocalDate {
+  return toLocalDate(addMonths(parseISO(date), monthCount));
+}
+
+/** Wall-clock days since 1970-01-01, with the time as a fraction. Independent of the time zone. */
+export function toDayNumber(value: LocalDate | LocalDateTime): number {
+  return Date.parse(value.includes('T') ? `${value}Z` : value) / millisecondsInDay;
+}
+
+export function fromDayNumber(dayNumber: number): LocalDateTime {
+  const seconds = Math.round((dayNumber * millisecondsInDay) / 1000);
+  return new Date(seconds * 1000).toISOString().slice(0, 19);
 }
