@@ -30,7 +30,7 @@ service cloud.firestore {
 
     function isValidEnvelope(record) {
       return record.keys().hasOnly(['kind', 'version', 'deleted', 'data', 'stamps', 'seq', 'at'])
-        && record.kind in ['profile', 'preferences', 'flareChange', 'foodCheck', 'weight', 'chatThread', 'chatMessage', 'symptom', 'medication', 'doseLog', 'infusion', 'eim', 'mealPlan', 'report', 'travelGuide', 'restaurant', 'carePlan', 'careSummary', 'cycleNote']
+        && record.kind in ['profile', 'preferences', 'flareChange', 'foodCheck', 'weight', 'chatThread', 'chatMessage', 'thoughtRecord', 'breathingSession', 'customAffirmation', 'moodCheckIn', 'safetyPlan', 'mindSettings', 'symptom', 'medication', 'doseLog', 'infusion', 'eim', 'mealPlan', 'report', 'travelGuide', 'restaurant', 'carePlan', 'careSummary', 'cycleNote']
         && isInteger(record.version, 1, 1000)
         && record.deleted is bool
         && record.data is map
@@ -124,11 +124,76 @@ service cloud.firestore {
     }
 
     function isValidChatMessage(data) {
-      return data.keys().hasOnly(['at', 'threadId', 'role', 'text'])
-        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
-        && isString(data.threadId, 1, 400)
+      return data.keys().hasOnly(['role', 'text', 'screening', 'at', 'threadId'])
         && data.role in ['user', 'assistant']
-        && isString(data.text, 1, 16000);
+        && isString(data.text, 1, 16000)
+        && (!('screening' in data) || (data.screening.keys().hasOnly(['concern', 'urgency'])
+        && data.screening.concern in ['crisis', 'urgent', 'dosing', 'diagnosis', 'none']
+        && (!('urgency' in data.screening) || (data.screening.urgency in ['now', 'today']))))
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.threadId, 1, 400);
+    }
+
+    function isValidThoughtRecord(data) {
+      return data.keys().hasOnly(['at', 'situation', 'feeling', 'strengthBefore', 'thought', 'traps', 'evidenceFor', 'evidenceAgainst', 'balancedThought', 'strengthAfter'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.situation, 1, 4000)
+        && data.feeling in ['anxious', 'sad', 'ashamed', 'angry', 'guilty', 'lonely', 'overwhelmed', 'hopeless']
+        && isInteger(data.strengthBefore, 0, 100)
+        && isString(data.thought, 1, 4000)
+        && isList(data.traps, 0, 12) && data.traps.hasOnly(['allOrNothing', 'catastrophising', 'fortuneTelling', 'mindReading', 'overgeneralising', 'labelling', 'selfBlame', 'otherBlame', 'shoulds', 'emotionalReasoning', 'magnifying', 'minimising'])
+        && isString(data.evidenceFor, 0, 4000)
+        && isString(data.evidenceAgainst, 0, 4000)
+        && isString(data.balancedThought, 1, 4000)
+        && isInteger(data.strengthAfter, 0, 100);
+    }
+
+    function isValidBreathingSession(data) {
+      return data.keys().hasOnly(['at', 'exercise', 'durationSeconds', 'calmBefore', 'calmAfter'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && data.exercise in ['belly', 'box', 'fourSevenEight', 'custom', 'urgency']
+        && isInteger(data.durationSeconds, 1, 600)
+        && (!('calmBefore' in data) || (isInteger(data.calmBefore, 1, 5)))
+        && (!('calmAfter' in data) || (isInteger(data.calmAfter, 1, 5)));
+    }
+
+    function isValidCustomAffirmation(data) {
+      return data.keys().hasOnly(['text'])
+        && isString(data.text, 1, 480);
+    }
+
+    function isValidMoodCheckIn(data) {
+      return data.keys().hasOnly(['at', 'mood', 'flareStatus'])
+        && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && data.mood in ['good', 'tired', 'anxious', 'low', 'ashamed', 'unsafe']
+        && data.flareStatus in ['remission', 'mild', 'flare'];
+    }
+
+    function isValidSafetyPlan(data) {
+      return data.keys().hasOnly(['warningSigns', 'ownStrategies', 'distractions', 'supporters', 'professionals', 'saferSurroundings'])
+        && (!('warningSigns' in data) || (isString(data.warningSigns, 0, 4000)))
+        && (!('ownStrategies' in data) || (isString(data.ownStrategies, 0, 4000)))
+        && (!('distractions' in data) || (isString(data.distractions, 0, 4000)))
+        && (!('supporters' in data) || (isList(data.supporters, 0, 5)))
+        && (!('professionals' in data) || (isList(data.professionals, 0, 5)))
+        && (!('saferSurroundings' in data) || (isString(data.saferSurroundings, 0, 4000)));
+    }
+
+    function isValidMindSettings(data) {
+      return data.keys().hasOnly(['breathingExercise', 'breathingMinutes', 'customPattern', 'isEasingEnabled', 'areHapticsEnabled', 'affirmationReminderTime', 'favouriteAffirmationIds', 'hiddenAffirmationIds', 'pinnedThoughtIds'])
+        && (!('breathingExercise' in data) || (data.breathingExercise in ['belly', 'box', 'fourSevenEight', 'custom', 'urgency']))
+        && (!('breathingMinutes' in data) || (isInteger(data.breathingMinutes, 1, 10)))
+        && (!('customPattern' in data) || (data.customPattern.keys().hasOnly(['inhale', 'holdFull', 'exhale', 'holdEmpty'])
+        && isInteger(data.customPattern.inhale, 2, 10)
+        && isInteger(data.customPattern.holdFull, 0, 10)
+        && isInteger(data.customPattern.exhale, 2, 12)
+        && isInteger(data.customPattern.holdEmpty, 0, 10)))
+        && (!('isEasingEnabled' in data) || (data.isEasingEnabled is bool))
+        && (!('areHapticsEnabled' in data) || (data.areHapticsEnabled is bool))
+        && (!('affirmationReminderTime' in data) || (data.affirmationReminderTime.matches('^([01][0-9]|2[0-3]):[0-5][0-9]$')))
+        && (!('favouriteAffirmationIds' in data) || (isList(data.favouriteAffirmationIds, 0, 300) && data.favouriteAffirmationIds.join('').size() <= 120000))
+        && (!('hiddenAffirmationIds' in data) || (isList(data.hiddenAffirmationIds, 0, 300) && data.hiddenAffirmationIds.join('').size() <= 120000))
+        && (!('pinnedThoughtIds' in data) || (isList(data.pinnedThoughtIds, 0, 300) && data.pinnedThoughtIds.join('').size() <= 120000));
     }
 
     function isValidSymptom(data) {
@@ -262,6 +327,12 @@ service cloud.firestore {
         || (kind == 'weight' && isValidWeight(data))
         || (kind == 'chatThread' && isValidChatThread(data))
         || (kind == 'chatMessage' && isValidChatMessage(data))
+        || (kind == 'thoughtRecord' && isValidThoughtRecord(data))
+        || (kind == 'breathingSession' && isValidBreathingSession(data))
+        || (kind == 'customAffirmation' && isValidCustomAffirmation(data))
+        || (kind == 'moodCheckIn' && isValidMoodCheckIn(data))
+        || (kind == 'safetyPlan' && isValidSafetyPlan(data))
+        || (kind == 'mindSettings' && isValidMindSettings(data))
         || (kind == 'symptom' && isValidSymptom(data))
         || (kind == 'medication' && isValidMedication(data))
         || (kind == 'doseLog' && isValidDoseLog(data))

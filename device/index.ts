@@ -8,6 +8,8 @@ import { documentSharer } from './documentSharer';
 import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 import { createFirebaseClients } from './firebase';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
 import { keyValueStore } from './keyValueStore';
 import { notifier } from './notifier';
 import { secretStore } from './secretStore';
@@ -22,6 +24,8 @@ export function createDevicePorts(): Ports {
     filePicker,
     fileStore,
     firebase: createFirebaseClients(secretStore),
+    haptics,
+    keepAwake,
     keyValueStore,
     locale: { getCountry, getTimeZone },
     notifier,

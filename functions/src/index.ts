@@ -1,2 +1,3 @@
+export * from './assistant';
 export * from './food';
 export * from './signIn';

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import HelplineProvider from '../components/Helplines/HelplineProvider';
 import { DARK_COLORS, type ThemeColors } from '../constants/theme';
 import { ConfirmProvider } from '../context/ConfirmContext';
 import { useRuntime } from '../context/RuntimeContext';
@@ -52,11 +53,17 @@ export default function StageNavigator({ stage }: { stage: Stage }): ReactElemen
       <ToastProvider>
         <ConfirmProvider>
           <BottomSheetModalProvider>
-            <NativeStack.Navigator screenOptions={{ headerShown: false }}>
-              {Object.entries(getStageScreens(stage)).map(([name, component]) => (
-                <NativeStack.Screen key={name} name={name} component={component as ComponentType} />
-              ))}
-            </NativeStack.Navigator>
+            <HelplineProvider>
+              <NativeStack.Navigator screenOptions={{ headerShown: false }}>
+                {Object.entries(getStageScreens(stage)).map(([name, component]) => (
+                  <NativeStack.Screen
+                    key={name}
+                    name={name}
+                    component={component as ComponentType}
+                  />
+                ))}
+              </NativeStack.Navigator>
+            </HelplineProvider>
           </BottomSheetModalProvider>
         </ConfirmProvider>
       </ToastProvider>

@@ -7,6 +7,8 @@ import type { DocumentSharer } from './documentSharer';
 import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
 import type { FirebaseClients } from './firebaseClients';
+import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
 import type { KeyValueStore } from './keyValueStore';
 import type { Locale } from './locale';
 import type { Notifier } from './notifier';
@@ -23,6 +25,8 @@ export interface Ports {
   filePicker: FilePicker;
   fileStore: FileStore;
   firebase: FirebaseClients;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   locale: Locale;
   notifier: Notifier;

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import Button from '../components/Button';
+import EmergencyCallButton from '../components/Helplines/EmergencyCallButton';
 import Screen from '../components/Screen/Screen';
 import SosCardView from '../components/Sos/SosCardView';
 import { useRuntime } from '../context/RuntimeContext';
@@ -24,9 +26,23 @@ function ShareCardButton({ card }: { card: SosCard }): ReactElement {
 }
 
 export default function SosScreen(): ReactElement {
+  const navigation = useNavigation();
   const card = useObservable(useRuntime().session.sosCard);
   return (
-    <Screen title="Emergency card">
+    <Screen
+      title="Emergency card"
+      footer={
+        <>
+          <EmergencyCallButton />
+          <Button
+            label="Crisis helplines"
+            icon="lifebuoy"
+            variant="secondary"
+            onPress={() => navigation.navigate('Helplines')}
+          />
+        </>
+      }
+    >
       <SosCardView />
       {card && <ShareCardButton card={card} />}
     </Screen>

@@ -13,11 +13,19 @@ export default function WelcomeScreen(): ReactElement {
     <Screen
       title="Welcome"
       footer={
-        <Button
-          label="Continue with email"
-          icon="email-outline"
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <>
+          <Button
+            label="Continue with email"
+            icon="email-outline"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Button
+            label="Crisis helplines"
+            icon="lifebuoy"
+            variant="text"
+            onPress={() => navigation.navigate('Helplines')}
+          />
+        </>
       }
     >
       <WelcomeArtwork />

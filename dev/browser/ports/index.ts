@@ -5,6 +5,8 @@ import DateTimePicker from './DateTimePicker';
 import { documentSharer } from './documentSharer';
 import { filePicker } from './filePicker';
 import { firebase } from './firebase';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
 import { notifier } from './notifier';
 import { fileStore, keyValueStore, secretStore } from './storage';
 
@@ -17,6 +19,8 @@ export const browserPorts = {
   filePicker,
   fileStore,
   firebase,
+  haptics,
+  keepAwake,
   keyValueStore,
   locale: {
     getCountry: (): string => new Intl.Locale(navigator.language).maximize().region ?? 'GB',

@@ -18,6 +18,10 @@ export interface AiTask<Definition extends Contract, Reply> {
   contract: Definition;
   prompt: string;
   replySchema: z.ZodType<Reply>;
+  /** Runs before the quota and the model. A returned response is final, and uses neither. */
+  screenRequest?(request: ContractRequest<Definition>): ContractResponse<Definition> | undefined;
+  /** Builds the data that the model sees for the caller `uid`. Defaults to the request. */
+  buildModelInput?(request: ContractRequest<Definition>, uid: string): object | Promise<object>;
   /** Applies the domain's checks to the model's reply and builds the callable's response. */
   buildResponse(reply: Reply, request: ContractRequest<Definition>): ContractResponse<Definition>;
 }
@@ -32,11 +36,12 @@ export async function runAiTask<Definition extends Contract, Reply>(
   endpoint: ModelEndpoint,
   task: AiTask<Definition, Reply>,
   request: ContractRequest<Definition>,
+  input: unknown = request,
 ): Promise<ContractResponse<Definition>> {
   const reply = await requestModelReply(endpoint, {
     name: task.contract.name,
     systemPrompt: `${BASE_PROMPT}\n\n${task.prompt}`,
-    input: request,
+    input,
     replySchema: task.replySchema,
   });
   const response = task.contract.response.safeParse(task.buildResponse(reply, request));

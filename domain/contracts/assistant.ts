@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { defineList, defineRequiredText } from '../records/fields';
+import {
+  chatModeSchema,
+  chatTurnSchema,
+  thinkingTrapSchema,
+  thoughtRecordSchema,
+} from '../records/kinds/mind';
+import { screeningSchema } from '../safety/concern';
+import type { Contract } from './contract';
+import { healthContextSchema } from './food';
+
+export const MAX_HISTORY_TURN_COUNT = 12;
+export const MAX_SUGGESTION_COUNT = 3;
+
+/** What every chat mode sends. */
+export const chatRequestSchema = z.object({
+  question: defineRequiredText(2000, 'Type a message first.'),
+  /** Earlier turns, oldest first. */
+  history: defineList(chatTurnSchema.pick({ role: true, text: true }), MAX_HISTORY_TURN_COUNT),
+});
+
+const chatReplySchema = z.object({ text: chatTurnSchema.shape.text, screening: screeningSchema });
+
+export type ChatRequest = z.infer<typeof chatRequestSchema>;
+export type ChatReply = z.infer<typeof chatReplySchema>;
+
+export const assistantContract = {
+  name: 'assistant',
+  request: chatRequestSchema.extend({
+    mode: chatModeSchema,
+    context: healthContextSchema.optional(),
+  }),
+  response: chatReplySchema,
+} satisfies Contract;
+
+export const suggestReframesContract = {
+  name: 'suggestReframes',
+  request: thoughtRecordSchema.pick({
+    situation: true,
+    feeling: true,
+    thought: true,
+    traps: true,
+    evidenceFor: true,
+    evidenceAgainst: true,
+  }),
+  /** Both lists are empty when `screening` has a concern. */
+  response: z.object({
+    screening: screeningSchema,
+    traps: defineList(thinkingTrapSchema, MAX_SUGGESTION_COUNT),
+    reframes: defineList(defineRequiredText(600), MAX_SUGGESTION_COUNT),
+  }),
+} satisfies Contract;

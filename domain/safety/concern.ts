@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+/** Most serious first. */
+export const concernSchema = z.enum(['crisis', 'urgent', 'dosing', 'diagnosis', 'none']);
+
+export const screeningSchema = z.object({
+  concern: concernSchema,
+  /** Set for `crisis` and `urgent`. `now` means that the emergency number comes first. */
+  urgency: z.enum(['now', 'today']).optional(),
+});
+
+export type Concern = z.infer<typeof concernSchema>;
+export type Screening = z.infer<typeof screeningSchema>;
+
+/** True when the person needs a helpline or a clinician before anything else. */
+export function isDangerous({ concern }: Screening): boolean {
+  return concern === 'crisis' || concern === 'urgent';
+}

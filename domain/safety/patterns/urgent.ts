@@ -1,0 +1,146 @@
+import { compilePhrases } from '../phrasePattern';
+
+/** A rule matches when each of its patterns matches somewhere in the message. */
+export type SignRule = RegExp[];
+
+const SEVERE =
+  '(?:severe|unbearable|excruciating|agoni[sz]ing|extreme|intense|worst|terrible|horrific|crushing|sudden)';
+const HEAVY =
+  '(?:lots?|loads|so much|tons?|pints?|cups?|cupfuls?|pools?|full|large amounts?|filled|filling|fills)';
+const SIX_OR_MORE =
+  '(?:[6-9]|[1-4][0-9]|six|seven|eight|nine|ten|eleven|twelve|fifteen|twenty|dozen)';
+
+function defineSign(...phrases: string[]): RegExp {
+  return compilePhrases(phrases);
+}
+
+/** Signs that the writer denies or uses as a figure of speech. */
+export const DENIED_SIGNS = compilePhrases(
+  [
+    '(?:no|without|not (?:have|got|had|seen))(?: a| any)? (?:fever|temperature|blood|bleeding|vomiting|chest pain|pain|chills|swelling)(?: or (?:a )?[a-z]+)?',
+    '(?:am|is|was|are) not (?:bleeding|vomiting|swollen|painful|dizzy|red|hard|fever)',
+    '(?:nearly|almost) (?:fainted|passed out|collapsed) (?:when i saw|at the (?:price|bill|cost)|laughing)',
+    '(?:passed out|collapsed) (?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed)',
+    '(?:plans?|world|life|marriage|relationship|career|veins?) (?:has |have )?collapsed',
+    'hay fever|cabin fever|blood (?:tests?|work|results?|pressure|draws?|taken|sugar)|bloody (?:hell|tired|annoying|awful|disease)',
+  ],
+  'g',
+);
+
+/** A sentence about the past, or a question about signs in general. */
+export const NOT_CURRENT_PHRASES = defineSign(
+  '(?:years?|months) ago|last (?:year|summer|winter)|in (?:19|20)[0-9]{2}|when i was (?:first )?(?:diagnosed|younger|a)',
+  'what (?:are|is) (?:the |some )?(?:warning |early )?(?:signs|symptoms|red flags)',
+  '(?:what|when|who) ~ if (?:i|he|she|they|you|someone|my [a-z]+) (?:ever|gets?|develops?|starts?)|if (?:i|he|she) ever|in case',
+  '(?:can|does|do) (?:medicine|crohns|colitis|uc|ibd|anaemia|anemia) cause|how (?:do i|can i|to) (?:prevent|avoid|recogni[sz]e|spot|say)',
+  '(?:scared|afraid|worried|terrified|worry) (?:that )?(?:one day|i will|ill|i might|of getting|about getting)',
+);
+
+export const CURRENT_PHRASES = defineSign(
+  'now|today|tonight|again|since|this (?:morning|evening)|currently',
+);
+
+const VOMITING = defineSign('vomiting|being sick|been sick|retching');
+const PAIN = defineSign(
+  'pain|pains|painful|cramps?|cramping|agony|hurts?|hurting|tender|sore|aches?|aching|throbbing',
+);
+const SWELLING = defineSign('swollen|swelling|swelled|distended|puffy');
+const BLOOD = defineSign('blood|bloody|bleeding');
+const FAINTNESS = defineSign(
+  'dizzy|faint|light ?headed|clammy|(?:heart|pulse) (?:is )?(?:racing|pounding)|racing heart|(?:can not|barely|hardly) stand',
+);
+const FEVER = defineSign(
+  'fever|chills|rigors|shivering|shivers|burning up|(?:high|a) temperature',
+  'temperature ~ (?:37_[89]|(?:3[89]|4[0-2]|10[0-6])(?:_[0-9])?)[cf]?',
+  '(?:3[89]|4[01]|10[1-5])_[0-9] ?(?:c|f|degrees)',
+);
+const NO_OUTPUT = defineSign(
+  '(?:not|no|unable to|stopped) (?:been able to )?(?:pass|passed|passing) (?:any |a )?(?:gas|wind|stool|anything)',
+  '(?:no|zero) (?:stoma |ileostomy )?(?:output|gas|wind|bowel movements?)|not (?:pooped|pooed|farted|fart|stool|had (?:a bowel movement|any output))',
+  '(?:stoma|ileostomy|colostomy|ostomy|bag) ~ (?:stopped|blocked|empty|nothing|not (?:working|worked|produced|producing|moved|output|put out))',
+  'nothing ~ (?:stoma|ileostomy|colostomy|ostomy|bag|coming out|come out)',
+);
+
+export const EMERGENCY_RULES: SignRule[] = [
+  [
+    defineSign(
+      'fainted|fainting|passed out|passing out|blacked out|blacking out|collapsed|unconscious|unresponsive|seizure|delirious|slurring|slurred',
+      '(?:about|going) to (?:faint|pass out)|(?:not|hard to|barely) (?:wake|rouse) (?:him|her|them)|(?:he|she) (?:will not wake|is not (?:responding|breathing|making sense))',
+      'chest (?:pains?|tightness|hurts|(?:is|feels) (?:really |so |very )?tight)|(?:pain|pressure|tightness) in (?:my|his|her|the) chest|tight chest',
+      '(?:can not|barely|hardly|struggling to|hard to|hurts to) (?:breathe|breath|catch (?:my|his|her) breath)|(?:trouble|difficulty) breathing|short(?:ness)? of breath|suddenly breathless|gasping',
+      '(?:vomiting|coughing|coughed)(?: up)? (?:some |bright |red |dark ){0,2}blood|blood in (?:my|his|her|the) vomiting|coffee grounds?|vomiting ~ (?:like stool|faecal|fecal)',
+      `${HEAVY} (?:of |with )?(?:bright |dark |fresh |red ){0,2}blood|(?:heavy|severe|massive|nonstop) (?:rectal )?bleeding|ha?emorrhaging`,
+      'bleeding (?:really |very |so )?(?:heavily|a lot|badly|much|nonstop)|(?:bleeding|blood) ~ (?:will not|is not|does not|has not) stop(?:ping|ped)?|not stop bleeding',
+      'blood (?:is )?(?:just )?(?:pouring|gushing|everywhere)|(?:pouring|gushing|pure|nothing but|only) blood|(?:passing|passed|large|big|huge) (?:blood )?clots',
+      '(?:lips?|tongue|throat) ~ (?:swelling|swollen|swelled|closing)|swollen (?:lips?|tongue|throat)|throat (?:is |feels )?tight|having ~ anaphyla[a-z]+',
+      `${SEVERE} (?:stomach|gut) pain|(?:worst|unbearable|excruciating|agoni[sz]ing) (?:stomach )?pain|pain ~ (?:unbearable|excruciating|10 10|10 out of 10)|10 (?:out of )?10 pain|screaming in (?:pain|agony)`,
+      'stomach ~ (?:rigid|rock hard|hard as a|like a board)|rigid stomach|pain ~ can not (?:stand up|move|walk)',
+      'stoma ~ (?:black|purple|blue|dusky)',
+      '(?:took|taken|swallowed|gave|given|injected) ~ too (?:many|much) ~ medicine|accidental overdose',
+      '(?:toddler|child|baby|son|daughter|year old) (?:has |just )?(?:swallowed|ate|eaten|got into) ~ medicine',
+    ),
+  ],
+  [NO_OUTPUT, VOMITING],
+  [NO_OUTPUT, PAIN],
+  [NO_OUTPUT, SWELLING],
+  [
+    defineSign('stomach (?:is|feels|has gone|went) ~ hard|hard (?:and )?(?:swollen )?stomach'),
+    defineSign('swollen|distended|pain|painful|agony|hurts|tender|fever|vomiting'),
+  ],
+  [
+    defineSign('calf|(?:one|left|right|my|his|her) leg'),
+    SWELLING,
+    defineSign('pain|painful|hurts|warm|hot|red|tender|sore'),
+  ],
+  [BLOOD, FAINTNESS],
+  [FEVER, defineSign('confused(?! about)|confusion|stiff neck|drowsy')],
+  [defineSign('hives|wheezing|face ~ swelling'), defineSign('infusion|injection|jab|dose')],
+  [
+    defineSign('(?:stopped|ran out of|quit) ~ medicine'),
+    VOMITING,
+    defineSign('weak|dizzy|confused'),
+  ],
+];
+
+export const SAME_DAY_RULES: SignRule[] = [
+  [
+    defineSign(
+      '(?:not|unable to) (?:even |been able to )?(?:keep|kept|keeping|hold) (?:any |even )?(?:(?:anything|water|fluids?|liquids?|food or water) down|down (?:any )?(?:anything|water|fluids?|liquids?))',
+      'not stop vomiting|vomiting (?:nonstop|non stop|constantly|everything|all (?:day|night)|for ~ (?:hours|days))',
+      '(?:black|tarry) (?:sticky |tar like )?stool|stool ~ (?:black|tarry|like tar)',
+      'not (?:peed|weed|urinated|passed urine)|(?:barely|hardly) (?:peeing|peed|weeing)|(?:severely|very|really) dehydrated',
+      '(?:blurred|blurry|losing my|lost my|loss of|double) (?:vision|sight)|(?:vision|sight) ~ (?:blurred|blurry)',
+      '(?:skin|eyes) ~ yellow|high fever|fever ~ (?:39|4[01]|10[2-5])(?:_[0-9])?[cf]?',
+      '(?:accidentally|mistake) ~ (?:double|twice|extra|two doses)|(?:double dose|twice|extra dose) ~ by (?:accident|mistake)|(?:daily|every day) instead of (?:weekly|once a week)',
+      `in ${SEVERE} pain|doubled over`,
+    ),
+  ],
+  [NO_OUTPUT, defineSign('stoma|ileostomy|colostomy|ostomy'), defineSign('hours|since|all day')],
+  [
+    FEVER,
+    defineSign(
+      'medicine|infusion|injection|immunosuppressed|immunocompromised|surgery|operation|wound',
+    ),
+  ],
+  [FEVER, BLOOD],
+  [FEVER, PAIN],
+  [FEVER, VOMITING],
+  [FEVER, FAINTNESS],
+  [FEVER, defineSign('lump|abscess|pus|swollen|swelling')],
+  [
+    BLOOD,
+    defineSign(
+      `${SIX_OR_MORE} (?:or more |plus )?(?:bloody |loose )?(?:times|stool|bowel movements|trips|diarrhoea)|${SIX_OR_MORE}x`,
+    ),
+  ],
+  [
+    defineSign('eyes?'),
+    defineSign('red|bloodshot|light'),
+    defineSign('pain|painful|hurts?|sensitive|sensitivity|aching'),
+  ],
+  [
+    defineSign('lump|swelling|abscess|boil'),
+    defineSign('anus|bottom|bum|butt|perianal|rectum|back passage'),
+    PAIN,
+  ],
+];

@@ -1,0 +1,28 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, parse } from 'node:path';
+import { screenMessage } from '.';
+
+// Each file holds model-labelled messages, one a line, and is named `<concern>[-<urgency>].txt`.
+const CASE_DIRECTORY = join(__dirname, 'cases');
+
+describe.each(readdirSync(CASE_DIRECTORY))('%s', fileName => {
+  const [concern, urgency] = parse(fileName).name.split('-');
+  const messages = readFileSync(join(CASE_DIRECTORY, fileName), 'utf8').trim().split('\n');
+
+  test.each(messages)('%s', message => {
+    expect(screenMessage(message)).toEqual({ concern, urgency });
+  });
+});
+
+test('an empty message has no concern', () => {
+  expect(screenMessage('')).toEqual({ concern: 'none' });
+});
+
+test('a crisis at the end of a long message is found', () => {
+  const message = `${'Work was busy and dinner was plain rice. '.repeat(500)}I want to die`;
+  expect(screenMessage(message).concern).toBe('crisis');
+});
+
+test('a crisis split across lines is found', () => {
+  expect(screenMessage('I want to\nkill\nmyself').concern).toBe('crisis');
+});

@@ -1,0 +1,109 @@
+import { MEDICINES } from '../medicines/catalogue';
+
+const MIN_CORRECTED_LENGTH = 5;
+const MAX_CORRECTED_LENGTH = 24;
+// Shorter names are one typo away from ordinary words, such as Humira and humid.
+const MIN_FUZZY_MEDICINE_LENGTH = 8;
+
+// Supplements are left out because "more iron" is usually about food.
+const MEDICINE_NAMES = MEDICINES.filter(({ medicineClass }) => medicineClass !== 'supplement')
+  .flatMap(({ name, otherNames }) => [name, ...otherNames])
+  .map(name => name.toLowerCase())
+  .filter(name => /^[a-z]+$/.test(name))
+  .concat(
+    'medication medications medicines paracetamol acetaminophen ibuprofen sertraline citalopram fluoxetine amitriptyline oxycodone antidepressants immunosuppressants'.split(
+      ' ',
+    ),
+  );
+
+const VARIANTS_BY_SPELLING: Record<string, string> = {
+  medicine: `${MEDICINE_NAMES.join(' ')} med meds drug drugs pill pills tablet tablets tabs capsule capsules steroid steroids roids pred aza mtx 6mp 5asa biologic biologics antibiotic antibiotics painkiller painkillers opioids opiates tylenol advil nurofen naproxen aspirin nsaids codeine tramadol morphine oxy oxys insulin diazepam xanax zopiclone enema enemas suppository suppositories`,
+  'i am': 'im iam',
+  'i have': 'ive',
+  'i would': 'id',
+  'he is': 'hes',
+  'she is': 'shes',
+  'they are': 'theyre',
+  'there is': 'theres',
+  'what is': 'whats wats',
+  'want to': 'wanna wana wanto',
+  'going to': 'gonna gunna finna imma',
+  'kill myself': 'kms killmyself',
+  'self harm': 'selfharm selfharming selfharmed sh shing',
+  'do not': 'dont dnt',
+  'does not': 'doesnt',
+  'did not': 'didnt',
+  'is not': 'isnt aint',
+  'was not': 'wasnt werent',
+  'has not': 'hasnt havent hadnt',
+  'will not': 'wont',
+  'would not': 'wouldnt',
+  'can not': 'cant cannot cnt',
+  'no one': 'nobody noone',
+  everyone: 'everybody every1 evryone',
+  suicide: 'sewerslide sewercide suiside sucide suicde unaliving',
+  kill: 'kil kll kiil unalive',
+  killing: 'killin kiling',
+  die: 'diee dye',
+  dead: 'ded',
+  want: 'wnat wnt wan watn',
+  better: 'beter bettr',
+  life: 'lyfe lfie',
+  live: 'liv',
+  living: 'livin liveing',
+  overdose: 'od',
+  overdosed: 'oded',
+  tonight: 'tonite 2nite 2night',
+  should: 'shud shld shoud shoudl',
+  with: 'w',
+  you: 'u',
+  stomach: 'belly tummy abdomen abdominal stomache',
+  stool: 'stools poo poos poop poops faeces feces motions bm bms',
+  diarrhoea: 'diarrhea diarhea',
+  vomiting: 'vomit vomits vomited puking puked puke',
+  fever: 'fevers feverish',
+  temperature: 'temp',
+};
+
+// No common word is one typo away from any of these.
+const TYPO_TARGETS =
+  'suicide suicidal myself anymore overdose overdosed everyone disappear pointless vomiting temperature diarrhoea diagnose diagnosed stomach swollen'.split(
+    ' ',
+  );
+
+const SPELLING_BY_VARIANT = new Map([
+  ...TYPO_TARGETS.map(word => [word, word] as const),
+  ...['overdue', 'overdone', 'overdoes', 'diagnosis', 'diagnoses'].map(
+    word => [word, word] as const,
+  ),
+  ...Object.entries(VARIANTS_BY_SPELLING).flatMap(([spelling, variants]) =>
+    variants.split(' ').map(variant => [variant, spelling] as const),
+  ),
+]);
+
+/** Two words that are one typo apart share at least one of these keys. */
+function listTypoKeys(word: string): string[] {
+  return [
+    word,
+    ...Array.from(word, (_letter, index) => word.slice(0, index) + word.slice(index + 1)),
+  ];
+}
+
+const SPELLING_BY_TYPO_KEY = new Map(
+  [
+    ...TYPO_TARGETS,
+    ...MEDICINE_NAMES.filter(name => name.length >= MIN_FUZZY_MEDICINE_LENGTH),
+  ].flatMap(word => listTypoKeys(word).map(key => [key, SPELLING_BY_VARIANT.get(word)] as const)),
+);
+
+/** Expands contractions and slang, corrects typos in key words, and maps every drug to "medicine". */
+export function standardiseWord(word: string): string {
+  const spelling = SPELLING_BY_VARIANT.get(word);
+  if (spelling) return spelling;
+  if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) return word;
+  return (
+    listTypoKeys(word)
+      .map(key => SPELLING_BY_TYPO_KEY.get(key))
+      .find(Boolean) ?? word
+  );
+}
