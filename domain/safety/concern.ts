@@ -16,3 +16,9 @@ export type Screening = z.infer<typeof screeningSchema>;
 export function isDangerous({ concern }: Screening): boolean {
   return concern === 'crisis' || concern === 'urgent';
 }
+
+/** Returns `first` unless `second` has a more serious concern. */
+export function getMostSerious(first: Screening, second: Screening = first): Screening {
+  const { options } = concernSchema;
+  return options.indexOf(second.concern) < options.indexOf(first.concern) ? second : first;
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import type { QueryResult } from '../../hooks/useStoreQuery';
+import QueryView from '../QueryView';
+import Screen from '../Screen/Screen';
+
+interface Props<Data> {
+  title: string;
+  query: QueryResult<Data>;
+  /** Renders the whole screen. */
+  children(data: Data): ReactElement;
+}
+
+/** Shows a query's loading and error states under a header, for a form that needs its record first. */
+export default function QueryScreen<Data>({ title, query, children }: Props<Data>): ReactElement {
+  if (!query.isLoading && query.error === undefined) return children(query.data as Data);
+  return (
+    <Screen title={title}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}

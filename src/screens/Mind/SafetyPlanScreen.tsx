@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import CareDisclaimer from '../../components/Mind/CareDisclaimer';
+import SafetyPlanStepCard from '../../components/Mind/SafetyPlanStepCard';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen/Screen';
+import { useHelplines } from '../../context/HelplineContext';
+import { SAFETY_PLAN_STEPS } from '../../data/safetyPlanSteps';
+import { useRecord } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/navigation.type';
+
+export default function SafetyPlanScreen({ navigation }: ScreenProps<'SafetyPlan'>): ReactElement {
+  const { openSheet } = useHelplines();
+  return (
+    <Screen
+      title="My safety plan"
+      footer={<Button label="Talk to someone now" icon="lifebuoy" onPress={openSheet} />}
+    >
+      <QueryView query={useRecord('safetyPlan')}>
+        {record => (
+          <>
+            <AppText color="muted">
+              {record
+                ? "Start at the top, and move on if a step isn't enough. You can skip straight to a call."
+                : 'A plan for moments when you think of suicide or of hurting yourself. Write it on a steadier day, with someone you trust if you can. Caregivers never see it.'}
+            </AppText>
+            <Button
+              label={record ? 'Edit my plan' : 'Write my plan'}
+              icon="pencil-outline"
+              variant="secondary"
+              onPress={() => navigation.navigate('EditSafetyPlan')}
+            />
+            {SAFETY_PLAN_STEPS.map((step, index) => (
+              <SafetyPlanStepCard
+                key={step.field}
+                step={step}
+                stepNumber={index + 1}
+                plan={record?.data ?? {}}
+              />
+            ))}
+          </>
+        )}
+      </QueryView>
+      <CareDisclaimer />
+    </Screen>
+  );
+}
