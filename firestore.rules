@@ -30,7 +30,7 @@ service cloud.firestore {
 
     function isValidEnvelope(record) {
       return record.keys().hasOnly(['kind', 'version', 'deleted', 'data', 'stamps', 'seq', 'at'])
-        && record.kind in ['profile', 'preferences', 'flareChange', 'foodCheck', 'weight', 'chatThread', 'chatMessage', 'thoughtRecord', 'breathingSession', 'customAffirmation', 'moodCheckIn', 'safetyPlan', 'mindSettings', 'symptom', 'medication', 'doseLog', 'infusion', 'eim', 'mealPlan', 'report', 'travelGuide', 'restaurant', 'carePlan', 'careSummary', 'cycleNote']
+        && record.kind in ['profile', 'preferences', 'flareChange', 'foodCheck', 'myFood', 'foodFavourite', 'foodSettings', 'weight', 'chatThread', 'chatMessage', 'thoughtRecord', 'breathingSession', 'customAffirmation', 'moodCheckIn', 'safetyPlan', 'mindSettings', 'symptom', 'medication', 'doseLog', 'infusion', 'eim', 'mealPlan', 'report', 'travelGuide', 'restaurant', 'carePlan', 'careSummary', 'cycleNote']
         && isInteger(record.version, 1, 1000)
         && record.deleted is bool
         && record.data is map
@@ -97,14 +97,38 @@ service cloud.firestore {
     }
 
     function isValidFoodCheck(data) {
-      return data.keys().hasOnly(['at', 'query', 'rating', 'reasons', 'tip', 'flareStatusAtCheck', 'source'])
+      return data.keys().hasOnly(['at', 'query', 'rating', 'reasons', 'tip', 'flareStatusAtCheck', 'source', 'profileHash', 'opinion'])
         && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
         && isString(data.query, 1, 1000)
         && data.rating in ['safe', 'caution', 'avoid']
         && isList(data.reasons, 0, 20) && data.reasons.join('').size() <= 16000
         && isString(data.tip, 0, 800)
         && data.flareStatusAtCheck in ['remission', 'mild', 'flare']
-        && data.source in ['offlineEstimate', 'ai'];
+        && data.source in ['offlineEstimate', 'ai']
+        && (!('profileHash' in data) || (isString(data.profileHash, 0, 128)))
+        && (!('opinion' in data) || (data.opinion.keys().hasOnly(['rating', 'reasons', 'tip', 'ingredients'])
+        && data.opinion.rating in ['safe', 'caution', 'avoid']
+        && isList(data.opinion.reasons, 0, 3) && data.opinion.reasons.join('').size() <= 2400
+        && isString(data.opinion.tip, 0, 800)
+        && isList(data.opinion.ingredients, 0, 60) && data.opinion.ingredients.join('').size() <= 14400));
+    }
+
+    function isValidMyFood(data) {
+      return data.keys().hasOnly(['name', 'verdict', 'notedOn', 'flareStatus'])
+        && isString(data.name, 1, 1000)
+        && data.verdict in ['sitsWell', 'unsure', 'trigger']
+        && data.notedOn.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
+        && data.flareStatus in ['remission', 'mild', 'flare'];
+    }
+
+    function isValidFoodFavourite(data) {
+      return data.keys().hasOnly(['query'])
+        && isString(data.query, 1, 1000);
+    }
+
+    function isValidFoodSettings(data) {
+      return data.keys().hasOnly(['recheckedStatusKey'])
+        && (!('recheckedStatusKey' in data) || (isString(data.recheckedStatusKey, 0, 440)));
     }
 
     function isValidWeight(data) {
@@ -324,6 +348,9 @@ service cloud.firestore {
         || (kind == 'preferences' && isValidPreferences(data))
         || (kind == 'flareChange' && isValidFlareChange(data))
         || (kind == 'foodCheck' && isValidFoodCheck(data))
+        || (kind == 'myFood' && isValidMyFood(data))
+        || (kind == 'foodFavourite' && isValidFoodFavourite(data))
+        || (kind == 'foodSettings' && isValidFoodSettings(data))
         || (kind == 'weight' && isValidWeight(data))
         || (kind == 'chatThread' && isValidChatThread(data))
         || (kind == 'chatMessage' && isValidChatMessage(data))

@@ -14,5 +14,7 @@ export type HealthContext = z.infer<typeof healthContextSchema>;
 export const rateFoodContract = {
   name: 'rateFood',
   request: z.object({ query: foodQuerySchema, context: healthContextSchema }),
-  response: foodKinds.foodCheck.schema.pick({ rating: true, reasons: true, tip: true }),
+  response: foodKinds.foodCheck.schema
+    .pick({ rating: true, reasons: true, tip: true, opinion: true })
+    .extend({ disclaimer: z.string() }),
 } satisfies Contract;

@@ -1,36 +1,59 @@
 import { z } from 'zod';
 import { rateFoodContract } from '../../../domain/contracts/food';
-import { estimateFood, getStrictestRating } from '../../../domain/food';
-import { foodRatingSchema } from '../../../domain/records/kinds/food';
+import { MEDICAL_DISCLAIMER } from '../../../domain/disclaimer';
+import { applyModelOpinion, estimateFood } from '../../../domain/food';
+import {
+  foodRatingSchema,
+  MAX_MODEL_REASON_COUNT,
+  type ModelOpinion,
+} from '../../../domain/records/kinds/food';
 import { defineAiTask } from '../ai/aiTask';
+import { createUnusableReplyError } from '../ai/modelClient';
+
+const replySchema = z.object({
+  ingredients: z.array(z.string()),
+  rating: z.enum([...foodRatingSchema.options, 'unknown']),
+  reasons: z.array(z.string()),
+  tip: z.string(),
+});
+
+function toOpinion({
+  rating,
+  reasons,
+  ...reply
+}: z.infer<typeof replySchema>): ModelOpinion | undefined {
+  if (rating === 'unknown') return undefined;
+  return {
+    ...reply,
+    rating,
+    reasons: reasons.filter(reason => reason.trim()).slice(0, MAX_MODEL_REASON_COUNT),
+  };
+}
 
 export const rateFoodTask = defineAiTask({
   contract: rateFoodContract,
-  prompt:
-    'Rate the food in `query` as safe, caution or avoid for the person in `context`, using IBD and FODMAP guidance. ' +
-    'Weigh low-residue advice more strictly in a flare. Give up to three reasons and one portion tip.',
-  replySchema: z.object({
-    rating: foodRatingSchema,
-    reasons: z.array(z.string()),
-    tip: z.string(),
-  }),
+  prompt: [
+    'Rate the food in `query` as safe, caution or avoid for the person in `context`, using IBD and FODMAP guidance.',
+    'Weigh low-residue advice more strictly in a flare. Ordinary healthy food in remission is safe: needless restriction does harm.',
+    'In `ingredients`, list up to 30 ingredients of the usual recipe, including sauces and hidden allergens, and omitting what the query leaves out.',
+    'For a single plain food, such as cheddar or bread, list only that food.',
+    'Use one plain English name for each, with its preparation where that matters, such as "raw onion" or "peeled apple".',
+    'Give up to three one-sentence reasons and a one-sentence portion tip.',
+    'If any part of `query` is not a food or drink that you know, the rating is unknown.',
+  ].join('\n'),
+  replySchema,
   buildResponse(reply, { query, context }) {
-    const estimate = estimateFood(query, context);
-    if (estimate.rating === 'unknown') {
-      return context.allergies.length > 0
-        ? { ...reply, rating: getStrictestRating([reply.rating, 'caution']) }
-        : reply;
-    }
-    const rating = getStrictestRating([estimate.rating, reply.rating]);
-    // The model may be stricter than the catalogue, never laxer.
-    return rating === reply.rating
-      ? {
-          rating,
-          reasons: [
-            ...new Set([...(rating === estimate.rating ? estimate.reasons : []), ...reply.reasons]),
-          ],
-          tip: reply.tip,
-        }
-      : { rating, reasons: estimate.reasons, tip: estimate.tip };
+    const opinion = toOpinion(reply);
+    const { rating, reasons, tip } = opinion
+      ? applyModelOpinion(query, opinion, context)
+      : estimateFood(query, context);
+    if (rating === 'unknown') throw createUnusableReplyError('it names no food that can be rated');
+    const response = { rating, reasons, tip, disclaimer: MEDICAL_DISCLAIMER };
+    if (!opinion) return response;
+    // The text of an overruled opinion argues for the wrong rating, so it stays on the server.
+    return {
+      ...response,
+      opinion: opinion.rating === rating ? opinion : { ...opinion, reasons: [], tip: '' },
+    };
   },
 });

@@ -1,53 +1,71 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { CallError } from '../../../domain/contracts/callError';
 import { rateFoodContract } from '../../../domain/contracts/food';
 import { DisplayableError } from '../../../domain/errors';
-import { estimateFood } from '../../../domain/food';
-import type { RecordData } from '../../../domain/records';
-import { foodQuerySchema } from '../../../domain/records/kinds/food';
+import type { FoodContext } from '../../../domain/food';
+import {
+  createCheckInput,
+  createFoodCheck,
+  type CheckInput,
+} from '../../../domain/food/storedCheck';
 import { toLocalDateTime } from '../../../domain/time/localTime';
 import { useStore } from '../../context/AccountContext';
 import { usePorts } from '../../context/RuntimeContext';
 import { useAction, type Action } from '../useAction';
 import { useAi } from '../useAi';
-import { useHealthContext } from '../useHealthContext';
 
 const UNRATED_MESSAGE = "Couldn't rate this — try rephrasing";
+/** A malformed, truncated or refused reply. After any other failure the estimate is the result. */
+const UNUSABLE_REPLY_CODES = ['data-loss', 'failed-precondition'];
 
-type FoodCheck = RecordData<'foodCheck'>;
+interface FoodCheckState extends Action<[]> {
+  input: CheckInput;
+  isSaved: boolean;
+}
 
-export function useFoodCheck(): Action<[text: string]> & { result: FoodCheck | undefined } {
+/** Checks `query` once on mount, unless `savedCheck` is given. Each run stores at most one entry. */
+export function useFoodCheck(
+  query: string,
+  context: FoodContext,
+  savedCheck?: CheckInput,
+): FoodCheckState {
   const store = useStore();
   const { clock } = usePorts();
   const callAi = useAi();
-  const context = useHealthContext();
-  const [result, setResult] = useState<FoodCheck>();
+  const [input, setInput] = useState(() => savedCheck ?? createCheckInput(query, context));
+  const [isSaved, setIsSaved] = useState(savedCheck !== undefined);
+  const hasStartedRef = useRef(savedCheck !== undefined);
 
-  const action = useAction(async (text: string) => {
-    if (!context) return;
-    const { data: query, error } = foodQuerySchema.safeParse(text);
-    if (error) throw new DisplayableError('The food query is invalid', error.issues[0].message);
-    const base = {
-      at: toLocalDateTime(clock.now()),
-      query,
-      flareStatusAtCheck: context.flareStatus,
-    };
-    const { rating, reasons, tip } = estimateFood(query, context);
-    let check: FoodCheck | undefined =
-      rating === 'unknown'
-        ? undefined
-        : { ...base, rating, reasons, tip, source: 'offlineEstimate' };
-    setResult(check);
+  async function requestOpinion(): Promise<CheckInput['opinion']> {
+    // My foods is applied on the phone and is not sent to the model.
+    const { myFoods, ...healthContext } = context;
     try {
-      check = { ...base, ...(await callAi(rateFoodContract, { query, context })), source: 'ai' };
-    } catch (cause) {
-      if (!(cause instanceof CallError)) throw cause;
-      if (cause.code === 'data-loss' || !check)
-        throw new DisplayableError(cause.message, UNRATED_MESSAGE);
+      return (await callAi(rateFoodContract, { query, context: healthContext })).opinion;
+    } catch (error) {
+      if (!(error instanceof CallError)) throw error;
+      if (UNUSABLE_REPLY_CODES.includes(error.code))
+        throw new DisplayableError(error.message, UNRATED_MESSAGE);
+      // An offline estimate must not replace a result that has the model's warnings.
+      if (input.opinion) throw error;
+      return undefined;
     }
-    setResult(check);
+  }
+
+  const action = useAction(async () => {
+    const opinion = await requestOpinion();
+    const nextInput = createCheckInput(query, context, opinion);
+    const check = createFoodCheck(nextInput, context, toLocalDateTime(clock.now()));
+    if (!check) throw new DisplayableError('The food query has no rating', UNRATED_MESSAGE);
+    setInput(nextInput);
     await store.create('foodCheck', check);
+    setIsSaved(true);
   });
 
-  return { ...action, result };
+  useEffect(() => {
+    if (hasStartedRef.current) return;
+    hasStartedRef.current = true;
+    action.run();
+  }, [action]);
+
+  return { ...action, input, isSaved };
 }

@@ -1,69 +1,80 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
-import Banner from '../../components/Banner';
-import BulletList from '../../components/BulletList';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Disclaimer from '../../components/Disclaimer';
-import EmptyState from '../../components/EmptyState';
-import SearchField from '../../components/Form/SearchField';
-import ListRow from '../../components/ListRow';
-import RatingBadge from '../../components/RatingBadge';
-import ListScreen from '../../components/Screen/ListScreen';
+import Chip from '../../components/Chip';
+import CheckRow from '../../components/Food/CheckRow';
+import FoodSearch from '../../components/Food/FoodSearch';
+import QueryChips from '../../components/Food/QueryChips';
+import RecheckOffer from '../../components/Food/RecheckOffer';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen/Screen';
 import SectionHeading from '../../components/SectionHeading';
-import SyncMark from '../../components/SyncMark';
-import { formatRelativeDateTime } from '../../helpers/format.helper';
-import { useFoodCheck } from '../../hooks/food/useFoodCheck';
-import { useToday } from '../../hooks/useClock';
-import { usePagedRecords } from '../../hooks/useRecords';
+import Stack from '../../components/Stack';
+import TileGrid, { type Tile } from '../../components/TileGrid';
+import { FOOD_GROUP_OPTIONS } from '../../constants/foodOptions';
+import { useFoodContext } from '../../hooks/food/useFoodContext';
+import { useRecentChecks } from '../../hooks/food/useRecentChecks';
+import { useRecords } from '../../hooks/useRecords';
+
+const VISIBLE_RECENT_COUNT = 3;
+const EXAMPLE_QUERIES = ['chicken korma, rice, no naan', 'peeled apple', 'oat latte'];
+const TILES: (Tile & { route: 'MyFoods' | 'FoodHistory' })[] = [
+  { route: 'MyFoods', title: 'My foods', description: 'What suits you', icon: 'heart-pulse' },
+  { route: 'FoodHistory', title: 'History', description: 'All your checks', icon: 'history' },
+];
 
 export default function FoodScreen(): ReactElement {
-  const today = useToday();
-  const [text, setText] = useState('');
-  const { run, result, isPending, error } = useFoodCheck();
+  const navigation = useNavigation();
+  const context = useFoodContext().data;
+  const recentChecks = useRecentChecks();
+  const favourites =
+    useRecords('foodFavourite')
+      .data?.map(({ data }) => data.query)
+      .sort() ?? [];
   return (
-    <ListScreen
-      title="Food check"
-      query={usePagedRecords('foodCheck')}
-      emptyState={
-        <EmptyState
-          icon="history"
-          title="No checks yet"
-          hint="Foods that you check are kept here."
-        />
-      }
-      renderItem={({ data, syncState }) => (
-        <Card variant="rows" testID="food-history-entry">
-          <ListRow
-            title={data.query}
-            subtitle={formatRelativeDateTime(data.at, today)}
-            trailing={<RatingBadge rating={data.rating} />}
-          >
-            <SyncMark syncState={syncState} />
-          </ListRow>
-        </Card>
+    <Screen title="Food check" canPullToSync>
+      <FoodSearch />
+      <RecheckOffer checks={recentChecks.data ?? []} />
+      {favourites.length > 0 && (
+        <>
+          <SectionHeading title="Favourites" />
+          <QueryChips queries={favourites} icon="heart" />
+        </>
       )}
-    >
-      <SearchField
-        label="Food or meal"
-        placeholder="What would you like to eat?"
-        value={text}
-        onChange={setText}
-        onSubmitEditing={() => run(text)}
-      />
-      <Button label="Check" isLoading={isPending} onPress={() => run(text)} />
-      <Banner tone="danger" message={error} />
-      {result && (
-        <Card title={result.query} testID="food-result">
-          <RatingBadge rating={result.rating} isLarge />
-          {result.source === 'offlineEstimate' && <Badge label="offline estimate" />}
-          <BulletList items={result.reasons} />
-          <AppText color="muted">{result.tip}</AppText>
-          <Disclaimer />
-        </Card>
-      )}
-      <SectionHeading title="History" />
-    </ListScreen>
+      <QueryView query={recentChecks}>
+        {checks =>
+          checks.length === 0 ? (
+            <Card title="Type it as you'd say it" icon="lightbulb-on-outline" gap="sm">
+              <AppText color="muted">
+                Each rating follows your status, diet, allergies and medicines, even with no signal.
+                Try one:
+              </AppText>
+              <QueryChips queries={EXAMPLE_QUERIES} icon="magnify" />
+            </Card>
+          ) : (
+            <>
+              <SectionHeading title="Recent" />
+              {context &&
+                checks
+                  .slice(0, VISIBLE_RECENT_COUNT)
+                  .map(check => <CheckRow key={check.id} check={check} context={context} />)}
+            </>
+          )
+        }
+      </QueryView>
+      <TileGrid tiles={TILES} onPress={({ route }) => navigation.navigate(route)} />
+      <SectionHeading title="Find something gentle" />
+      <Stack row wrap gap="none">
+        {FOOD_GROUP_OPTIONS.map(({ value, label, icon }) => (
+          <Chip
+            key={value}
+            label={label}
+            icon={icon}
+            onPress={() => navigation.navigate('FoodBrowse', { group: value })}
+          />
+        ))}
+      </Stack>
+    </Screen>
   );
 }

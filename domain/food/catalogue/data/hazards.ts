@@ -1,0 +1,18 @@
+import type { CatalogueSection } from '../food.type';
+
+// prettier-ignore
+export const HAZARDS: CatalogueSection[] = [
+  { portion: 'none', swaps: 'water', tags: ['toxic'], ingredients: [
+    ['poisonous mushroom|death cap|death cap mushroom|destroying angel|fly agaric|toadstool|amanita|false morel'],
+    ['poisonous plant|deadly nightshade|hemlock|foxglove|oleander|buttercup|daffodil|yew berries|holly berries|mistletoe|castor beans|horse chestnut|conker'],
+    ['rhubarb leaves|tomato leaves|potato leaves'],
+    ['green potato|sprouted potato|potato sprouts'],
+    ['fruit kernels|apricot kernels|apricot seeds|cherry pits|cherry stones|peach pits|apple seeds'],
+    ['bitter almonds', 'treeNut'],
+    ['raw kidney beans|uncooked kidney beans|undercooked kidney beans|raw red kidney beans'],
+    ['raw cassava'],
+    ['raw elderberries'],
+    ['pufferfish|puffer fish|fugu'],
+    ['household chemical|bleach|antifreeze|detergent|tide pod|drain cleaner|poison|rat poison|weed killer|motor oil|engine oil|petrol|gasoline|rubbing alcohol|isopropyl alcohol|methanol|white spirit|hand sanitizer|hand sanitiser|battery'],
+  ] },
+];

@@ -1,0 +1,44 @@
+import type { CatalogueSection } from '../food.type';
+
+// prettier-ignore
+export const NUTS: CatalogueSection[] = [
+  { portion: 'a small handful (30 g)', swaps: 'peanut butter, rice cakes, banana, pretzels, cheddar', tags: ['hardPieces'], ingredients: [
+    ['peanuts|groundnuts|monkey nuts|moongphali|pea nuts', 'peanut'],
+    ['almonds|badam', 'treeNut', 'gos', 'low:10 nuts'],
+    ['cashews|cashew nuts|kaju', 'treeNut', 'gos', 'fructans'],
+    ['walnuts|akhrot', 'treeNut'],
+    ['pecans|pecan nuts', 'treeNut', 'fatty'],
+    ['hazelnuts|filberts|hazel nuts', 'treeNut', 'gos', 'low:10 nuts'],
+    ['pistachios|pistachio nuts|pista', 'treeNut', 'gos', 'fructans'],
+    ['macadamias|macadamia nuts', 'treeNut', 'fatty'],
+    ['Brazil nuts', 'treeNut'],
+    ['pine nuts', 'treeNut'],
+    ['tiger nuts'],
+    ['chestnuts', 'may:treeNut'],
+    ['coconut|desiccated coconut|nariyal'],
+    ['sesame seeds|sesame|til', 'sesame'],
+    ['sunflower seeds|sunflower|sunflower kernels'],
+    ['pumpkin seeds|pepitas|melon seeds'],
+    ['chia seeds|chia'],
+    ['flaxseed|flax|flax seeds|linseed'],
+    ['hemp seeds|hemp|hemp hearts'],
+    ['poppy seeds'],
+  ], dishes: [
+    ['mixed nuts|nuts|tree nuts|nut mix', 'peanuts, almonds, cashews, walnuts'],
+    ['mixed seeds|seeds', 'sunflower seeds, pumpkin seeds, flaxseed, ?sesame seeds'],
+    ['trail mix', 'mixed nuts, raisins, ?chocolate, ?mixed seeds'],
+  ] },
+  { portion: 'a tablespoon', swaps: 'peanut butter, sunflower butter, cream cheese, seedless jam, maple syrup', dishes: [
+    ['peanut butter|pb|smooth peanut butter|creamy peanut butter|pb2|peanut powder', 'strained:peanuts'],
+    ['crunchy peanut butter|chunky peanut butter', 'peanuts'],
+    ['almond butter|creamy almond butter', 'strained:almonds'],
+    ['cashew butter', 'strained:cashews'],
+    ['nut butter', 'strained:almonds, strained:peanuts'],
+    ['sunflower butter|sunbutter|sunflower seed butter|sun butter', 'strained:sunflower seeds'],
+    ['tahini|sesame paste', 'strained:sesame seeds'],
+    ['ground almonds|almond flour|almond meal', 'ground:almonds'],
+    ['chocolate hazelnut spread|nutella|hazelnut spread', 'strained:hazelnuts, chocolate'],
+    ['coconut milk|coconut cream', 'strained:coconut', 'fatty', 'sorbitol', 'low:a quarter of a cup'],
+    ['coconut flour', 'ground:coconut', 'fructans'],
+  ] },
+];

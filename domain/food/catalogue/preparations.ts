@@ -1,0 +1,93 @@
+import type { FoodAttribute } from './food.type';
+
+export interface Preparation {
+  /** Phrases separated by `|`; the first is displayed. */
+  names: string;
+  removes?: FoodAttribute[];
+  /** Limits `removes` to the ingredients that have one of these attributes. */
+  removesFrom?: FoodAttribute[];
+  /** Added to the food as a whole. */
+  adds?: FoodAttribute[];
+  /** Adds the value to each ingredient that has the key. */
+  derives?: Partial<Record<FoodAttribute, FoodAttribute>>;
+  /**
+   * `ingredient` has no effect on a mixed dish: "grilled chicken salad" still has raw lettuce.
+   * `phrase` covers all adjacent foods: "vegan chicken burger".
+   */
+  scope?: 'ingredient' | 'phrase';
+}
+
+// prettier-ignore
+const UNCOOKED: FoodAttribute[] = ['raw', 'oftenRaw', 'rawAnimal', 'rawFish', 'undercooked'];
+// prettier-ignore
+const TEXTURES: FoodAttribute[] = [
+  'raw', 'oftenRaw', 'skin', 'pith', 'chewy', 'fibrous', 'tenderFibre', 'stringy', 'hardPieces', 'hulls',
+  'driedFruit', 'gristle', 'wholegrain', 'pulse',
+];
+// prettier-ignore
+const MEAT_AND_FISH: FoodAttribute[] = [
+  'meat', 'poultry', 'redMeat', 'processedMeat', 'gristle', 'fish', 'crustacean', 'mollusc', 'rawFish',
+];
+
+// prettier-ignore
+export const PREPARATIONS = {
+  raw: {
+    names: 'raw|uncooked|undercooked|not cooked|half cooked',
+    derives: {
+      vegetable: 'raw', poultry: 'highInfectionRisk', milk: 'highInfectionRisk', meat: 'rawAnimal', egg: 'rawAnimal',
+      fish: 'rawFish', crustacean: 'rawAnimal', mollusc: 'rawAnimal', undercooked: 'listeria',
+    },
+  },
+  rare: { names: 'rare|medium rare|blue rare|pink', derives: { redMeat: 'rawAnimal', poultry: 'highInfectionRisk', fish: 'rawFish' } },
+  runny: { names: 'runny|over easy|over medium|sunny side up|soft boiled', derives: { egg: 'undercooked' } },
+  unpasteurised: { names: 'unpasteurised|unpasteurized|not pasteurised|not pasteurized', adds: ['highInfectionRisk'] },
+  spoiled: { names: 'spoiled|spoilt|mouldy|moldy|rotten|rancid|expired|gone off|out of date', adds: ['highInfectionRisk'] },
+  tough: { names: 'tough|gristly|gristle|sinewy|chewy', derives: { meat: 'gristle' } },
+  curried: { names: 'curried', adds: ['mildSpice', 'fructans', 'substitutes'] },
+  smoked: { names: 'smoked|cured|cold smoked', derives: { fish: 'undercooked', redMeat: 'processedMeat' } },
+  pickled: { names: 'pickled|fermented', derives: { vegetable: 'raw' } },
+  cooked: {
+    names: 'cooked|boiled|steamed|grilled|baked|roasted|roast|poached|braised|sauteed|saute|broiled|microwaved|rotisserie|air fried|hard boiled|scrambled|well done|wilted|chargrilled',
+    removes: UNCOOKED, scope: 'ingredient',
+  },
+  wellCooked: { names: 'well-cooked|soft cooked|slow cooked|overcooked|stewed|cooked until soft', removes: [...UNCOOKED, 'fibrous', 'gristle'], derives: { fibrous: 'tenderFibre' }, scope: 'ingredient' },
+  canned: { names: 'canned|tinned', removes: [...UNCOOKED, 'skin'], scope: 'ingredient' },
+  peeled: { names: 'peeled|skinless|skinned|no skin|without skin|without the skin|skin off|skin removed|no peel|without peel', removes: ['skin'], scope: 'ingredient' },
+  unpeeled: { names: 'skin-on|unpeeled|not peeled|with skin|with the skin|with skin on|with the skin on|with peel|with the peel|skin|peel', derives: { vegetable: 'skin', poultry: 'fatty' } },
+  mashed: { names: 'mashed|smashed', removes: ['oftenRaw', 'fibrous', 'pulse'], derives: { fibrous: 'tenderFibre', pulse: 'tenderFibre' }, scope: 'ingredient' },
+  ground: { names: 'ground|minced|milled|powdered|powder', removes: ['hardPieces', 'gristle'], derives: { hardPieces: 'softFibre' }, scope: 'ingredient' },
+  blended: {
+    names: 'blended|pureed|puree|liquidised|blitzed|smooth', removes: TEXTURES,
+    derives: { wholegrain: 'softFibre', pulse: 'softFibre', fibrous: 'softFibre', stringy: 'tenderFibre', hulls: 'tenderFibre', hardPieces: 'tenderFibre', driedFruit: 'tenderFibre' },
+  },
+  strained: { names: 'strained|sieved|juiced', removes: [...TEXTURES, 'pips'] },
+  dried: { names: 'dried|dehydrated|freeze dried', derives: { skin: 'driedFruit', pips: 'driedFruit', pith: 'driedFruit' }, adds: ['tenderFibre'] },
+  crunchy: { names: 'crunchy|chunky', derives: { peanut: 'hardPieces', treeNut: 'hardPieces', vegetable: 'tenderFibre', oftenRaw: 'raw' } },
+  wholegrain: { names: 'wholegrain|whole grain|whole wheat|wholemeal|whole meal|multi grain|high fibre|high fiber|sprouted', adds: ['wholegrain'] },
+  seeded: { names: 'seeded|granary|seedy', adds: ['hardPieces', 'substitutes'] },
+  fried: { names: 'fried|deep fried|crispy|fry', adds: ['deepFried'] },
+  panFried: { names: 'pan-fried|stir fried|shallow fried|greasy|oily|fatty', adds: ['fatty'] },
+  battered: { names: 'battered|breaded|crumbed|beer battered', adds: ['deepFried', 'wheat', 'gluten', 'substitutes'] },
+  creamy: { names: 'creamy|creamed|cheesy|buttery|milky', adds: ['milk', 'lactose', 'fatty'] },
+  loaded: { names: 'loaded|smothered', adds: ['milk', 'lactose', 'fatty', 'unspecified'] },
+  marinated: { names: 'marinated|glazed|crusted|dressed', adds: ['substitutes'] },
+  barbecued: { names: 'BBQ|barbecue|barbeque|barbecued', adds: ['substitutes'] },
+  stuffed: { names: 'stuffed|filled', adds: ['unspecified'] },
+  fresh: { names: 'fresh|grated|shredded', derives: { oftenRaw: 'raw' } },
+  spicy: { names: 'spicy|extra hot|very hot|fiery|cajun|jerk|buffalo|szechuan|sichuan|schezwan|hunan|peri peri|piri piri|blackened|chipotle|flamin hot|diablo', adds: ['hotSpice'] },
+  hot: { names: 'hot', derives: { mildSpice: 'hotSpice' } },
+  mild: { names: 'mild|not spicy|non spicy|not hot|not too spicy', removes: ['hotSpice'], derives: { hotSpice: 'mildSpice' } },
+  sweetened: { names: 'sweetened|candied|frosted|sugary', adds: ['sugary'] },
+  sugarFree: { names: 'sugar-free|sugarless|diabetic', removes: ['sugary'], adds: ['addedPolyols'] },
+  fizzy: { names: 'fizzy|sparkling|carbonated', adds: ['fizz'] },
+  decaf: { names: 'decaf|decaffeinated|caffeine free|decaff', removes: ['caffeine'] },
+  alcoholic: { names: 'alcoholic|spiked|boozy', adds: ['alcohol'] },
+  alcoholFree: { names: 'alcohol-free|non alcoholic|zero alcohol|virgin', removes: ['alcohol'], derives: { alcohol: 'traceAlcohol' } },
+  lactoseFree: { names: 'lactose-free|no lactose|without lactose|low lactose', removes: ['lactose'] },
+  dairyFree: { names: 'dairy-free|non dairy|no dairy|without dairy', removes: ['milk', 'lactose'], adds: ['substitutes'], scope: 'phrase' },
+  glutenFree: { names: 'gluten-free|gf|no gluten|without gluten|wheat free|flourless|grain free', removes: ['gluten', 'wheat', 'fructans'], removesFrom: ['gluten'], scope: 'phrase' },
+  nutFree: { names: 'nut-free|no nuts|without nuts|hold the nuts', removes: ['treeNut', 'peanut', 'hardPieces'], removesFrom: ['treeNut', 'peanut'] },
+  eggFree: { names: 'egg-free|eggless', removes: ['egg'] },
+  vegetarian: { names: 'vegetarian|meatless|meat free|no meat|without meat', removes: MEAT_AND_FISH, adds: ['substitutes'], scope: 'phrase' },
+  vegan: { names: 'vegan|plant based', removes: [...MEAT_AND_FISH, 'milk', 'lactose', 'egg'], adds: ['substitutes'], scope: 'phrase' },
+} satisfies Record<string, Preparation>;

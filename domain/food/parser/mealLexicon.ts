@@ -1,0 +1,51 @@
+import type { NamedFood } from '../catalogue/food.type';
+import { getFoodsByPhrase } from '../catalogue/foods';
+import { PREPARATIONS, type Preparation } from '../catalogue/preparations';
+import { createLazyValue } from '../lazyValue';
+import {
+  ALTERNATIVES,
+  CONJUNCTIONS,
+  FILLERS,
+  NEGATIONS,
+  NON_FOOD_WORDS,
+  PREPOSITIONS,
+  QUALIFIERS,
+} from './grammar';
+import { Lexicon, toLexiconEntries } from './lexicon';
+
+export type Separator = 'comma' | 'and' | 'or' | 'with' | 'negation';
+
+export type MealTerm =
+  | ({ kind: 'food' } & NamedFood)
+  | { kind: 'preparation'; preparation: Preparation }
+  | { kind: 'separator'; separator: Separator }
+  | { kind: 'filler' | 'qualifier' | 'freeSuffix' | 'nonFood' };
+
+function toSeparatorEntries(phrases: string, separator: Separator): [string, MealTerm][] {
+  return toLexiconEntries<MealTerm>(phrases, { kind: 'separator', separator });
+}
+
+export const getMealLexicon = createLazyValue(
+  () =>
+    new Lexicon<MealTerm>(
+      [
+        ...toLexiconEntries<MealTerm>(FILLERS, { kind: 'filler' }),
+        ...toLexiconEntries<MealTerm>(QUALIFIERS, { kind: 'qualifier' }),
+        ...toLexiconEntries<MealTerm>(NON_FOOD_WORDS, { kind: 'nonFood' }),
+        ...toLexiconEntries<MealTerm>('free', { kind: 'freeSuffix' }),
+        ...toSeparatorEntries(',', 'comma'),
+        ...toSeparatorEntries(CONJUNCTIONS, 'and'),
+        ...toSeparatorEntries(ALTERNATIVES, 'or'),
+        ...toSeparatorEntries(PREPOSITIONS, 'with'),
+        ...toSeparatorEntries(NEGATIONS, 'negation'),
+        ...Object.values<Preparation>(PREPARATIONS).flatMap(preparation =>
+          toLexiconEntries<MealTerm>(preparation.names, { kind: 'preparation', preparation }),
+        ),
+        ...[...getFoodsByPhrase()].map(([key, namedFood]): [string, MealTerm] => [
+          key,
+          { kind: 'food', ...namedFood },
+        ]),
+      ],
+      ({ kind }) => kind === 'filler' || kind === 'qualifier' || kind === 'separator',
+    ),
+);

@@ -1,0 +1,85 @@
+import type { Food } from '../catalogue/food.type';
+import {
+  combineAdjacentItems,
+  createMealItem,
+  excludeIngredient,
+  hasIngredient,
+  isMilk,
+  prepareItem,
+  replaceDefault,
+  type MealItem,
+} from './mealItem';
+import { readPhrases, type FoodMention, type Phrase } from './phrases';
+
+export interface ParsedMeal {
+  items: MealItem[];
+  /** Names of the foods that the text leaves out. */
+  excluded: string[];
+  unrecognised: string[];
+  corrections: { typed: string; name: string }[];
+}
+
+function createItems(mentions: FoodMention[]): MealItem[] {
+  const items = mentions.map(({ food, name, preparations }) => {
+    const item = createMealItem(food, name);
+    for (const preparation of new Set(preparations)) prepareItem(item, preparation);
+    return item;
+  });
+  items.slice(1).forEach((item, index) => combineAdjacentItems(items[index], item));
+  return items;
+}
+
+/** "No onion and garlic" continues an exclusion; "no onion and a beer" adds a drink. */
+function isExclusion(phrase: Phrase, followsExclusion: boolean, dish: MealItem[]): boolean {
+  const [mention] = phrase.mentions;
+  if (!mention || phrase.unknownWords.length > 0 || phrase.hasLeadingFiller) return false;
+  const isIngredient = dish.some(item => hasIngredient(item, mention.food));
+  if (phrase.separator === 'negation') return isIngredient || mention.preparations.length === 0;
+  return (
+    followsExclusion && (phrase.separator === 'or' || (phrase.separator === 'and' && isIngredient))
+  );
+}
+
+/** Applies "apple, peeled" to the apple. "Not fried" and "fried <unknown>" describe nothing. */
+function applyTrailingPreparations(phrase: Phrase, item: MealItem | undefined): void {
+  if (!item || phrase.separator === 'negation') return;
+  if (phrase.mentions.length === 0 && phrase.unknownWords.length > 0) return;
+  for (const preparation of new Set(phrase.trailingPreparations)) prepareItem(item, preparation);
+}
+
+/** An exclusion changes only the dish beside it, and never removes a food that was typed itself. */
+export function parseMeal(text: string): ParsedMeal {
+  const meal: ParsedMeal = { items: [], excluded: [], unrecognised: [], corrections: [] };
+  let dish: MealItem[] = [];
+  let followsExclusion = false;
+  let followsFood = false;
+
+  function excludeFood(food: Food, items: MealItem[]): void {
+    meal.excluded.push(food.name);
+    for (const item of items) excludeIngredient(item, food);
+  }
+
+  for (const phrase of readPhrases(text)) {
+    const isExcluding = isExclusion(phrase, followsExclusion, dish);
+    const items = createItems(phrase.mentions.slice(isExcluding ? 1 : 0));
+    // "Burger no onion fries" changes the burger, and "curry, no onion pizza" the pizza.
+    if (isExcluding)
+      excludeFood(phrase.mentions[0].food, followsFood || items.length === 0 ? dish : items);
+    if (phrase.separator === 'with' && items.length > 0 && isMilk(items[0].food)) {
+      for (const item of dish) replaceDefault(item, items[0].food);
+    }
+    if (items.length > 0) dish = phrase.separator === 'with' ? [...dish, ...items] : items;
+    for (const food of phrase.absentFoods) excludeFood(food, items.length > 0 ? items : dish);
+    applyTrailingPreparations(phrase, dish[dish.length - 1]);
+    followsExclusion = isExcluding;
+    followsFood = phrase.mentions.length > 0;
+    for (const item of items) item.isUncertain = phrase.unknownWords.length > 0;
+
+    meal.items.push(...items);
+    if (phrase.unknownWords.length > 0) meal.unrecognised.push(phrase.unknownWords.join(' '));
+    for (const { token, name } of phrase.mentions) {
+      if (token.isCorrected) meal.corrections.push({ typed: token.text, name });
+    }
+  }
+  return meal;
+}

@@ -1,0 +1,78 @@
+import type { Food, NamedFood } from '../catalogue/food.type';
+import type { Preparation } from '../catalogue/preparations';
+import { ARTICLES } from './grammar';
+import type { Token } from './lexicon';
+import { getMealLexicon, type MealTerm, type Separator } from './mealLexicon';
+
+export interface FoodMention extends NamedFood {
+  token: Token<MealTerm>;
+  preparations: Preparation[];
+}
+
+/** The words between two separators, such as "2 grilled chicken tacos". */
+export interface Phrase {
+  /** The separator before the phrase. */
+  separator: Separator;
+  mentions: FoodMention[];
+  /** Foods followed by "free", as in "onion-free gravy". */
+  absentFoods: Food[];
+  /** Preparations that no food follows, as in "apple, peeled". */
+  trailingPreparations: Preparation[];
+  unknownWords: string[];
+  /** True when a quantity or other filler precedes the first food. */
+  hasLeadingFiller: boolean;
+}
+
+function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
+  const foodIndex = tokens.findIndex(({ term }) => term?.kind === 'food');
+  const hasLeadingFiller = tokens.some(
+    ({ term, text }, index) =>
+      index < foodIndex && term?.kind === 'filler' && !ARTICLES.includes(text),
+  );
+  const phrase: Phrase = {
+    separator,
+    mentions: [],
+    absentFoods: [],
+    trailingPreparations: [],
+    unknownWords: [],
+    hasLeadingFiller,
+  };
+  if (tokens.some(({ term }) => term?.kind === 'nonFood'))
+    return { ...phrase, unknownWords: tokens.map(({ text }) => text) };
+
+  for (const [index, token] of tokens.entries()) {
+    const { term } = token;
+    if (!term || (term.kind === 'qualifier' && foodIndex === -1)) {
+      phrase.unknownWords.push(token.text);
+      // The pending preparations may describe the unknown food, so only the stricter ones are kept.
+      phrase.trailingPreparations = phrase.trailingPreparations.filter(({ removes }) => !removes);
+    } else if (term.kind === 'preparation') {
+      phrase.trailingPreparations.push(term.preparation);
+    } else if (term.kind === 'food' && tokens[index + 1]?.term?.kind === 'freeSuffix') {
+      phrase.absentFoods.push(term.food);
+    } else if (term.kind === 'food') {
+      const previousPreparations = phrase.mentions[phrase.mentions.length - 1]?.preparations ?? [];
+      const inherited = previousPreparations.filter(({ scope }) => scope === 'phrase');
+      phrase.mentions.push({
+        food: term.food,
+        name: term.name,
+        token,
+        preparations: [...inherited, ...phrase.trailingPreparations],
+      });
+      phrase.trailingPreparations = [];
+    }
+  }
+  return phrase;
+}
+
+export function readPhrases(text: string): Phrase[] {
+  const groups: { separator: Separator; tokens: Token<MealTerm>[] }[] = [
+    { separator: 'comma', tokens: [] },
+  ];
+  for (const token of getMealLexicon().tokeniseText(text)) {
+    if (token.term?.kind === 'separator')
+      groups.push({ separator: token.term.separator, tokens: [] });
+    else groups[groups.length - 1].tokens.push(token);
+  }
+  return groups.map(({ separator, tokens }) => readPhrase(separator, tokens));
+}

@@ -1,0 +1,102 @@
+import { GUIDANCE } from './guidance';
+import type { FoodRule } from './rule.type';
+
+/** Medicine interactions and infection risks. My foods never eases these. */
+export const SAFETY_RULES: FoodRule[] = [
+  {
+    attributes: ['toxic'],
+    ratings: { always: 'avoid' },
+    reason: 'this is poisonous. If any was swallowed, get emergency advice now.',
+    guidance: GUIDANCE.practice,
+  },
+  {
+    attributes: ['grapefruit'],
+    ratings: { grapefruitSensitive: 'avoid', tofacitinib: 'caution' },
+    reason: 'grapefruit and its relatives can raise the level of your medicine in the blood.',
+    guidance: GUIDANCE.medicine,
+  },
+  {
+    attributes: ['grapefruit'],
+    ratings: { unidentifiedMedicine: 'caution' },
+    reason: "this affects many medicines, and you take one that we don't know. Ask a pharmacist.",
+    guidance: GUIDANCE.practice,
+  },
+  {
+    attributes: ['alcohol'],
+    ratings: { alcoholReactive: 'avoid' },
+    reason: 'alcohol can make you very sick with your antibiotic, and for three days after it.',
+    guidance: GUIDANCE.medicine,
+  },
+  {
+    attributes: ['traceAlcohol'],
+    ratings: { alcoholReactive: 'caution' },
+    reason: 'this can hold a little alcohol, which reacts with your antibiotic.',
+    guidance: GUIDANCE.medicine,
+  },
+  {
+    attributes: ['alcohol'],
+    ratings: { methotrexate: 'caution' },
+    reason: 'alcohol and your medicine both strain the liver. Ask your team about a limit.',
+    guidance: GUIDANCE.medicine,
+  },
+  {
+    attributes: ['calcium'],
+    ratings: { ciprofloxacin: 'caution' },
+    reason:
+      'calcium taken at the same time stops your antibiotic being absorbed. Its leaflet says how long to leave.',
+    guidance: GUIDANCE.medicine,
+  },
+  {
+    attributes: ['stJohnsWort'],
+    ratings: { always: 'caution', grapefruitSensitive: 'avoid', tofacitinib: 'avoid' },
+    reason: 'this herb weakens many medicines. Ask a pharmacist first.',
+    guidance: GUIDANCE.medicine,
+  },
+  {
+    attributes: ['tyramine'],
+    ratings: { ozanimod: 'caution' },
+    reason:
+      'aged and fermented foods hold tyramine, which may raise blood pressure with your medicine.',
+    guidance: GUIDANCE.medicine,
+  },
+  {
+    attributes: ['highInfectionRisk'],
+    ratings: { always: 'avoid' },
+    reason: 'a high risk of food poisoning, which can set off a flare.',
+    guidance: GUIDANCE.ioibd,
+  },
+  {
+    attributes: ['rawAnimal', 'rawFish', 'listeria'],
+    ratings: { immunosuppressant: 'avoid' },
+    reason: 'this can carry infections that are harder to fight on your medicine.',
+    guidance: GUIDANCE.infection,
+    gentlerTip: 'Choose a version that is cooked until steaming hot.',
+  },
+  {
+    attributes: ['undercooked'],
+    ratings: { immunosuppressant: 'caution' },
+    reason: 'not always fully cooked or pasteurised, which matters on your medicine.',
+    guidance: GUIDANCE.infection,
+    gentlerTip: 'Check that it is pasteurised or cooked right through.',
+  },
+  {
+    attributes: ['rawAnimal'],
+    ratings: { always: 'caution' },
+    reason: 'raw or rare animal food can carry gut infections.',
+    guidance: GUIDANCE.practice,
+    gentlerTip: 'Have it cooked right through.',
+  },
+  {
+    attributes: ['rawFish'],
+    ratings: { flare: 'caution' },
+    reason: 'raw fish can carry gut infections, which hit harder in a flare.',
+    guidance: GUIDANCE.practice,
+    gentlerTip: 'Choose cooked fish for now.',
+  },
+  {
+    attributes: ['unspecified', 'substitutes'],
+    ratings: { foodAllergy: 'caution' },
+    reason: 'recipes differ a lot, so check the label or ask about your allergy.',
+    guidance: GUIDANCE.allergen,
+  },
+];

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import type { FoodContext } from '../../../domain/food';
+import { estimateCheck, isCheckOutdated, type CheckInput } from '../../../domain/food/storedCheck';
+import { useFoodCheck } from '../../hooks/food/useFoodCheck';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Button from '../Button';
+import Card from '../Card';
+import AdviceCards from './AdviceCards';
+import IngredientsCard from './IngredientsCard';
+import QueryChips from './QueryChips';
+import RatingCard from './RatingCard';
+import StatusRatingsCard from './StatusRatingsCard';
+import VerdictCard from './VerdictCard';
+
+interface Props {
+  query: string;
+  savedCheck?: CheckInput;
+  context: FoodContext;
+}
+
+export default function CheckResult({ query, savedCheck, context }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { input, isPending, isSaved, error, run } = useFoodCheck(query, context, savedCheck);
+  const estimate = useMemo(() => estimateCheck(input, context), [input, context]);
+  const isRated = estimate.rating !== 'unknown';
+  return (
+    <>
+      <Banner tone="danger" message={error}>
+        <Button label="Try again" variant="neutral" onPress={run} />
+      </Banner>
+      <RatingCard
+        input={input}
+        estimate={estimate}
+        isPending={isPending}
+        isUnsaved={!isSaved && error !== undefined}
+      />
+      {isCheckOutdated(input, context) && (
+        <Banner message="Your status, profile or medicines have changed since this check. The rating above is worked out for today.">
+          <Button label="Check again" isLoading={isPending} onPress={run} />
+        </Banner>
+      )}
+      {estimate.unclearAllergies.length > 0 && (
+        <Banner
+          tone="caution"
+          message="Nothing can be rated safe until each allergy in your profile names a food or a medicine."
+        >
+          <Button
+            label="Clarify my allergies"
+            variant="neutral"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        </Banner>
+      )}
+      <AdviceCards estimate={estimate} context={context} />
+      <IngredientsCard estimate={estimate} />
+      {!isRated && estimate.recognised.length > 0 && (
+        <Card title="Did you mean" icon="magnify" gap="sm">
+          <QueryChips queries={estimate.recognised} icon="magnify" />
+        </Card>
+      )}
+      {isRated && <StatusRatingsCard input={input} context={context} />}
+      {isRated && <VerdictCard estimate={estimate} context={context} />}
+      {isRated && estimate.guidance.length > 0 && (
+        <AppText
+          variant="caption"
+          color="muted"
+        >{`Based on: ${estimate.guidance.join('. ')}.`}</AppText>
+      )}
+    </>
+  );
+}
