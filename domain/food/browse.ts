@@ -1,6 +1,6 @@
 import { compareStrings } from '../collections';
 import type { FoodRating } from '../records/kinds/food';
-import type { Food, FoodGroup } from './catalogue/food.type';
+import type { FoodGroup } from './catalogue/food.type';
 import { getFood, listFoods } from './catalogue/foods';
 import type { FoodContext, FoodEstimate } from './estimate.type';
 import { estimateFood, listUnclearAllergyFindings } from './estimateFood';

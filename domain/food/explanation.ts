@@ -22,7 +22,13 @@ export type DescribedFinding = Finding & { subject?: string };
 export function describeFindings({ item, findings }: CheckedItem): DescribedFinding[] {
   const isMixed = isMixedDish(item.components);
   const label = getItemLabel(item);
-  return findings.map(finding => {
+  const certainReasons = findings
+    .filter(({ component }) => !component?.isOptional)
+    .map(({ reason }) => reason);
+  const distinctFindings = findings.filter(
+    ({ component, reason }) => !component?.isOptional || !certainReasons.includes(reason),
+  );
+  return distinctFindings.map(finding => {
     const { component } = finding;
     const ingredient = component?.path[1];
     if (!component || !ingredient || !isMixed) return { ...finding, subject: label };

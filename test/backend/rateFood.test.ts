@@ -79,10 +79,10 @@ test.each([
   ['malformed', { content: 'It is safe!' }, 'data-loss'],
   ['incomplete', { content: { rating: 'safe' } }, 'data-loss'],
   ['truncated', { content: SAFE_REPLY, finishReason: 'length' }, 'data-loss'],
-  ['not-a-food', { content: { ...SAFE_REPLY, rating: 'unknown' } }, 'data-loss'],
+  ['about no food', { content: { ...SAFE_REPLY, rating: 'unknown' } }, 'data-loss'],
   ['refused', { refusal: 'No.' }, 'failed-precondition'],
-  ['failed', { httpStatus: 500 }, 'unavailable'],
-])('rejects a %s reply', async (_description, script, code) => {
+  ['an HTTP error', { httpStatus: 500 }, 'unavailable'],
+])('rejects a reply that is %s', async (_description, script, code) => {
   await expect(rateWithScript('zorblax', script)).rejects.toMatchObject({ code });
 });
 

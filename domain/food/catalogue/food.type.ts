@@ -22,7 +22,7 @@ export type FoodAttribute =
   // Origin
   | 'vegetable' | 'meat' | 'poultry' | 'redMeat' | 'processedMeat'
   // Infection risk
-  | 'toxic' | 'highInfectionRisk' | 'rawAnimal' | 'rawFish' | 'listeria' | 'undercooked'
+  | 'toxic' | 'highInfectionRisk' | 'rawAnimal' | 'rawFish' | 'rawStarch' | 'listeria' | 'undercooked'
   // Medicine interactions
   | 'grapefruit' | 'calcium' | 'stJohnsWort' | 'tyramine'
   // The name does not determine the ingredients

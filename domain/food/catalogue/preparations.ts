@@ -36,6 +36,7 @@ export const PREPARATIONS = {
     derives: {
       vegetable: 'raw', poultry: 'highInfectionRisk', milk: 'highInfectionRisk', meat: 'rawAnimal', egg: 'rawAnimal',
       fish: 'rawFish', crustacean: 'rawAnimal', mollusc: 'rawAnimal', undercooked: 'listeria',
+      pulse: 'rawStarch', wheat: 'rawStarch',
     },
   },
   rare: { names: 'rare|medium rare|blue rare|pink', derives: { redMeat: 'rawAnimal', poultry: 'highInfectionRisk', fish: 'rawFish' } },
@@ -53,7 +54,7 @@ export const PREPARATIONS = {
   wellCooked: { names: 'well-cooked|soft cooked|slow cooked|overcooked|stewed|cooked until soft', removes: [...UNCOOKED, 'fibrous', 'gristle'], derives: { fibrous: 'tenderFibre' }, scope: 'ingredient' },
   canned: { names: 'canned|tinned', removes: [...UNCOOKED, 'skin'], scope: 'ingredient' },
   peeled: { names: 'peeled|skinless|skinned|no skin|without skin|without the skin|skin off|skin removed|no peel|without peel', removes: ['skin'], scope: 'ingredient' },
-  unpeeled: { names: 'skin-on|unpeeled|not peeled|with skin|with the skin|with skin on|with the skin on|with peel|with the peel|skin|peel', derives: { vegetable: 'skin', poultry: 'fatty' } },
+  unpeeled: { names: 'skin-on|unpeeled|not peeled|with skin|with the skin|with skin on|with the skin on|with peel|with the peel|skin|peel', adds: ['skin'] },
   mashed: { names: 'mashed|smashed', removes: ['oftenRaw', 'fibrous', 'pulse'], derives: { fibrous: 'tenderFibre', pulse: 'tenderFibre' }, scope: 'ingredient' },
   ground: { names: 'ground|minced|milled|powdered|powder', removes: ['hardPieces', 'gristle'], derives: { hardPieces: 'softFibre' }, scope: 'ingredient' },
   blended: {

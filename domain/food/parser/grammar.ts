@@ -19,7 +19,7 @@ export const FILLERS = `
 a|an|the|of|some|any|my|i|im|ive|me|we|it|is|are|was|be|am|this|that|for|from|at|to|by|as|do|does|if|de|la|al|el
 can|could|should|may|will|would|what|how|about|ok|okay|safe|good|bad|fine|alright|please|thanks|want|like|try
 eat|ate|eating|have|had|having|can i drink|to drink|drank|drinking|got|made|served|ordered|just|only|very|really|more|less|too
-today|tonight|yesterday|now|morning|afternoon|evening|night|breakfast|brunch|lunch|dinner|supper|snack|meal|food|for dessert
+today|tonight|yesterday|now|morning|afternoon|evening|night|breakfast|brunch|lunch|dinner|supper|snack|meal|for dessert
 one|two|three|four|five|six|seven|eight|nine|ten|twelve|dozen|half|quarter|third|couple|few|several|lot|little|bit|x|approx
 g|gm|gram|kg|mg|ml|l|litre|liter|oz|ounce|fl|lb|pound|inch|c|tsp|tbsp|tbs|teaspoon|tablespoon|spoon|spoonful|percent|cal|calorie
 cup|mug|glass|bottle|carton|jar|tin|tub|pot|pack|packet|package|pouch|bag|box|bowl|plate|platter|dish|container
@@ -28,7 +28,7 @@ side|on the side|on top|bunch|head|stalk|spear|floret|leaf|leaves|halves|segment
 boneless|bone in|lean
 small|medium|med|large|lg|sm|big|mini|tiny|jumbo|giant|huge|regular|tall|grande|venti|double|single|triple|size|sized|fun size|footlong|kid|baby|thin|thick|extra|added
 plain|freshly|frozen|organic|natural|homemade|home made|home|instant|original|classic|simple|basic|traditional|style|store bought
-whole|ripe|unripe|firm|soft|hard|dry|warm|cool|cold|iced|chilled|still|bottled|filtered|weak|strong|light|lite|lightly|clear|brewed|squeezed|pressed|dark roast|medium roast
+whole|ripe|unripe|firm|soft|hard|soft shell|hard shell|dry|warm|cool|cold|iced|chilled|still|bottled|filtered|weak|strong|light|lite|lightly|clear|brewed|squeezed|pressed|dark roast|medium roast
 sliced|chopped|diced|cubed|crushed|cut|cut up|slivered|shaved|crumbled|melted|toasted|seared|pan seared|whipped|mixed|mix|blend|assorted|topped|covered|coated|dipped|pulled|caramelized|caramelised|heated|pitted|shelled|seedless|deseeded|rinsed|drained|infused
 low fat|reduced fat|full fat|fat free|non fat|no fat|skim|skimmed|semi skimmed|skinny|diet|zero|low sodium|low salt|low sugar|low calorie|no added sugar|no sugar added|unsweetened|unsweet|unsalted|salted|salty|seasoned|sweet|sour|savory|savoury|sharp|mature|aged|no bake|no pulp|pulp free|without pulp
 pasteurised|pasteurized|extra virgin|grass fed|free range|wild|wild caught|farmed|atlantic|alaskan|sockeye|flavored|flavoured|flavor|flavour|extract|fortified|heirloom|fuji|gala|hass|jasmine|black|yellow|golden|purple
@@ -37,7 +37,7 @@ low cal|lo cal|high protein|reduced sodium|reduced sugar|less sugar|half caf|nit
 
 /** Brands, cuisines, colours and cuts. Beside a food they are ignored; alone they name an unknown food. */
 export const QUALIFIERS = `
-red|white|green|brown|dark|blue|special|combo|deluxe|supreme|house|deli|street|keto|low carb|paleo|healthy|energy|topping|filling|paste|bake|cluster|crunch|verde|roja|rojo|ultimate|signature|premium|protein style|puff|ring|shell|skillet|medley|substitute
+red|white|green|brown|dark|blue|special|combo|deluxe|supreme|house|deli|street|keto|low carb|paleo|healthy|energy|topping|filling|paste|bake|cluster|crunch|verde|roja|rojo|ultimate|signature|premium|protein style|puff|ring|skillet|medley|substitute
 pint|shot|drink|beverage|leftover|left over|wedge|ball|link|patty|skewer|breast|thigh|leg|fillet|filet|loin|tenderloin|shank|shoulder|chop|white meat|dark meat
 takeaway|takeout|take out|restaurant|buffet|fast food|bento
 american|british|english|irish|scottish|french|italian|spanish|greek|german|polish|swedish|turkish|lebanese|persian|moroccan|mediterranean|mexican|cuban|hawaiian|southern|southwest|california|new york|tuscan

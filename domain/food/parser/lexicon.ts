@@ -35,9 +35,11 @@ export class Lexicon<Term> {
       const stems = key.split(' ');
       for (const stem of stems)
         stemCounts.set(stem, (stemCounts.get(stem) ?? 0) + (isIgnored(term) ? 0 : 1));
-      // Two-word phrases are often typed as one word: "icecream".
-      const joinedKey = stems.join('');
-      if (stems.length === 2 && !this.terms.has(joinedKey)) this.terms.set(joinedKey, term);
+      if (stems.length !== 2) continue;
+      // Two-word phrases are often typed as one word, in which a stem's final "y" may be "i".
+      for (const joinedKey of [stems.join(''), stems[0].replace(/y$/, 'i') + stems[1]]) {
+        if (!this.terms.has(joinedKey)) this.terms.set(joinedKey, term);
+      }
     }
     this.correctSpelling = createSpellingCorrector(stemCounts);
   }

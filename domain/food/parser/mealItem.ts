@@ -69,8 +69,9 @@ export function prepareItem(item: MealItem, preparation: Preparation): void {
   item.components = components;
 }
 
+/** A variety counts as its parent food: "no cheese" removes mozzarella. */
 function isPartOf(component: Component, food: Food): boolean {
-  return component.path.indexOf(food) > 0;
+  return component.path.slice(1).some(parent => parent === food || parent.recipe === food.name);
 }
 
 function excludeComponents(item: MealItem, isMatch: (component: Component) => boolean): void {

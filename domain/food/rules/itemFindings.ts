@@ -7,6 +7,7 @@ import { getMyFoodKey } from '../myFoodKey';
 import { listAllergyFindings } from './allergyFindings';
 import { readConditions } from './conditions';
 import { DIET_RULES } from './dietRules';
+import { GUIDANCE } from './guidance';
 import type { FoodAllergy } from './interpretAllergies';
 import { easeRating, getStrictestRating } from './ratings';
 import type { Condition, Finding, FoodRule } from './rule.type';
@@ -32,6 +33,22 @@ export interface RuleSet {
   verdicts: Map<string, FoodVerdict>;
 }
 
+function appendDetails(reason: string, details: string[]): string {
+  return details.length > 0 ? `${reason.slice(0, -1)} (${details.join(', ')}).` : reason;
+}
+
+function nameFodmapGroups(finding: Finding, attributes: FoodAttribute[]): Finding {
+  if (finding.guidance !== GUIDANCE.fodmap) return finding;
+  const groups = FODMAP_GROUPS.filter(group => attributes.includes(group));
+  return {
+    ...finding,
+    reason: appendDetails(
+      finding.reason,
+      groups.map(group => (group === 'gos' ? 'GOS' : group)),
+    ),
+  };
+}
+
 function activateRule(rule: FoodRule, conditions: Map<Condition, string[]>): ActiveRule[] {
   const matches = (Object.keys(rule.ratings) as Condition[]).filter(condition =>
     conditions.has(condition),
@@ -40,10 +57,7 @@ function activateRule(rule: FoodRule, conditions: Map<Condition, string[]>): Act
   const medicineNames = [...new Set(matches.flatMap(condition => conditions.get(condition) ?? []))];
   const finding: Finding = {
     rating: getStrictestRating(matches.map(condition => rule.ratings[condition] as FoodRating)),
-    reason:
-      medicineNames.length > 0
-        ? `${rule.reason.slice(0, -1)} (${medicineNames.join(', ')}).`
-        : rule.reason,
+    reason: appendDetails(rule.reason, medicineNames),
     guidance: rule.guidance,
     gentlerTip: rule.gentlerTip,
     isSafety: !rule.isTolerance || matches.includes('stricture'),
@@ -74,7 +88,7 @@ function listComponentFindings(component: Component, { rules, verdicts }: RuleSe
   const attributes = listRatedAttributes(component);
   const findings = rules
     .filter(rule => hasAnyAttribute(rule.attributes, attributes))
-    .map(rule => rule.finding);
+    .map(({ finding }) => nameFodmapGroups(finding, attributes));
   const { name } = component.food;
   const labels = attributes.includes('raw') ? [name, `raw ${name}`] : [name, `cooked ${name}`];
   if (labels.some(label => verdicts.get(label) === 'trigger')) {

@@ -18,7 +18,7 @@ export const SAFETY_RULES: FoodRule[] = [
   {
     attributes: ['grapefruit'],
     ratings: { unidentifiedMedicine: 'caution' },
-    reason: "this affects many medicines, and you take one that we don't know. Ask a pharmacist.",
+    reason: "this affects many medicines, so ask a pharmacist about the one that we don't know.",
     guidance: GUIDANCE.practice,
   },
   {
@@ -36,20 +36,21 @@ export const SAFETY_RULES: FoodRule[] = [
   {
     attributes: ['alcohol'],
     ratings: { methotrexate: 'caution' },
-    reason: 'alcohol and your medicine both strain the liver. Ask your team about a limit.',
+    reason:
+      'ask your team about a limit, because alcohol strains the liver along with your medicine.',
     guidance: GUIDANCE.medicine,
   },
   {
     attributes: ['calcium'],
     ratings: { ciprofloxacin: 'caution' },
     reason:
-      'calcium taken at the same time stops your antibiotic being absorbed. Its leaflet says how long to leave.',
+      'leave the gap that the leaflet gives, because calcium blocks the uptake of your antibiotic.',
     guidance: GUIDANCE.medicine,
   },
   {
     attributes: ['stJohnsWort'],
     ratings: { always: 'caution', grapefruitSensitive: 'avoid', tofacitinib: 'avoid' },
-    reason: 'this herb weakens many medicines. Ask a pharmacist first.',
+    reason: 'ask a pharmacist first, because this herb weakens many medicines.',
     guidance: GUIDANCE.medicine,
   },
   {
@@ -83,6 +84,13 @@ export const SAFETY_RULES: FoodRule[] = [
     attributes: ['rawAnimal'],
     ratings: { always: 'caution' },
     reason: 'raw or rare animal food can carry gut infections.',
+    guidance: GUIDANCE.practice,
+    gentlerTip: 'Have it cooked right through.',
+  },
+  {
+    attributes: ['rawStarch'],
+    ratings: { always: 'caution' },
+    reason: 'raw flour and raw pulses can cause food poisoning.',
     guidance: GUIDANCE.practice,
     gentlerTip: 'Have it cooked right through.',
   },

@@ -7,6 +7,7 @@ import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
 import Card from '../Card';
+import Stack from '../Stack';
 import AdviceCards from './AdviceCards';
 import IngredientsCard from './IngredientsCard';
 import QueryChips from './QueryChips';
@@ -28,7 +29,10 @@ export default function CheckResult({ query, savedCheck, context }: Props): Reac
   return (
     <>
       <Banner tone="danger" message={error}>
-        <Button label="Try again" variant="neutral" onPress={run} />
+        <Stack row gap="sm">
+          <Button label="Rephrase" variant="neutral" fill onPress={navigation.goBack} />
+          <Button label="Try again" variant="neutral" fill onPress={run} />
+        </Stack>
       </Banner>
       <RatingCard
         input={input}

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, ActivityIndicator } from 'react-native';
 import { capitaliseText, type FoodEstimate } from '../../../domain/food';
 import type { CheckInput } from '../../../domain/food/storedCheck';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useColors } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Badge from '../Badge';
@@ -20,6 +21,7 @@ interface Props {
 
 export default function RatingCard({ input, estimate, isPending, isUnsaved }: Props): ReactElement {
   const colors = useColors();
+  const isOnline = useIsOnline();
   const { rating, reasons } = estimate;
   const isRated = rating !== 'unknown';
 
@@ -45,7 +47,7 @@ export default function RatingCard({ input, estimate, isPending, isUnsaved }: Pr
           This isn't in our food list. Try its main ingredients, such as "lamb, rice and yogurt".
         </AppText>
       )}
-      {isPending && (
+      {isPending && isOnline && (
         <Stack row gap="sm">
           <ActivityIndicator color={colors.accent} aria-hidden />
           <AppText variant="caption" color="muted" fill>

@@ -12,7 +12,7 @@ export default function FoodResultScreen({ route }: ScreenProps<'FoodResult'>): 
   const contextQuery = useFoodContext();
   return (
     <Screen
-      title="For you today"
+      title="Result"
       headerAction={
         <IconButton
           icon={isFavourite ? 'heart' : 'heart-outline'}

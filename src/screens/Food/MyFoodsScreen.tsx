@@ -106,7 +106,7 @@ export default function MyFoodsScreen(): ReactElement {
             <Chip
               key={value}
               role="radio"
-              label={`${label} ${countFoods(value)}`}
+              label={`${label} (${countFoods(value)})`}
               isSelected={filter === value}
               onPress={() => setFilter(value)}
             />

@@ -3,7 +3,7 @@ import type { CatalogueSection } from '../food.type';
 // prettier-ignore
 export const EAST_ASIAN_MEALS: CatalogueSection[] = [
   { portion: 'a medium bowl', swaps: 'rice porridge, steamed egg, chicken and rice, tofu and rice, rice noodles, white fish', dishes: [
-    ['rice porridge|congee|jook|juk|okayu|kanji|lugaw|rice congee', 'white rice, ginger'],
+    ['rice porridge|congee|jook|juk|okayu|kanji|lugaw|rice congee|rice gruel', 'white rice, ginger'],
     ['steamed egg', 'egg, ?soy sauce'],
     ['chawanmushi|tamagoyaki|tamago', 'egg, dashi, soy sauce'],
     ['stir-fry sauce|garlic sauce', 'soy sauce, garlic, ginger, ?oyster sauce, ?sesame oil, ?peanut oil'],

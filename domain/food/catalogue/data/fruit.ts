@@ -23,7 +23,7 @@ export const FRUIT: CatalogueSection[] = [
     ['grapes|angoor', 'skin'],
     ['mango|aam', 'fructose', 'highFodmap', 'low:40 g'],
     ['pineapple|ananas', 'stringy'],
-    ['kiwi|kiwi fruit|kiwifruit', 'pips'],
+    ['kiwi|kiwi fruit', 'pips'],
     ['passion fruit', 'hardPieces'],
     ['pomegranate|pomegranate seeds|anar', 'hardPieces', 'fructans', 'low:45 g'],
     ['fig|anjeer', 'skin', 'pips', 'fructose'],
@@ -55,6 +55,7 @@ export const FRUIT: CatalogueSection[] = [
   ], dishes: [
     ['mixed berries|berries', 'strawberries, blueberries, raspberries, ?blackberries'],
     ['fruit salad|fruit|mixed fruit|fruit cup|fruit bowl', 'apple, grapes, cantaloupe, ?pineapple, ?strawberries, ?kiwi, ?orange, ?banana'],
+    ['citrus fruit|citrus', 'orange, ?lemon, ?grapefruit'],
     ['applesauce|apple sauce|stewed apple|apple puree|apple compote', 'strained:apple'],
     ['canned peaches|tinned peaches', 'peeled:peach'],
     ['canned pears|tinned pears|poached pear', 'peeled:pear'],

@@ -3,12 +3,12 @@ import type { CatalogueSection } from '../food.type';
 // prettier-ignore
 export const SAUCES: CatalogueSection[] = [
   { portion: 'one or two tablespoons', swaps: 'olive oil, garlic-infused oil, lemon, herbs', ingredients: [
-    ['mustard|dijon|dijon mustard|mustard seeds', 'mustard'],
+    ['mustard|dijon|dijon mustard|mustard seeds|wholegrain mustard', 'mustard'],
     ['sauce|dip|marinade|glaze|dipping sauce|condiments', 'unspecified', 'substitutes'],
   ], dishes: [
     ['tomato sauce|passata|tomato paste|tomato puree', 'strained:tomato'],
     ['marinara|marinara sauce|pasta sauce|red sauce|spaghetti sauce|pizza sauce|pomodoro', 'tomato sauce, onion, garlic, basil, ?~celery'],
-    ['ketchup|catsup|tomato ketchup', 'tomato sauce, vinegar, ~onion', 'fructans', 'low:1 sachet', 'may:celery'],
+    ['ketchup|catsup|tomato ketchup|cocktail sauce', 'tomato sauce, vinegar, ~onion', 'fructans', 'low:1 sachet', 'may:celery'],
     ['mayonnaise|mayo|miracle whip|salad cream', 'egg, oil, ?mustard', 'may:soy'],
     ['homemade mayonnaise|homemade mayo', 'raw:egg, oil, mustard'],
     ['aioli', 'mayonnaise, garlic', 'undercooked'],

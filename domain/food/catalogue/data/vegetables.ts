@@ -4,7 +4,7 @@ import type { CatalogueSection } from '../food.type';
 export const VEGETABLES: CatalogueSection[] = [
   { portion: 'three heaped tablespoons, cooked (80 g)', swaps: 'cooked carrots, pumpkin, mashed potato, parsnip, potato', tags: ['vegetable'], ingredients: [
     ['potato|aloo|alu|spud|russet|russet potato|tater|batata'],
-    ['sweet potato|shakarkandi|kumara|ube', 'mannitol', 'low:75 g'],
+    ['sweet potato|shakarkandi|kumara|ube|garnet yam', 'mannitol', 'low:75 g'],
     ['yam|suran', 'softFibre'],
     ['cassava|yuca|mogo'],
     ['taro|arbi', 'softFibre'],
@@ -28,7 +28,7 @@ export const VEGETABLES: CatalogueSection[] = [
     ['leek', 'fibrous', 'fructans'],
     ['spring onion|scallion|green onion', 'tenderFibre', 'fructans', 'low:the green tops only'],
     ['broccoli|broccolini|tenderstem|broccoli rabe|brocc|broc', 'fibrous', 'oftenRaw'],
-    ['cauliflower|gobi|gobhi|cauliflower rice|riced cauliflower|romanesco', 'fibrous', 'oftenRaw', 'mannitol'],
+    ['cauliflower|gobi|gobhi|cauliflower rice|riced cauliflower|romanesco|cauliflower steak', 'fibrous', 'oftenRaw', 'mannitol'],
     ['cabbage|patta gobi|napa cabbage|savoy cabbage', 'fibrous', 'oftenRaw'],
     ['Brussels sprouts|brussels', 'fibrous', 'fructans', 'low:2 sprouts'],
     ['kale|cavolo nero', 'fibrous', 'oftenRaw'],
@@ -62,7 +62,7 @@ export const VEGETABLES: CatalogueSection[] = [
     ['shiitake mushroom|shiitake|enoki|wood ear', 'chewy', 'mannitol'],
     ['oyster mushroom|king oyster mushroom|chicken of the woods|lions mane|maitake|reishi|chanterelle', 'chewy'],
     ['seaweed|nori|wakame|kelp|kombu', 'chewy'],
-    ['bell pepper|capsicum|sweet pepper|red pepper|green pepper|yellow pepper|orange pepper|peppers|shimla mirch|pimento', 'skin', 'oftenRaw'],
+    ['bell pepper|capsicum|sweet pepper|red pepper|green pepper|yellow pepper|orange pepper|peppers|shimla mirch|pimento|mini peppers', 'skin', 'oftenRaw'],
     ['poblano|poblano pepper|shishito|shishito pepper|banana pepper|pepperoncini', 'skin', 'mildSpice'],
     ['bean sprouts|mung bean sprouts', 'stringy', 'undercooked'],
   ], dishes: [
@@ -84,7 +84,7 @@ export const VEGETABLES: CatalogueSection[] = [
     ['capers', 'tenderFibre'],
     ['alfalfa sprouts|sprouts|alfalfa|broccoli sprouts', 'raw', 'listeria'],
   ], dishes: [
-    ['salad|green salad|garden salad|side salad|house salad|tossed salad', 'lettuce, tomato, cucumber'],
+    ['salad|green salad|garden salad|side salad|house salad|tossed salad|insalata|ensalada|salad bar', 'lettuce, tomato, cucumber'],
     ['carrot sticks|baby carrots|grated carrot|shredded carrot', 'raw:carrot'],
     ['crudités|veggie sticks|veggie tray', 'raw:carrot, celery, raw:bell pepper'],
     ['pickle|gherkin|dill pickle|cornichon', 'cucumber, vinegar, ?garlic', 'may:mustard'],
