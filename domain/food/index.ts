@@ -4,5 +4,4 @@ export type { FoodContext, FoodEstimate, RatedItem } from './estimate.type';
 export { estimateFood } from './estimateFood';
 export { applyModelOpinion, estimateDish } from './modelOpinion';
 export { capitaliseText, truncateText } from './displayText';
-export { getStrictestRating } from './rules/ratings';
 export { suggestFoods } from './suggestions';

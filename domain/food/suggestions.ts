@@ -10,7 +10,7 @@ const BUCKET_KEY_LENGTH = 2;
 const ALIAS_RANK_PENALTY = 6;
 const INNER_WORD_RANK_PENALTY = 100;
 
-export interface FoodSuggestion {
+interface FoodSuggestion {
   name: string;
   /** The typed text with its last words completed to `name`. */
   completedText: string;

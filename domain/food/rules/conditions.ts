@@ -19,7 +19,7 @@ const IMMUNOSUPPRESSANT_CLASS_PATTERN =
   /\b(cortico)?steroids?\b|biologic|immunosuppress|anti.?tnf|\bjak\b|\baza\b/i;
 const MEDICINE_SEPARATOR_PATTERN = /[,;+&/]| and | with /i;
 
-export interface PersonConditions {
+interface PersonConditions {
   /** Maps each condition to the names of the medicines that cause it, if any. */
   conditions: Map<Condition, string[]>;
   allergies: FoodAllergy[];
