@@ -101,11 +101,12 @@ function listLowFodmapServings(items: MealItem[]): string[] {
 }
 
 export function formatPortionTip(items: MealItem[], context: FoodContext): string {
-  const portions = [
-    ...new Set(items.map(({ food, name }) => `${capitaliseText(name)}: ${food.portion}.`)),
-  ];
-  const sentences = portions.slice(0, MAX_SERVING_COUNT);
-  const servings = context.dietType === 'lowFodmap' ? listLowFodmapServings(items) : [];
+  const isLowFodmap = context.dietType === 'lowFodmap';
+  const portions = items
+    .filter(({ food }) => !(isLowFodmap && food.lowFodmapServing))
+    .map(({ food, name }) => `${capitaliseText(name)}: ${food.portion}.`);
+  const sentences = [...new Set(portions)].slice(0, MAX_SERVING_COUNT);
+  const servings = isLowFodmap ? listLowFodmapServings(items) : [];
   if (servings.length > 0) sentences.push(`Low-FODMAP limits: ${servings.join('; ')}.`);
   if (context.gutFactors.length > 0) sentences.push('Eat slowly and chew well.');
   else if (context.flareStatus === 'flare')

@@ -14,6 +14,11 @@ export const NON_FOOD_WORDS = `
 soap|shampoo|conditioner|lotion|moisturiser|moisturizer|scrub|lip balm|lipstick|shaving|toothpaste|mouthwash|deodorant|perfume|sunscreen|essential oil|baby oil|hand cream|face cream|bath
 candle|scented|freshener|cleaner|paint|glue|plastic|rubber|wooden|paper|toy|vape|cigarette|phone|iphone|laptop|dog food|cat food|pet food|play dough`;
 
+/** Common words that are one typo away from a food. They are never corrected. */
+export const ORDINARY_WORDS = `
+apply|area|banner|beach|better|bitter|cape|card|care|carry|chat|chill|claim|come|cook|crude|current|floor|lint|live|match|model|module
+padding|place|preserved|rather|routine|space|stay|streak|swollen|thing|trip|waiting|writing`;
+
 /** Words that change no attribute: grammar, quantities, cuts and harmless adjectives. */
 export const FILLERS = `
 a|an|the|of|some|any|my|i|im|ive|me|we|it|is|are|was|be|am|this|that|for|from|at|to|by|as|do|does|if|de|la|al|el
@@ -33,7 +38,7 @@ sliced|chopped|diced|cubed|crushed|cut|cut up|slivered|shaved|crumbled|melted|to
 low fat|reduced fat|full fat|fat free|non fat|no fat|skim|skimmed|semi skimmed|skinny|diet|zero|low sodium|low salt|low sugar|low calorie|no added sugar|no sugar added|unsweetened|unsweet|unsalted|salted|salty|seasoned|sweet|sour|savory|savoury|sharp|mature|aged|no bake|no pulp|pulp free|without pulp
 pasteurised|pasteurized|extra virgin|grass fed|free range|wild|wild caught|farmed|atlantic|alaskan|sockeye|flavored|flavoured|flavor|flavour|extract|fortified|heirloom|fuji|gala|hass|jasmine|black|yellow|golden|purple
 hour|minute|min|ago|pm|noon|day|earlier|later|late|before|after|during|last|again|another|each|total|around|roughly|approximately|many|much|full|rest|second|work|bed|workout|shared|sample|taste|nibble|mouthful|sprinkle of|squeeze|drop|stack|sleeve|sachet|tray|rack|ear|pat|knob|sprig|quart|gallon|cl|pcs|lrg|sml|xl
-low cal|lo cal|high protein|reduced sodium|reduced sugar|less sugar|half caf|nitro|concentrate|decent|delicious|usual|normal|real|pure|young|new|nice|quick|easy|various|variety|brand|type|rich|fluffy|flaked|flaky|rolled|puffed|popped|cracked|halved|soaked|steeped|charred|reheated|microwave|oven|pan|grill|kettle|open faced|deep dish|personal|artisan|gourmet|rustic|country|farm|garden|summer|winter|tropical|rainbow|himalayan|kosher|halal|yukon|yukon gold|vidalia|bartlett|valencia|meyer|concord`;
+low cal|lo cal|high protein|reduced sodium|reduced sugar|less sugar|half caf|nitro|concentrate|decent|delicious|tasty|yummy|juicy|crusty|both|granules|usual|normal|real|pure|young|new|nice|quick|easy|various|variety|brand|type|rich|fluffy|flaked|flaky|rolled|puffed|popped|cracked|halved|soaked|steeped|charred|reheated|microwave|oven|pan|grill|kettle|open faced|deep dish|personal|artisan|gourmet|rustic|country|farm|garden|summer|winter|tropical|rainbow|himalayan|kosher|halal|yukon|yukon gold|vidalia|bartlett|valencia|meyer|concord`;
 
 /** Brands, cuisines, colours and cuts. Beside a food they are ignored; alone they name an unknown food. */
 export const QUALIFIERS = `

@@ -28,7 +28,10 @@ export class Lexicon<Term> {
   readonly correctSpelling: SpellingCorrector;
 
   /** A typo is never corrected to an ignored term, which would hide an unknown word. */
-  constructor(entries: [key: string, term: Term][], isIgnored: (term: Term) => boolean) {
+  constructor(
+    entries: [key: string, term: Term][],
+    private readonly isIgnored: (term: Term) => boolean,
+  ) {
     this.terms = new Map(entries);
     const { stemCounts } = this;
     for (const [key, term] of [...this.terms]) {
@@ -44,9 +47,14 @@ export class Lexicon<Term> {
     this.correctSpelling = createSpellingCorrector(stemCounts);
   }
 
-  /** Picks the split with the fewest unknown words, then the longest phrases from the left. Drops quantities. */
+  /** Splits `text` into phrases and unknown words, dropping quantities. */
   tokeniseText(text: string): Token<Term>[] {
     const words = splitWords(text).flatMap(word => this.splitCompound(word));
+    return this.tokeniseWords(words).filter(token => token.term || !/^\d+$/.test(token.text));
+  }
+
+  /** Picks the split with the fewest unknown words, then the longest phrases from the left. */
+  private tokeniseWords(words: string[]): Token<Term>[] {
     const typedStems = words.map(toStem);
     const stems = typedStems.map(stem =>
       this.terms.has(stem) ? stem : (this.correctSpelling(stem) ?? stem),
@@ -68,10 +76,10 @@ export class Lexicon<Term> {
         splits[start] = { unknownCount, tokens: [token, ...splits[end].tokens] };
       }
     }
-    return splits[0].tokens.filter(token => token.term || !/^\d+$/.test(token.text));
+    return splits[0].tokens;
   }
 
-  /** Splits words that were typed without spaces, when every part is known. */
+  /** Splits words that were typed without spaces, when the parts form known phrases. */
   private splitCompound(word: string): string[] {
     const stem = toStem(word);
     const isKnown = this.terms.has(stem) || this.stemCounts.has(stem);
@@ -85,6 +93,9 @@ export class Lexicon<Term> {
           partsByStart.set(start, [part, ...laterParts]);
       }
     }
-    return partsByStart.get(0) ?? [word];
+    const parts = partsByStart.get(0) ?? [];
+    const terms = this.tokeniseWords(parts).map(({ term }) => term);
+    const isMeaningful = terms.some(term => term && !this.isIgnored(term));
+    return isMeaningful && terms.every(Boolean) ? parts : [word];
   }
 }

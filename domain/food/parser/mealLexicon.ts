@@ -8,6 +8,7 @@ import {
   FILLERS,
   NEGATIONS,
   NON_FOOD_WORDS,
+  ORDINARY_WORDS,
   PREPOSITIONS,
   QUALIFIERS,
 } from './grammar';
@@ -19,7 +20,7 @@ export type MealTerm =
   | ({ kind: 'food' } & NamedFood)
   | { kind: 'preparation'; preparation: Preparation }
   | { kind: 'separator'; separator: Separator }
-  | { kind: 'filler' | 'qualifier' | 'freeSuffix' | 'nonFood' };
+  | { kind: 'filler' | 'qualifier' | 'freeSuffix' | 'nonFood' | 'ordinaryWord' };
 
 function toSeparatorEntries(phrases: string, separator: Separator): [string, MealTerm][] {
   return toLexiconEntries<MealTerm>(phrases, { kind: 'separator', separator });
@@ -29,6 +30,7 @@ export const getMealLexicon = createLazyValue(
   () =>
     new Lexicon<MealTerm>(
       [
+        ...toLexiconEntries<MealTerm>(ORDINARY_WORDS, { kind: 'ordinaryWord' }),
         ...toLexiconEntries<MealTerm>(FILLERS, { kind: 'filler' }),
         ...toLexiconEntries<MealTerm>(QUALIFIERS, { kind: 'qualifier' }),
         ...toLexiconEntries<MealTerm>(NON_FOOD_WORDS, { kind: 'nonFood' }),
@@ -46,6 +48,6 @@ export const getMealLexicon = createLazyValue(
           { kind: 'food', ...namedFood },
         ]),
       ],
-      ({ kind }) => kind === 'filler' || kind === 'qualifier' || kind === 'separator',
+      ({ kind }) => kind !== 'food' && kind !== 'preparation',
     ),
 );

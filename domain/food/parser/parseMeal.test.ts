@@ -12,6 +12,8 @@ test.each([
   ['apple, peeled', ['peeled apple']],
   ['carrots (raw)', ['raw carrot']],
   ['Diet Dr. Pepper', ['diet dr pepper']],
+  ['chickrn', ['chicken']],
+  ['mullet', ['mullet']],
   ['icecream', ['ice cream']],
   ['coconutmilkchiapudding', ['coconut milk', 'chia pudding']],
   ['creme brulee', ['crème brûlée']],
@@ -25,7 +27,7 @@ test.each([
   });
 });
 
-test.each(['soap', 'chair', 'bear', 'tank', 'beer shampoo', '花生', '🥜'])(
+test.each(['soap', 'chair', 'bear', 'tank', 'better', 'khachapuri', 'beer shampoo', '花生', '🥜'])(
   'leaves "%s" unrecognised',
   text => {
     expect(parseMeal(text)).toMatchObject({ items: [], unrecognised: [text] });

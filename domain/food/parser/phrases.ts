@@ -42,7 +42,7 @@ function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
 
   for (const [index, token] of tokens.entries()) {
     const { term } = token;
-    if (!term || (term.kind === 'qualifier' && foodIndex === -1)) {
+    if (!term || term.kind === 'ordinaryWord' || (term.kind === 'qualifier' && foodIndex === -1)) {
       phrase.unknownWords.push(token.text);
       // The pending preparations may describe the unknown food, so only the stricter ones are kept.
       phrase.trailingPreparations = phrase.trailingPreparations.filter(({ removes }) => !removes);

@@ -1,7 +1,8 @@
 import Fuse from 'fuse.js';
 
 const MIN_TYPO_LENGTH = 4;
-const MIN_FREE_EDIT_LENGTH = 6;
+const MIN_KEY_ERROR_LENGTH = 6;
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 const MIN_TWO_EDIT_LENGTH = 7;
 const FUSE_OPTIONS = { threshold: 0.5, ignoreLocation: true, shouldSort: false };
 
@@ -34,8 +35,17 @@ function toSoundPattern(word: string): string {
   return collapseRepeats(
     word
       .replace(/[aeiouy]/g, 'a')
-      .replace(/k/g, 'c')
+      .replace(/[ksz]/g, 'c')
       .replace(/h/g, ''),
+  );
+}
+
+/** For words one edit apart: true for an extra letter or a letter from the neighbouring key. */
+function isKeyError(typed: string, candidate: string): boolean {
+  if (typed.length !== candidate.length) return true;
+  const index = [...typed].findIndex((letter, position) => letter !== candidate[position]);
+  return (
+    Math.abs(KEYBOARD_ROWS.indexOf(typed[index]) - KEYBOARD_ROWS.indexOf(candidate[index])) === 1
   );
 }
 
@@ -46,7 +56,7 @@ function isPlausibleTypo(typed: string, candidate: string, distance: number): bo
   if (distance > 1) return distance === 2 && typed.length >= MIN_TWO_EDIT_LENGTH && soundsAlike;
   const isTransposition = [...typed].sort().join() === [...candidate].sort().join();
   return (
-    typed.length >= MIN_FREE_EDIT_LENGTH ||
+    (typed.length >= MIN_KEY_ERROR_LENGTH && isKeyError(typed, candidate)) ||
     candidate.length > typed.length ||
     isTransposition ||
     (typed.length > MIN_TYPO_LENGTH && soundsAlike)

@@ -31,7 +31,7 @@ export const FRUIT: CatalogueSection[] = [
     ['persimmon|sharon fruit', 'stringy', 'fructans', 'low:60 g'],
     ['lychee|litchi|longan|rambutan', 'tenderFibre', 'sorbitol'],
     ['dragon fruit|pitaya', 'pips'],
-    ['jackfruit|kathal', 'stringy'],
+    ['jackfruit|kathal|breadfruit', 'stringy'],
     ['star fruit|carambola', 'skin'],
     ['durian', 'fibrous'],
     ['sapodilla|chikoo', 'fibrous'],

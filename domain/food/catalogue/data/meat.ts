@@ -16,7 +16,7 @@ export const MEAT: CatalogueSection[] = [
     ['venison|elk|deer', 'redMeat'],
     ['bison', 'redMeat'],
     ['rabbit'],
-    ['liver|kidney|offal|kaleji', 'redMeat'],
+    ['liver|kidney|offal|kaleji|giblets|sweetbreads|thymus|brain', 'redMeat'],
     ['tripe|gizzard|tendon|intestine', 'gristle'],
     ['gelatine|gelatin|collagen|collagen peptides'],
   ], dishes: [

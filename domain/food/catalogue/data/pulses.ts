@@ -11,7 +11,7 @@ export const PULSES: CatalogueSection[] = [
     ['butter beans|lima beans'],
     ['broad beans|fava beans'],
     ['black-eyed peas|black-eyed beans|lobia'],
-    ['mung beans|moong|mung'],
+    ['mung beans|moong|mung|mungo beans'],
     ['adzuki beans|azuki|red bean paste'],
     ['chickpeas|chick peas|garbanzo|garbanzo beans|chana|channa', 'highFodmap', 'low:a quarter of a cup, canned and rinsed'],
     ['lentils|masoor|urad|puy lentils|masur', 'highFodmap', 'low:a quarter of a cup, canned and rinsed'],

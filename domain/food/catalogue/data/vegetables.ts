@@ -61,7 +61,7 @@ export const VEGETABLES: CatalogueSection[] = [
     ['mushroom|portobello|portobello mushroom|portabella|cremini|button mushroom|chestnut mushroom|porcini', 'chewy', 'mannitol'],
     ['shiitake mushroom|shiitake|enoki|wood ear', 'chewy', 'mannitol'],
     ['oyster mushroom|king oyster mushroom|chicken of the woods|lions mane|maitake|reishi|chanterelle', 'chewy'],
-    ['seaweed|nori|wakame|kelp|kombu', 'chewy'],
+    ['seaweed|nori|wakame|kelp|kombu|laver', 'chewy'],
     ['bell pepper|capsicum|sweet pepper|red pepper|green pepper|yellow pepper|orange pepper|peppers|shimla mirch|pimento|mini peppers', 'skin', 'oftenRaw'],
     ['poblano|poblano pepper|shishito|shishito pepper|banana pepper|pepperoncini', 'skin', 'mildSpice'],
     ['bean sprouts|mung bean sprouts', 'stringy', 'undercooked'],
