@@ -8,6 +8,7 @@ export const ALLERGENS = [
 export const FODMAP_GROUPS = ['fructans', 'gos', 'lactose', 'fructose', 'sorbitol', 'mannitol'] as const;
 
 export type Allergen = (typeof ALLERGENS)[number];
+type FodmapGroup = (typeof FODMAP_GROUPS)[number];
 
 // prettier-ignore
 export type FoodAttribute =
