@@ -6,7 +6,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { notifier } from './notifier';
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 
 const BODY = {
   title: 'Title',
