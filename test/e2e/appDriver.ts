@@ -1,6 +1,9 @@
 import { expect, test as base } from '@playwright/test';
 import { controlApi, createUniqueEmail, readSignInCode } from '../support/controlApi';
 
+// A bare text node inside a View only logs in the browser, but is an error on a phone.
+const FATAL_LOG_PATTERN = /^(Crash report|Unexpected text node)/;
+
 /** Drives one browser profile, which stands for one phone. */
 export class AppDriver {
   errors = [];
@@ -11,7 +14,7 @@ export class AppDriver {
     page.on('pageerror', error => this.errors.push(error.message));
     page.on(
       'console',
-      message => message.text().startsWith('Crash report') && this.errors.push(message.text()),
+      message => FATAL_LOG_PATTERN.test(message.text()) && this.errors.push(message.text()),
     );
   }
 
@@ -119,13 +122,16 @@ async function provideDriver(page, provide) {
   expect(driver.errors, 'uncaught errors and crash reports').toEqual([]);
 }
 
+async function provideDriverInNewProfile({ browser }, provide) {
+  const context = await browser.newContext();
+  await provideDriver(await context.newPage(), provide);
+  await context.close();
+}
+
 export const test = base.extend({
   app: ({ page }, provide) => provideDriver(page, provide),
-  secondApp: async ({ browser }, provide) => {
-    const context = await browser.newContext();
-    await provideDriver(await context.newPage(), provide);
-    await context.close();
-  },
+  secondApp: provideDriverInNewProfile,
+  thirdApp: provideDriverInNewProfile,
 });
 
 export const AI_CONSENT_RECORD = {

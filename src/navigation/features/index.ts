@@ -1,13 +1,33 @@
 import type { ScreenMap, Shortcut } from '../navigation.type';
 import { accountNavigation, type AccountParamList } from './account.navigation';
+import { aiModulesNavigation, type AiModulesParamList } from './aiModules.navigation';
+import { caregivingNavigation, type CaregivingParamList } from './caregiving.navigation';
+import { dailyCareNavigation, type DailyCareParamList } from './dailyCare.navigation';
 import { foodNavigation, type FoodParamList } from './food.navigation';
+import { libraryNavigation, type LibraryParamList } from './library.navigation';
 import { mindNavigation, type MindParamList } from './mind.navigation';
 import { weightNavigation, type WeightParamList } from './weight.navigation';
 
-export type FeatureParamList = FoodParamList & WeightParamList & MindParamList & AccountParamList;
+export type FeatureParamList = DailyCareParamList &
+  FoodParamList &
+  WeightParamList &
+  MindParamList &
+  AiModulesParamList &
+  LibraryParamList &
+  CaregivingParamList &
+  AccountParamList;
 
 // The order of the features is the order of their tiles on Home.
-const FEATURES = [foodNavigation, weightNavigation, mindNavigation, accountNavigation];
+const FEATURES = [
+  dailyCareNavigation,
+  foodNavigation,
+  weightNavigation,
+  mindNavigation,
+  aiModulesNavigation,
+  libraryNavigation,
+  caregivingNavigation,
+  accountNavigation,
+];
 
 export const PATIENT_SCREENS: ScreenMap = Object.assign(
   {},

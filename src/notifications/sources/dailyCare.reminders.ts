@@ -1,0 +1,3 @@
+import type { ReminderSource } from '../reminder.type';
+
+export const dailyCareReminderSources: ReminderSource[] = [];
