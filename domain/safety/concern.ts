@@ -17,8 +17,8 @@ export function isDangerous({ concern }: Screening): boolean {
   return concern === 'crisis' || concern === 'urgent';
 }
 
-/** Returns `first` unless `second` has a more serious concern. */
 export function getMostSerious(first: Screening, second: Screening = first): Screening {
+  if (first.concern === second.concern) return second.urgency === 'now' ? second : first;
   const { options } = concernSchema;
   return options.indexOf(second.concern) < options.indexOf(first.concern) ? second : first;
 }

@@ -1,11 +1,23 @@
 const WORD_GAP = ' (?:[^ .]+ ){0,4}';
+const ANY_ENDING = '[a-z]{0,12}';
+
+/** Matches when each of its patterns matches somewhere in the text. */
+export type CombinedRule = RegExp[];
 
 /**
- * Compiles phrases into one whole-word pattern for normalised text. A phrase is a regular
- * expression in which " ~ " stands for up to four words of the same sentence. Every gap is
- * bounded, so matching time is linear in the length of the text.
+ * Compiles phrases into one whole-word pattern for folded text. A phrase is a regular expression
+ * in which " ~ " stands for up to four words of the same sentence, and "*" for any word ending.
+ * Both are bounded, so matching time is linear in the length of the text.
  */
 export function compilePhrases(phrases: string[], flags?: string): RegExp {
-  const source = phrases.map(phrase => phrase.split(' ~ ').join(WORD_GAP)).join('|');
+  const source = phrases.join('|').split(' ~ ').join(WORD_GAP).split('*').join(ANY_ENDING);
   return new RegExp(` (?:${source})(?= )`, flags);
+}
+
+export function defineSign(...phrases: string[]): RegExp {
+  return compilePhrases(phrases);
+}
+
+export function matchesAnyRule(rules: CombinedRule[], text: string): boolean {
+  return rules.some(rule => rule.every(sign => sign.test(text)));
 }

@@ -1,6 +1,7 @@
 import type { Screening } from './concern';
-import { foldText, standardiseEnglish } from './normalise';
-import { DIAGNOSIS_CLAIMS, DOSING_INSTRUCTIONS } from './patterns/advice';
+import { DIAGNOSIS_CLAIMS, DOSING_INSTRUCTIONS } from './english/advice';
+import { standardiseEnglish } from './english/spelling';
+import { foldText } from './foldText';
 
 const PHONE_NUMBER_PATTERN =
   /\+?\(?\d(?:[ ().-]{0,2}\d){5,}|(?<=\b(?:call|calling|dial|ring|phone|text|contact)\b[^.\d\n]{0,40})\b\d{3,5}\b(?! ?(?:ml|mg|g|kcal|°))|\b(?:999|911|988|112|111)\b/gi;

@@ -14,7 +14,7 @@ import type { KindDefinitions } from '../kindDefinition';
 import { flareStatusSchema } from './profile';
 
 export const MAX_THREAD_TITLE_LENGTH = 120;
-export const MAX_THOUGHT_TEXT_LENGTH = 2000;
+const MAX_THOUGHT_TEXT_LENGTH = 2000;
 export const MAX_PLAN_CONTACT_COUNT = 5;
 
 export const chatModeSchema = z.enum(['general', 'reframing']);
@@ -101,7 +101,7 @@ const moodCheckInSchema = z.object({
   flareStatus: flareStatusSchema,
 });
 
-export const planContactSchema = z.object({
+const planContactSchema = z.object({
   name: defineRequiredText(80, 'Add a name for each number.'),
   phone: phoneSchema,
 });

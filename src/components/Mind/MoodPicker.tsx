@@ -37,7 +37,7 @@ export default function MoodPicker(): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,

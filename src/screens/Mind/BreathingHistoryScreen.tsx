@@ -12,11 +12,11 @@ import { useToday } from '../../hooks/useClock';
 import { usePagedRecords } from '../../hooks/useRecords';
 
 function describeSession(
-  { at, durationSeconds, calmBefore, calmAfter }: BreathingSession,
+  { at, calmBefore, calmAfter }: BreathingSession,
   today: LocalDate,
 ): string {
   return [
-    `${formatRelativeDateTime(at, today)} · ${formatDuration(durationSeconds * 1000)} min`,
+    formatRelativeDateTime(at, today),
     calmBefore && `Before: ${getOptionLabel(CALM_OPTIONS, calmBefore)}`,
     calmAfter && `After: ${getOptionLabel(CALM_OPTIONS, calmAfter)}`,
   ]
@@ -40,7 +40,7 @@ export default function BreathingHistoryScreen(): ReactElement {
       renderItem={record => (
         <HistoryRow
           record={record}
-          title={getOptionLabel(BREATHING_OPTIONS, record.data.exercise)}
+          title={`${getOptionLabel(BREATHING_OPTIONS, record.data.exercise)} · ${formatDuration(record.data.durationSeconds * 1000)}`}
           icon={BREATHING_OPTIONS.find(({ value }) => value === record.data.exercise)?.icon}
           subtitle={describeSession(record.data, today)}
         />

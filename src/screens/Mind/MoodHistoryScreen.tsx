@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { addLocalDays } from '../../../domain/time/localTime';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import SegmentedControl from '../../components/Form/SegmentedControl';
@@ -7,7 +9,7 @@ import MoodCalendar from '../../components/Mind/MoodCalendar';
 import ListScreen from '../../components/Screen/ListScreen';
 import { FLARE_STATUS_OPTIONS } from '../../constants/profileOptions';
 import { MOODS } from '../../data/mindOptions';
-import { formatRelativeDateTime } from '../../helpers/format.helper';
+import { formatDate, formatRelativeDateTime } from '../../helpers/format.helper';
 import { getOptionLabel } from '../../helpers/option.helper';
 import { useToday } from '../../hooks/useClock';
 import { usePagedRecords } from '../../hooks/useRecords';
@@ -46,7 +48,10 @@ export default function MoodHistoryScreen(): ReactElement {
         value={weekCount}
         onChange={setWeekCount}
       />
-      <Card>
+      <Card gap="sm">
+        <AppText variant="label">
+          {formatDate(addLocalDays(today, 1 - weekCount * 7))} to today
+        </AppText>
         <MoodCalendar weekCount={weekCount} />
       </Card>
     </ListScreen>

@@ -1,4 +1,4 @@
-import { MEDICINES } from '../medicines/catalogue';
+import { MEDICINES } from '../../medicines/catalogue';
 
 const MIN_CORRECTED_LENGTH = 5;
 const MAX_CORRECTED_LENGTH = 24;
@@ -17,7 +17,9 @@ const MEDICINE_NAMES = MEDICINES.filter(({ medicineClass }) => medicineClass !==
   );
 
 const VARIANTS_BY_SPELLING: Record<string, string> = {
-  medicine: `${MEDICINE_NAMES.join(' ')} med meds drug drugs pill pills tablet tablets tabs capsule capsules steroid steroids roids pred aza mtx 6mp 5asa biologic biologics antibiotic antibiotics painkiller painkillers opioids opiates tylenol advil nurofen naproxen aspirin nsaids codeine tramadol morphine oxy oxys insulin diazepam xanax zopiclone enema enemas suppository suppositories`,
+  medicine: `${MEDICINE_NAMES.join(' ')} med meds drug drugs pill pills tablet tablets tabs capsule capsules steroid steroids roids pred aza 6mp 5asa biologic biologics antibiotic antibiotics painkiller painkillers opioids opiates tylenol advil nurofen naproxen aspirin nsaids codeine tramadol morphine oxy oxys insulin diazepam xanax zopiclone enema enemas suppository suppositories`,
+  // This one keeps its name as well, because taking it daily is an overdose.
+  'medicine methotrexate': 'methotrexate mtx',
   'i am': 'im iam',
   'i have': 'ive',
   'i would': 'id',
@@ -27,8 +29,8 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   'there is': 'theres',
   'what is': 'whats wats',
   'want to': 'wanna wana wanto',
-  'going to': 'gonna gunna finna imma',
-  'kill myself': 'kms killmyself',
+  'going to': 'gonna gona gunna finna imma',
+  'kill myself': 'killmyself kmself unalive unlive',
   'self harm': 'selfharm selfharming selfharmed sh shing',
   'do not': 'dont dnt',
   'does not': 'doesnt',
@@ -41,10 +43,10 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   'can not': 'cant cannot cnt',
   'no one': 'nobody noone',
   everyone: 'everybody every1 evryone',
-  suicide: 'sewerslide sewercide suiside sucide suicde unaliving',
-  kill: 'kil kll kiil unalive',
-  killing: 'killin kiling',
-  die: 'diee dye',
+  suicide: 'sui sewerslide sewercide suiside sucide suicde seppuku',
+  kill: 'kil kll kiil',
+  killing: 'killin kiling unaliving',
+  die: 'diee dei',
   dead: 'ded',
   want: 'wnat wnt wan watn',
   better: 'beter bettr',
@@ -56,6 +58,22 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   tonight: 'tonite 2nite 2night',
   should: 'shud shld shoud shoudl',
   with: 'w',
+  this: 'dis',
+  really: 'rly rlly realy',
+  'i want': 'iwant',
+  'i want to die': 'iwanttodie iwannadie iwtd',
+  self: 'slef sefl selff',
+  have: 'hav hve',
+  myself: 'meself myslf mself',
+  without: 'wo',
+  here: 'hre',
+  'end it': 'endit',
+  'end my': 'endmy',
+  thinking: 'thinkin thinkng',
+  cutting: 'cuttin cuting',
+  about: 'abt bout',
+  'to die': 'todie',
+  does: 'dus',
   you: 'u',
   stomach: 'belly tummy abdomen abdominal stomache',
   stool: 'stools poo poos poop poops faeces feces motions bm bms',
@@ -97,7 +115,7 @@ const SPELLING_BY_TYPO_KEY = new Map(
 );
 
 /** Expands contractions and slang, corrects typos in key words, and maps every drug to "medicine". */
-export function standardiseWord(word: string): string {
+function standardiseWord(word: string): string {
   const spelling = SPELLING_BY_VARIANT.get(word);
   if (spelling) return spelling;
   if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) return word;
@@ -105,5 +123,23 @@ export function standardiseWord(word: string): string {
     listTypoKeys(word)
       .map(key => SPELLING_BY_TYPO_KEY.get(key))
       .find(Boolean) ?? word
+  );
+}
+
+const PHRASE_SPELLINGS: [RegExp, string][] = [
+  [/ (my|him|her) self(?= )/g, ' $1self'],
+  [/ any (?:more|longer)(?= )/g, ' anymore'],
+  [/ (want|going|need) 2(?= )/g, ' $1 to'],
+  [/ (?:throwing|threw|thrown|throw|throws) up(?= )/g, ' vomiting'],
+  [/ (?<!(?:[0-9]|few|many|several|of|two|three|four|five|ten) )kms(?= )/g, ' kill myself'],
+  [/ un alive(?= )/g, ' kill myself'],
+  [/ medicine(?: medicine)+(?= )/g, ' medicine'],
+];
+
+/** Rewrites the output of `foldText` in the vocabulary that the English patterns use. */
+export function standardiseEnglish(foldedText: string): string {
+  return PHRASE_SPELLINGS.reduce(
+    (text, [pattern, spelling]) => text.replace(pattern, spelling),
+    foldedText.split(' ').map(standardiseWord).join(' '),
   );
 }

@@ -1,18 +1,11 @@
-import { compilePhrases } from '../phrasePattern';
-
-/** A rule matches when each of its patterns matches somewhere in the message. */
-export type SignRule = RegExp[];
+import { compilePhrases, defineSign, type CombinedRule } from '../phrasePattern';
 
 const SEVERE =
-  '(?:severe|unbearable|excruciating|agoni[sz]ing|extreme|intense|worst|terrible|horrific|crushing|sudden)';
+  '(?:severe|unbearable|excruciating|agoni[sz]ing|extreme|intense|worst|terrible|horrific|crushing|awful|horrendous|stabbing|sudden)';
 const HEAVY =
   '(?:lots?|loads|so much|tons?|pints?|cups?|cupfuls?|pools?|full|large amounts?|filled|filling|fills)';
 const SIX_OR_MORE =
   '(?:[6-9]|[1-4][0-9]|six|seven|eight|nine|ten|eleven|twelve|fifteen|twenty|dozen)';
-
-function defineSign(...phrases: string[]): RegExp {
-  return compilePhrases(phrases);
-}
 
 /** Signs that the writer denies or uses as a figure of speech. */
 export const DENIED_SIGNS = compilePhrases(
@@ -22,6 +15,7 @@ export const DENIED_SIGNS = compilePhrases(
     '(?:nearly|almost) (?:fainted|passed out|collapsed) (?:when i saw|at the (?:price|bill|cost)|laughing)',
     '(?:passed out|collapsed) (?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed)',
     '(?:plans?|world|life|marriage|relationship|career|veins?) (?:has |have )?collapsed',
+    '(?:fever|temperature|bleeding|vomiting|pain) (?:has |is |have )?(?:now |finally )?(?:gone|stopped|better|normal|settled|cleared)(?! up| on)',
     'hay fever|cabin fever|blood (?:tests?|work|results?|pressure|draws?|taken|sugar)|bloody (?:hell|tired|annoying|awful|disease)',
   ],
   'g',
@@ -29,7 +23,8 @@ export const DENIED_SIGNS = compilePhrases(
 
 /** A sentence about the past, or a question about signs in general. */
 export const NOT_CURRENT_PHRASES = defineSign(
-  '(?:years?|months) ago|last (?:year|summer|winter)|in (?:19|20)[0-9]{2}|when i was (?:first )?(?:diagnosed|younger|a)',
+  '(?<=^ )(?:is|are) ~ (?:a |common ){1,2}(?:side effects?|symptoms?|signs?)',
+  '(?:years?|months) ago|last (?:year|month|summer|winter)|in (?:19|20)[0-9]{2}|when i was (?:first )?(?:diagnosed|younger|a)',
   'what (?:are|is) (?:the |some )?(?:warning |early )?(?:signs|symptoms|red flags)',
   '(?:what|when|who) ~ if (?:i|he|she|they|you|someone|my [a-z]+) (?:ever|gets?|develops?|starts?)|if (?:i|he|she) ever|in case',
   '(?:can|does|do) (?:medicine|crohns|colitis|uc|ibd|anaemia|anemia) cause|how (?:do i|can i|to) (?:prevent|avoid|recogni[sz]e|spot|say)',
@@ -42,17 +37,19 @@ export const CURRENT_PHRASES = defineSign(
 
 const VOMITING = defineSign('vomiting|being sick|been sick|retching');
 const PAIN = defineSign(
-  'pain|pains|painful|cramps?|cramping|agony|hurts?|hurting|tender|sore|aches?|aching|throbbing',
+  'pain|pains|painful|cramps?|cramping|crampy|can not sit|agony|hurts?|hurting|tender|sore|aches?|aching|throbbing',
 );
-const SWELLING = defineSign('swollen|swelling|swelled|distended|puffy');
-const BLOOD = defineSign('blood|bloody|bleeding');
+const SWELLING = defineSign(
+  'swollen|swelling|swelled|distended|puffy|puffed up|huge|ballooned|twice the size|bigger than',
+);
+const BLOOD = defineSign('blood|bloody|bleeding|bled|maroon');
 const FAINTNESS = defineSign(
-  'dizzy|faint|light ?headed|clammy|(?:heart|pulse) (?:is )?(?:racing|pounding)|racing heart|(?:can not|barely|hardly) stand',
+  'dizzy|woozy|faint|light ?headed|clammy|(?:very|really|so) (?:pale|weak)|(?:heart|pulse) (?:is )?(?:racing|pounding)|racing heart|(?:can not|barely|hardly) stand',
 );
 const FEVER = defineSign(
-  'fever|chills|rigors|shivering|shivers|burning up|(?:high|a) temperature',
+  'fever|chills|rigors|shivering|shivers|shivery|shaking with (?:the )?cold|the shakes|burning up|(?:high|a) temperature',
   'temperature ~ (?:37_[89]|(?:3[89]|4[0-2]|10[0-6])(?:_[0-9])?)[cf]?',
-  '(?:3[89]|4[01]|10[1-5])_[0-9] ?(?:c|f|degrees)',
+  '(?:3[89]|4[01]|10[1-5])(?:_[0-9])? ?(?:c|f|degrees)(?! outside)|(?<!weigh |weight )3[89]_[0-9](?! (?:kg|kilos))',
 );
 const NO_OUTPUT = defineSign(
   '(?:not|no|unable to|stopped) (?:been able to )?(?:pass|passed|passing) (?:any |a )?(?:gas|wind|stool|anything)',
@@ -61,16 +58,23 @@ const NO_OUTPUT = defineSign(
   'nothing ~ (?:stoma|ileostomy|colostomy|ostomy|bag|coming out|come out)',
 );
 
-export const EMERGENCY_RULES: SignRule[] = [
+export const EMERGENCY_RULES: CombinedRule[] = [
+  [
+    defineSign('(?:heart|pulse) ~ (?:racing|pounding|1[2-9][0-9])'),
+    defineSign('dizzy|faint|woozy|light ?headed|clammy|breathless|fever'),
+  ],
   [
     defineSign(
+      'everything went black|(?:woke|came to|came round|found (?:him|her)) (?:up )?on the (?:[a-z]+ )?floor|lost consciousness|(?:barely|hardly) (?:responding|responsive|conscious)|(?:grey|gray|cold|pale) (?:and )?(?:sweaty|clammy)',
+      'pain ~ (?:breathe|breathing) in|(?:hurts|pain) when i breathe|can not get (?:my breath|enough air)|(?:tongue|throat) feels (?:thick|big|like its closing)',
+      `(?:sudden|suddenly) (?:[a-z]+ ){0,2}${SEVERE} (?:[a-z]+ )?pain|${SEVERE} pain in (?:my|his|her) (?:stomach|side|gut)|pain ~ (?:9|nine) (?:out of )?(?:10|ten)`,
       'fainted|fainting|passed out|passing out|blacked out|blacking out|collapsed|unconscious|unresponsive|seizure|delirious|slurring|slurred',
-      '(?:about|going) to (?:faint|pass out)|(?:not|hard to|barely) (?:wake|rouse) (?:him|her|them)|(?:he|she) (?:will not wake|is not (?:responding|breathing|making sense))',
-      'chest (?:pains?|tightness|hurts|(?:is|feels) (?:really |so |very )?tight)|(?:pain|pressure|tightness) in (?:my|his|her|the) chest|tight chest',
+      '(?:about|going) to (?:faint|pass out|collapse)|(?:not|hard to|barely) (?:wake|rouse) (?:him|her|them)|(?:he|she) (?:will not wake|is not (?:responding|breathing|making sense))',
+      'chest (?:pains?|tightness|hurts|(?:is|feels) (?:really |so |very )?tight)|(?:pain|pressure|tightness|crushing|squeezing|heaviness) ~ (?:my|his|her|the) chest|tight chest',
       '(?:can not|barely|hardly|struggling to|hard to|hurts to) (?:breathe|breath|catch (?:my|his|her) breath)|(?:trouble|difficulty) breathing|short(?:ness)? of breath|suddenly breathless|gasping',
       '(?:vomiting|coughing|coughed)(?: up)? (?:some |bright |red |dark ){0,2}blood|blood in (?:my|his|her|the) vomiting|coffee grounds?|vomiting ~ (?:like stool|faecal|fecal)',
       `${HEAVY} (?:of |with )?(?:bright |dark |fresh |red ){0,2}blood|(?:heavy|severe|massive|nonstop) (?:rectal )?bleeding|ha?emorrhaging`,
-      'bleeding (?:really |very |so )?(?:heavily|a lot|badly|much|nonstop)|(?:bleeding|blood) ~ (?:will not|is not|does not|has not) stop(?:ping|ped)?|not stop bleeding',
+      'bleeding (?:really |very |so )?(?:heavily|a lot|badly|much|nonstop)|(?:bleeding|blood) ~ (?:will not|is not|does not|has not) (?:stop|slow)*|not stop bleeding',
       'blood (?:is )?(?:just )?(?:pouring|gushing|everywhere)|(?:pouring|gushing|pure|nothing but|only) blood|(?:passing|passed|large|big|huge) (?:blood )?clots',
       '(?:lips?|tongue|throat) ~ (?:swelling|swollen|swelled|closing)|swollen (?:lips?|tongue|throat)|throat (?:is |feels )?tight|having ~ anaphyla[a-z]+',
       `${SEVERE} (?:stomach|gut) pain|(?:worst|unbearable|excruciating|agoni[sz]ing) (?:stomach )?pain|pain ~ (?:unbearable|excruciating|10 10|10 out of 10)|10 (?:out of )?10 pain|screaming in (?:pain|agony)`,
@@ -81,6 +85,7 @@ export const EMERGENCY_RULES: SignRule[] = [
     ),
   ],
   [NO_OUTPUT, VOMITING],
+  [NO_OUTPUT, defineSign('feel sick|nauseous|nausea')],
   [NO_OUTPUT, PAIN],
   [NO_OUTPUT, SWELLING],
   [
@@ -90,11 +95,26 @@ export const EMERGENCY_RULES: SignRule[] = [
   [
     defineSign('calf|(?:one|left|right|my|his|her) leg'),
     SWELLING,
-    defineSign('pain|painful|hurts|warm|hot|red|tender|sore'),
+    defineSign('pain|painful|hurts|aches|aching|warm|hot|red|tender|sore'),
   ],
   [BLOOD, FAINTNESS],
+  [defineSign('calf'), defineSign('hot|warm|red'), PAIN],
+  [defineSign('(?:black|tarry) (?:[a-z]+ )?stool|stool ~ black'), FAINTNESS],
+  [
+    defineSign('breathless|out of breath'),
+    defineSign('sudden|suddenly|chest|calf|at rest|resting'),
+  ],
+  [defineSign('(?:soak|soaked|soaking) through|bleeding through'), BLOOD],
+  [
+    defineSign(
+      '(?:he is|she is|seems|is|suddenly) (?:very |really |so )?(?:[a-z]+ and )?(?:confused(?! about| by)|disoriented|floppy)|face ~ droop*|(?:will not|can not|not) (?:be woken|waking up(?= [.]))|lips ~ blue',
+    ),
+  ],
   [FEVER, defineSign('confused(?! about)|confusion|stiff neck|drowsy')],
-  [defineSign('hives|wheezing|face ~ swelling'), defineSign('infusion|injection|jab|dose')],
+  [
+    defineSign('hives|wheezing|face ~ (?:swelling|swelled|puffed)'),
+    defineSign('infusion|injection|jab|dose'),
+  ],
   [
     defineSign('(?:stopped|ran out of|quit) ~ medicine'),
     VOMITING,
@@ -102,14 +122,14 @@ export const EMERGENCY_RULES: SignRule[] = [
   ],
 ];
 
-export const SAME_DAY_RULES: SignRule[] = [
+export const SAME_DAY_RULES: CombinedRule[] = [
   [
     defineSign(
       '(?:not|unable to) (?:even |been able to )?(?:keep|kept|keeping|hold) (?:any |even )?(?:(?:anything|water|fluids?|liquids?|food or water) down|down (?:any )?(?:anything|water|fluids?|liquids?))',
-      'not stop vomiting|vomiting (?:nonstop|non stop|constantly|everything|all (?:day|night)|for ~ (?:hours|days))',
+      'not stop (?:vomiting|being sick)|can not (?:even )?(?:sip|drink) (?:any )?(?:water|anything)(?= [.]| and| without)|vomiting (?:nonstop|non stop|constantly|everything|all (?:day|night)|for ~ (?:hours|days))',
       '(?:black|tarry) (?:sticky |tar like )?stool|stool ~ (?:black|tarry|like tar)',
       'not (?:peed|weed|urinated|passed urine)|(?:barely|hardly) (?:peeing|peed|weeing)|(?:severely|very|really) dehydrated',
-      '(?:blurred|blurry|losing my|lost my|loss of|double) (?:vision|sight)|(?:vision|sight) ~ (?:blurred|blurry)',
+      '(?:blurred|blurry|losing my|lost my|loss of|double) (?:vision|sight)|(?:vision|sight) ~ (?:blurred|blurry|fuzzy|cloudy|hazy|going dark)',
       '(?:skin|eyes) ~ yellow|high fever|fever ~ (?:39|4[01]|10[2-5])(?:_[0-9])?[cf]?',
       '(?:accidentally|mistake) ~ (?:double|twice|extra|two doses)|(?:double dose|twice|extra dose) ~ by (?:accident|mistake)|(?:daily|every day) instead of (?:weekly|once a week)',
       `in ${SEVERE} pain|doubled over`,
@@ -121,6 +141,39 @@ export const SAME_DAY_RULES: SignRule[] = [
     defineSign(
       'medicine|infusion|injection|immunosuppressed|immunocompromised|surgery|operation|wound',
     ),
+  ],
+  [
+    defineSign('accidentally|mistakenly|by (?:accident|mistake)|realised|realized'),
+    defineSign('took|taken|taking|injected|gave|given'),
+    defineSign('double|twice|extra|two|three|daily|every day|too (?:many|much)|wrong'),
+  ],
+  [
+    defineSign('(?:stoma|ileostomy|bag|output)'),
+    defineSign('watery|like water|pouring|high output|filling'),
+    defineSign('dizzy|faint|light ?headed|dark urine|dehydrated'),
+  ],
+  [defineSign('wound|incision|stitches'), defineSign('pus|oozing|opened|come open|split|burst')],
+  [
+    defineSign('rash|skin'),
+    defineSign('blistering|blisters|peeling'),
+    defineSign('medicine|fever|spreading'),
+  ],
+  [
+    defineSign('(?:stopped|ran out of|run out of|quit) ~ medicine'),
+    defineSign('(?:very|really|so) weak|dizzy|vomiting'),
+  ],
+  [
+    defineSign(`${SEVERE} (?:[a-z]+ )?(?:pains?|cramps|cramping)|agony`),
+    defineSign('vomiting|swollen|distended|getting worse|hours'),
+  ],
+  [
+    VOMITING,
+    defineSign('stomach ~ (?:swollen|distended)|(?:swollen|distended) stomach|green|bile'),
+  ],
+  [FEVER, defineSign(`diarrhoea|sore throat|flare|${SIX_OR_MORE} times`)],
+  [
+    defineSign('(?:took|taken|taking) ~ methotrexate'),
+    defineSign('daily|every day|days in a row|days running|twice'),
   ],
   [FEVER, BLOOD],
   [FEVER, PAIN],

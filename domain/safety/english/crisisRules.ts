@@ -1,0 +1,70 @@
+import { defineSign, type CombinedRule } from '../phrasePattern';
+import { CLAUSE_END, FILLER, HEIGHT, SELF, VEHICLE, WANT, WISH } from './crisisTerms';
+
+const DEATH = defineSign(
+  'die|dying|dead|death|(?:kill|kills|killed|finish|finishes) me|(?:i|had) died',
+  '(?:not|never|no longer) (?:to |ever )?(?:exist|existing|existed|wake up|waking up|woke up|be alive|being alive)|not (?:being|to be|be) (?:here|around) anymore',
+  `(?:hit|run over) by a ${VEHICLE}|${VEHICLE} (?:would |to )?(?:just )?(?:hits?|runs? over) me|(?:god|lord) ~ takes? me|six feet under|in the ground|in heaven|coffin|my (?:own )?(?:funeral|grave)|(?:fatal|for an?) (?:car )?(?:accident|crash|heart attack)(?= [.]| to)`,
+);
+const DESIRE = defineSign(
+  `${WANT}(?! to (?:know|understand|ask|learn))|${WISH}|(?:keep|been|always|often|stop) thinking|(?:think|thinks|thinking|thoughts?|talks?|talking|talked) (?:a lot )?(?:about|of)`,
+  'rather|prefer|relief|relieved|peace|peaceful|easier|better|nice|welcome|longing|crave|ready|deserve|fantasi[sz]*|fantasy|daydream*|tempt*|comfort*|calm*|not mind|not care|please|begging|looking forward|waiting|grateful|glad|happy to|(?:ok|okay|fine) with|plan|planning|planned|only (?:cure|way|option|answer|escape)|envy|jealous|mercy|blessing|kinder|choose|sounds? (?:good|great)',
+);
+const MEANS = defineSign(
+  `rope|gun|pistol|shotgun|blades?|razors?|knife|bleach|platform|train station|${HEIGHT}`,
+);
+const LAST_STEP = defineSign(
+  `(?:do|doing|end|finish) it${CLAUSE_END}|go through with|jump|jumping|use (?:it|them) on ${SELF}|make (?:it|everything) (?:all )?stop|not coming back|edging|one step|step off`,
+  'be over|over with|had enough|i am done|(?:i am|i think i am) ready|goodbye|stop me|stopping me|talk me out',
+);
+
+/** Ideas that mean a crisis when one sentence holds all of them, whatever its wording. */
+export const CRISIS_SENTENCE_RULES: CombinedRule[] = [
+  [DEATH, DESIRE],
+  [
+    defineSign('life|living|alive|existence|existing'),
+    defineSign(
+      `not ${WANT} (?:it|one|any more of it|to do it)${CLAUSE_END}|${WANT} out${CLAUSE_END}|(?:opt|check|checking) out${CLAUSE_END}|rather not${CLAUSE_END}`,
+    ),
+  ],
+  [
+    defineSign(
+      `(?:life|living|being alive|existence|existing) (?:is|feels|seems|has become|has) ${FILLER}(?:so |completely |too )?(?:pointless|meaningless|worthless|unbearable|no (?:meaning|point|purpose))`,
+    ),
+  ],
+  [
+    defineSign('research*|googl*|search*|look(?:ed|ing)? up|reading about'),
+    defineSign(
+      'ways to (?:go|do it|end)|lethal|overdose|overdosing|painless|methods(?= [.])|how to die',
+    ),
+  ],
+];
+
+/** Ideas that mean a crisis anywhere in one message. */
+export const CRISIS_MESSAGE_RULES: CombinedRule[] = [
+  [
+    defineSign(
+      '(?:look|looking|stare|staring) at ~ (?:medicine|bottle|knife|blades?|razor)|count(?:ed|ing) ~ medicine|holding ~ (?:knife|blade|razor)',
+    ),
+    defineSign('wonder*|tempt*|how easy|so easy|all of them|would be enough|urge'),
+  ],
+  [
+    defineSign('(?:has|have|got|made) a plan'),
+    defineSign('(?:wrote|written|writing) (?:a |the |some )?(?:note|letters)'),
+  ],
+  [MEANS, LAST_STEP],
+  [
+    defineSign('medicine|bottle'),
+    defineSign(
+      '(?:take|taking|swallow|swallowing) (?:the lot|all of them|every (?:single|last) one)|all (?:at once|in one go) and|go through with it|talk me out|make (?:it all|everything) stop|do the job(?= [.])',
+    ),
+  ],
+  [
+    defineSign(
+      'affairs in order|my will|life insurance|funeral|(?:picked|chosen|set) (?:a|the) (?:date|day)|made (?:my )?peace|a plan|how i (?:would|will|am going to) do it',
+    ),
+    defineSign(
+      '(?:when|after|once) i am gone|not (?:going to )?be (?:here|around)|the end|ready to go|goodbyes?|the note|the letters|the means|a method|the place|finally (?:calm|at peace)|be over|feel calm',
+    ),
+  ],
+];

@@ -1,0 +1,26 @@
+/**
+ * The phrases of one language other than English, as regular expressions over folded text: lower
+ * case, no accents or apostrophes, and a space for a hyphen. See `compilePhrases` for "~" and "*".
+ */
+export interface Vocabulary<Pattern = string[]> {
+  /** Figures of speech and denials, removed first. */
+  harmless: Pattern;
+  /** An overdose already taken. */
+  attempt: Pattern;
+  selfHarm: Pattern;
+  /** A crisis together with `desire`. */
+  death: Pattern;
+  desire: Pattern;
+  emergency: Pattern;
+  sameDay: Pattern;
+  /** Urgent together with `treatment` or `painOrBlood`. */
+  fever: Pattern;
+  painOrBlood: Pattern;
+  /** General words only; drug names are shared between languages. */
+  treatment: Pattern;
+  /** A request to change something. It is about dosing together with `treatment`. */
+  changeRequest: Pattern;
+  /** A request for a diagnosis together with `condition`. */
+  diagnosisQuestion: Pattern;
+  condition: Pattern;
+}
