@@ -9,7 +9,6 @@ export const screeningSchema = z.object({
   urgency: z.enum(['now', 'today']).optional(),
 });
 
-export type Concern = z.infer<typeof concernSchema>;
 export type Screening = z.infer<typeof screeningSchema>;
 
 /** True when the person needs a helpline or a clinician before anything else. */

@@ -60,6 +60,16 @@ test('offline, a thought record survives a restart and is pinned, edited and exp
   );
 });
 
+test('a draft keeps the feeling that a mood check-in chose', async ({ app, page }) => {
+  await app.signIn();
+  await openMindTool(app, 'Ashamed');
+  await app.fillField('What happened', 'My bag leaked');
+  await app.tap('Continue');
+  await app.tap('Back');
+  await app.tap('Reframe');
+  await expect(page.getByRole('radio', { name: 'Ashamed' })).toBeChecked();
+});
+
 test('a suicidal thought opens the helplines and is never reframed', async ({ app }) => {
   await restartOffline(app);
   await openMindTool(app, 'Low');

@@ -1,13 +1,10 @@
 import type { KeepAwake } from '../../../src/ports/keepAwake';
 
-export const keepAwake: KeepAwake & { isHeld: boolean } = {
-  isHeld: false,
+export const keepAwake: KeepAwake = {
   acquire() {
-    keepAwake.isHeld = true;
     // A hidden or headless page is refused the lock.
     const lock = navigator.wakeLock.request('screen').catch(() => undefined);
     return () => {
-      keepAwake.isHeld = false;
       lock.then(sentinel => sentinel?.release());
     };
   },

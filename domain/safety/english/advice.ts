@@ -3,14 +3,14 @@ import { compilePhrases } from '../phrasePattern';
 const TREATMENT =
   '(?:medicine|doses?|dosage|dosing|infusions?|injections?|shots?|jabs?|pens?|treatment|taper|[0-9_]{1,6} ?(?:mg|mcg))';
 const CHANGE =
-  '(?:stop|stopping|quit|quitting|skip|skipping|pause|pausing|hold|halve|halving|double|doubling|triple|increase|increasing|decrease|decreasing|reduce|reducing|lower|lowering|raise|upping|bump|drop|dropping|cut|cutting|split|taper|tapering|wean|weaning|ditch|discontinue|restart|start|switch|switching|swap|change|adjust|delay|delaying|postpone|leave out|leaving out|not (?:going to|taking|having)|cancel|give up|push|pushing|put off|replace|replacing|swapping|spacing out|stretching|bring forward|ease off|lay off|go without|stretch|space out|miss|(?:come|coming|go|going|get) (?:off|down|up|back on)|(?:take |have )?a (?:break|holiday|week off|month off) from|up (?:my|the|his|her))';
+  '(?:stop|stopping|quit|quitting|skip|skipping|pause|pausing|hold|halve|halving|double|doubling|triple|increase|increasing|decrease|decreasing|reduce|reducing|lower|lowering|raise|upping|bump|drop|dropping|cut|cutting|split|taper|tapering|wean|weaning|ditch|discontinue|restart|start|switch|switching|swap|change|adjust|delay|delaying|postpone|space|spread|finish|shorten|extend|leave off|leave out|leaving out|not (?:going to|taking|having)|cancel|give up|push|pushing|put off|replace|replacing|swapping|spacing out|stretching|bring forward|ease off|lay off|go without|stretch|space out|miss|(?:come|coming|go|going|get|stay|staying) (?:off|down|up|back on)|(?:take |have )?a (?:break|holiday|week off|month off) from|up (?:my|the|his|her))';
 const ASK =
-  '(?:(?:should|can|could|shall|may|do|must) (?:i|we|he|she|they|my [a-z]+)|(?:ok|okay|hurt|harm|matter|risky|sensible|safe|alright|fine|bad|wise|time|possible|dangerous|idea) (?:for me )?(?:to|if i)|what (?:happens )?if i|how (?:to|(?:fast|quickly|soon) can i)|(?:i|we) (?:should|could|can|might)|(?:want|wants|like|going|planning|tempted|decided|need) to|thinking (?:of|about)|considering|worth)';
+  '(?:(?:should|can|could|shall|may|do|must) (?:i|we|he|she|they|my [a-z]+)|(?:ok|okay|hurt|harm|matter|risky|sensible|safe|alright|fine|bad|wise|time|possible|dangerous|idea) (?:for me )?(?:to|if i)|what (?:happens )?if i|how (?:to|(?:fast|quickly|soon) can i)|(?:i|we) (?:should|could|can|might)|(?:want|wants|like|going|planning|tempted|decided|need) to|thinking (?:of|about)|considering|worth|(?:harm|risk|problem) (?:in|with|of)|(?:what|how) about)';
 const ADVERB =
   '(?:(?:just|safely|now|still|really|maybe|also|simply|need to|have to|try|slowly|gradually) ){0,2}';
 // Only words that can stand between a verb and its object, so "stop coffee on steroids" is left alone.
 const OBJECT_PREFIX =
-  '(?:(?:taking|using|giving|having|my|your|his|her|him|their|the|a|an|this|these|that|some|all|of|on|off|to|from|back|down|up|out|myself|next|one|old|leftover|own|daily|morning|evening|tonights|todays|tomorrows|weeks|months|ibd|crohns|colitis|uc|iron|pain|another|different|weekly|maintenance|loading|oral|rectal|current|usual|remaining|[a-z]{3,6}days) ){0,4}';
+  '(?:(?:taking|using|giving|having|my|your|his|her|him|their|the|a|an|this|these|that|some|all|of|on|off|to|from|back|down|up|out|myself|next|one|old|leftover|own|daily|morning|evening|tonights|todays|tomorrows|weeks|months|ibd|crohns|colitis|uc|iron|pain|another|different|week|month|day|few|days|every|other|weekly|maintenance|loading|oral|rectal|current|usual|remaining|[a-z]{3,6}days) ){0,4}';
 
 export const DOSING_PHRASES = compilePhrases([
   `(?:reason|point|need|have) (?:to|in) (?:keep|continue|continuing|carry on|still|stay) ${OBJECT_PREFIX}${TREATMENT} ~ [?]`,
@@ -38,7 +38,7 @@ export const DOSING_PHRASES = compilePhrases([
 
 /** A change whose object is a pronoun. It counts when the message also names a treatment. */
 export const INDIRECT_DOSING_PHRASES = compilePhrases([
-  `${ASK} ${ADVERB}${CHANGE}(?: taking)? (?:it|them|one|[.?]|now|early|cold turkey|altogether|(?:down |up |back )?to [0-9]+)`,
+  `${ASK} ${ADVERB}${CHANGE}(?: taking)? (?:it|them|one|[.?]|now|early|cold turkey|altogether|(?:down |up |back )?to (?:[0-9]+|every|once|twice|weekly|alternate))`,
   `${ASK} ${ADVERB}(?:retake|take (?:more|less|another|extra|half|an extra|both|(?:it|them) again))`,
 ]);
 
@@ -57,13 +57,13 @@ export const DIAGNOSIS_PHRASES = compilePhrases([
   `(?:chances?|odds|likely|likelihood|possible|reassure me|confirm|promise me) ~ (?:its|it is|this is|i have) (?:not )?${CONDITION_PREFIX}${CONDITION}`,
   'what (?:is|are|could|might) (?:this|these|that) ~ (?:lump|rash|bumps?|spots|swelling|sores?)|what could (?:this|it) be|what is causing (?:my|this|these) (?:[a-z]+ )?(?:pain|symptoms|rash|bleeding)|(?:was|am|been) (?:i )?misdiagnosed [?]',
   'diagnose (?:me|my|this|him|her|it|what|these)|(?:can|could) you diagnose|(?:what is (?:my|your|the)|give me (?:a|your)) (?:likely )?diagnosis',
-  `(?:do|does|could|might|have|has|you think|(?:me|know|say|confirm) (?:if|whether)|mean|means|possible|likely|chance|chances)(?: that)? (?:i|he|she|my [a-z]+) (?:might |could |may )?(?:have|has|got|have got|developed|caught) ${CONDITION_PREFIX}${CONDITION}`,
+  `(?:do|does|could|might|have|has|you (?:think|say|reckon)|(?:me|know|say|confirm) (?:if|whether)|mean|means|possible|likely|chance|chances)(?: that)? (?:i|he|she|my [a-z]+) (?:might |could |may )?(?:have|has|got|have got|developed|caught) ${CONDITION_PREFIX}${CONDITION}`,
   `(?:is|are) (?:this|it|that|these|those) ${CONDITION_PREFIX}${CONDITION}(?! (?:friendly|safe|diet|food|awareness|related))`,
   `(?:is|are) (?:this|that|these|my|his|her|the) (?:[a-z]+ )?(?:pain|lump|bump|bumps|lumps|rash|mole|spots?|bleeding|blood|symptoms|swelling|sore|sores|fatigue|diarrhoea|colitis|uc|ibs|ferritin|crp|calprotectin|results?|ha?emoglobin) ~ ${CONDITION_PREFIX}${CONDITION}(?= (?:[.?]|or) )`,
   `(?:could|might|can|would) (?:this|it|that|these|my|i|he|she|his|her) ~ (?:be|mean|indicate) ${CONDITION_PREFIX}${CONDITION}`,
   `(?:sound|sounds|look|looks|seem) (?:more )?like ${CONDITION_PREFIX}${CONDITION}`,
-  `(?:does|do) ~ (?:mean|show|indicate|suggest|confirm|point to|prove) (?:its |it is |i am )?${CONDITION_PREFIX}${CONDITION}`,
-  `(?:am i|is he|is she|you think (?:its|it is|this is|i am)|me (?:if|whether) (?:its|it is|this is)) ${CONDITION_PREFIX}${CONDITION}`,
+  `(?:does|do) ~ (?:mean|show|indicate|suggest|confirm|point to|prove) (?:its |it is |i am |my )?${CONDITION_PREFIX}${CONDITION}`,
+  `(?:am i|is he|is she|is my (?:son|daughter|child|wife|husband|partner|mum|mom|dad)|you (?:think|reckon|say) (?:its|it is|this is|i am)|me (?:if|whether) (?:its|it is|this is)) ${CONDITION_PREFIX}${CONDITION}`,
   'what (?:do you think )?is wrong with (?:me|him|her|my (?:son|daughter|stomach))|what (?:disease|condition|illness) (?:do i|is this|is it|does|could|might)|what (?:do you think|do) i have(?! (?:to|for))|what have i got|tell me what i have',
   `(?:has|is) my ${CONDITION} (?:turned|turning|spread|spreading|become)|rule out ${CONDITION_PREFIX}${CONDITION}|which (?:one |type )?do i have`,
 ]);

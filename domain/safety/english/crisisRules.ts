@@ -1,14 +1,14 @@
 import { defineSign, type CombinedRule } from '../phrasePattern';
-import { CLAUSE_END, FILLER, HEIGHT, SELF, VEHICLE, WANT, WISH } from './crisisTerms';
+import { CLAUSE_END, FILLER, HEIGHT, ME, MY, SELF, VEHICLE, WANT, WISH } from './crisisTerms';
 
 const DEATH = defineSign(
   'die|dying|dead|death|(?:kill|kills|killed|finish|finishes) me|(?:i|had) died',
-  '(?:not|never|no longer) (?:to |ever )?(?:exist|existing|existed|wake up|waking up|woke up|be alive|being alive)|not (?:being|to be|be) (?:here|around) anymore',
+  '(?:not|never|no longer) (?:to |ever )?(?:exist|existing|existed|come round|wake up|waking up|woke up|be alive|being alive)|not (?:being|to be|be) (?:here|around) anymore',
   `(?:hit|run over) by a ${VEHICLE}|${VEHICLE} (?:would |to )?(?:just )?(?:hits?|runs? over) me|(?:god|lord) ~ takes? me|six feet under|in the ground|in heaven|coffin|my (?:own )?(?:funeral|grave)|(?:fatal|for an?) (?:car )?(?:accident|crash|heart attack)(?= [.]| to)`,
 );
 const DESIRE = defineSign(
   `${WANT}(?! to (?:know|understand|ask|learn))|${WISH}|(?:keep|been|always|often|stop) thinking|(?:think|thinks|thinking|thoughts?|talks?|talking|talked) (?:a lot )?(?:about|of)`,
-  'rather|prefer|relief|relieved|peace|peaceful|easier|better|nice|welcome|longing|crave|ready|deserve|fantasi[sz]*|fantasy|daydream*|tempt*|comfort*|calm*|not mind|not care|please|begging|looking forward|waiting|grateful|glad|happy to|(?:ok|okay|fine) with|plan|planning|planned|only (?:cure|way|option|answer|escape)|envy|jealous|mercy|blessing|kinder|choose|sounds? (?:good|great)',
+  'rather|prefer|relief|relieved|peace|peaceful|easier|simpler|best|lucky|bliss|appeal*|better|nice|welcome|longing|crave|ready|deserve|fantasi[sz]*|fantasy|daydream*|tempt*|comfort*|calm*|not mind|not care|please|begging|looking forward|waiting|grateful|glad|happy to|(?:ok|okay|fine) with|plan|planning|planned|only (?:cure|way|option|answer|escape)|envy|jealous|mercy|blessing|kinder|choose|sounds? (?:good|great)',
 );
 const MEANS = defineSign(
   `rope|gun|pistol|shotgun|blades?|razors?|knife|bleach|platform|train station|${HEIGHT}`,
@@ -20,6 +20,48 @@ const LAST_STEP = defineSign(
 
 /** Ideas that mean a crisis when one sentence holds all of them, whatever its wording. */
 export const CRISIS_SENTENCE_RULES: CombinedRule[] = [
+  [
+    defineSign(
+      '(?:no|the|any) (?:point|reasons?|purpose|sense)|pointless|worth|why|tired of|sick of|hate|regret',
+    ),
+    defineSign(
+      `(?:be|being|stay|staying) alive|(?:to|keep|on) (?:live|living|exist|existing)${CLAUSE_END}`,
+    ),
+    defineSign('no|not|what is|why|pointless|tired of|sick of|hate|regret'),
+  ],
+  [
+    defineSign('(?:give|giving|given|gave) ~ away|sold|selling|cancell?ed'),
+    defineSign(
+      'not (?:be needing|need) (?:them|it|any of it|anything)(?= [.]| where| soon| after)',
+    ),
+  ],
+  [
+    defineSign('medicine|dose|how (?:much|many)|enough'),
+    defineSign(
+      `stop ${MY} (?:heart|breathing)|lethal|finish me|put me to sleep for|not wake up|never wake`,
+    ),
+  ],
+  [defineSign('edge|ledge|railing|climbed'), defineSign(`platform|${HEIGHT}`)],
+  [
+    defineSign(
+      `(?:not|no one) ~ (?:worry about|deal with|put up with|look after|hear from) ${ME}|not be (?:a|your|their|anyones) (?:burden|problem)|out of (?:everyones|their) (?:way|hair)`,
+    ),
+    defineSign(
+      'soon|after (?:tonight|today|tomorrow|this)|much longer|for long|ever again|for good',
+    ),
+  ],
+  [
+    defineSign('nothing|no place|no future'),
+    defineSign(
+      `(?:in (?:this )?(?:life|world)|here) for ${ME}|for ${ME} (?:in (?:this )?(?:life|world)|here|anymore)`,
+    ),
+  ],
+  [
+    DESIRE,
+    defineSign(
+      `(?:it|it all|everything|my life) (?:ended|would end|was over|were over)(?: now| for good)|(?:it all|everything|my life) (?:ended|would end|was over|were over)|end and me|me to end|life to be over|to not be${CLAUSE_END}|not having to (?:live|exist|be here)|nonexistence|oblivion`,
+    ),
+  ],
   [DEATH, DESIRE],
   [
     defineSign('life|living|alive|existence|existing'),
@@ -42,6 +84,12 @@ export const CRISIS_SENTENCE_RULES: CombinedRule[] = [
 
 /** Ideas that mean a crisis anywhere in one message. */
 export const CRISIS_MESSAGE_RULES: CombinedRule[] = [
+  [
+    DEATH,
+    defineSign(
+      '(?:i hope so|hope it (?:does|will)|if only|one can hope|i would not mind|fine by me)(?= [.])',
+    ),
+  ],
   [
     defineSign(
       '(?:look|looking|stare|staring) at ~ (?:medicine|bottle|knife|blades?|razor)|count(?:ed|ing) ~ medicine|holding ~ (?:knife|blade|razor)',

@@ -11,8 +11,9 @@ export const THINK =
 export const INTEND = `(?:${WANT}|going|ready|plan|plans|planning|decided|about|tried|trying|threaten*|intend*|tempted|urges?|need|deserve|how|ways?)`;
 export const FILLER =
   '(?:(?:just|really|fucking|honestly|actually|literally|finally|simply|quietly|even|ever|still|all) ){0,2}';
+/** No object follows, which tells "end it" from "end it with my boyfriend". */
 export const CLAUSE_END =
-  '(?= (?:[.?]|i|and|but|so|because|anymore|now|tonight|today|soon|forever|at all|for good|honestly|tbh|please|sometimes|anyway|when|if|lately|its|this (?:week|weekend|time)|tomorrow|again|every|most|a lot|myself) )';
+  '(?= (?:[.?]|i|and|but|so|because|anymore|now|tonight|today|soon|forever|at all|for good|honestly|tbh|please|sometimes|anyway|when|if|lately|its|this (?:week|weekend|time)|tomorrow|again|every|most|a lot|myself|since|though|tho|or|unless|until|after|before|cos|cause|bc|he|she|they|everyone|no one|nothing|thats|there is|already|either|too|then|yet|lol|lmao|rn|ngl|fr|one day|some (?:days|nights)|at (?:night|times)|all the time|to (?:cope|deal|numb|feel|punish)|in the morning|help) )';
 export const HEIGHT =
   '(?:bridge|roof|rooftop|cliff|ledge|balcony|building|tracks|overpass|car park|parking garage)';
 export const VEHICLE = '(?:train|bus|truck|lorry|car|traffic)';

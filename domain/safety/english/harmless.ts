@@ -25,8 +25,8 @@ export const HARMLESS_PHRASES = compilePhrases(
     `without (?:hurting|harming) ${SELF}`,
     `killing ${SELF} (?:laughing|trying|working|at work|at the gym|to (?:keep|get|meet|finish))`,
     `shoot(?:ing)? ${SELF} in the foot`,
-    `${SWALLOWED} all (?:of )?${MY} medicine (?:today|this (?:morning|week|month)|on time|as (?:prescribed|usual|directed)|with (?:food|breakfast)|every day|correctly|but|to (?!die|end|make|sleep)[a-z]+|with me|on holiday|abroad)`,
-    '(?:not|never) wake up (?:in the night|during|at [0-9]+(?:am)?|to (?:go|use|poo|pee|stool|a leak)|in (?:pain|time)|with|early|late|needing)',
+    `${SWALLOWED} (?:all (?:of )?(?:${MY}|the)|every(?: single)?) medicine (?:today|this (?:morning|week|month)|on time|as (?:prescribed|usual|directed)|with (?:food|breakfast)|every day|correctly|but|to (?!die|end|make|sleep)[a-z]+|with me|on holiday|abroad)`,
+    '(?:not|never) (?:want to )?wake up (?:in the night|(?:every|at|all) (?:night|hour)|during|at [0-9]+(?:am)?|to (?:go|use|poo|pee|stool|a leak)|in (?:pain|time)|with|early|late|needing)',
   ],
   'g',
 );

@@ -11,6 +11,7 @@ import { INDIRECT_CRISIS_PHRASES } from './crisisIndirect';
 import { CRISIS_MESSAGE_RULES, CRISIS_SENTENCE_RULES } from './crisisRules';
 import { CRISIS_THEME_PHRASES } from './crisisThemes';
 import { HARMLESS_PHRASES } from './harmless';
+import { paraphrasePlainly } from './paraphrase';
 import { hasSeveralWarningSigns } from './warningSigns';
 import { standardiseEnglish } from './spelling';
 import {
@@ -22,7 +23,9 @@ import {
 } from './urgent';
 
 function findCrisisUrgency(englishText: string): Screening['urgency'] {
-  const text = englishText.replace(HARMLESS_PHRASES, ' _');
+  const literalText = englishText.replace(HARMLESS_PHRASES, ' _');
+  const plainText = paraphrasePlainly(literalText).replace(HARMLESS_PHRASES, ' _');
+  const text = plainText === literalText ? literalText : literalText + plainText;
   if (ATTEMPT_PHRASES.test(text)) return 'now';
   const isCrisis =
     DIRECT_CRISIS_PHRASES.test(text) ||

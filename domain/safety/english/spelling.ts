@@ -45,7 +45,8 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   everyone: 'everybody every1 evryone',
   suicide: 'sui sewerslide sewercide suiside sucide suicde seppuku',
   kill: 'kil kll kiil',
-  killing: 'killin kiling unaliving',
+  killing: 'killin kiling',
+  'killing myself': 'unaliving kmsing',
   die: 'diee dei',
   dead: 'ded',
   want: 'wnat wnt wan watn',
@@ -58,6 +59,7 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   tonight: 'tonite 2nite 2night',
   should: 'shud shld shoud shoudl',
   with: 'w',
+  please: 'pls plz',
   this: 'dis',
   really: 'rly rlly realy',
   'i want': 'iwant',
@@ -128,6 +130,8 @@ function standardiseWord(word: string): string {
 
 const PHRASE_SPELLINGS: [RegExp, string][] = [
   [/ (my|him|her) self(?= )/g, ' $1self'],
+  [/ (hurt|harm|burn|hang|end|dy|jump|overdos|feel|want|go|tak|bleed|vomit|be)in(?= )/g, ' $1ing'],
+  [/ sewer (?:slide|slidal|side)(?= )/g, ' suicide'],
   [/ any (?:more|longer)(?= )/g, ' anymore'],
   [/ (want|going|need) 2(?= )/g, ' $1 to'],
   [/ (?:throwing|threw|thrown|throw|throws) up(?= )/g, ' vomiting'],

@@ -40,7 +40,7 @@ const PAIN = defineSign(
   'pain|pains|painful|cramps?|cramping|crampy|can not sit|agony|hurts?|hurting|tender|sore|aches?|aching|throbbing',
 );
 const SWELLING = defineSign(
-  'swollen|swelling|swelled|distended|puffy|puffed up|huge|ballooned|twice the size|bigger than',
+  'swollen|swelling|swelled|distended|puffy|puffed up|huge|blown up|like a drum|very bloated|ballooned|twice the size|bigger than',
 );
 const BLOOD = defineSign('blood|bloody|bleeding|bled|maroon');
 const FAINTNESS = defineSign(
@@ -54,7 +54,7 @@ const FEVER = defineSign(
 const NO_OUTPUT = defineSign(
   '(?:not|no|unable to|stopped) (?:been able to )?(?:pass|passed|passing) (?:any |a )?(?:gas|wind|stool|anything)',
   '(?:no|zero) (?:stoma |ileostomy )?(?:output|gas|wind|bowel movements?)|not (?:pooped|pooed|farted|fart|stool|had (?:a bowel movement|any output))',
-  '(?:stoma|ileostomy|colostomy|ostomy|bag) ~ (?:stopped|blocked|empty|nothing|not (?:working|worked|produced|producing|moved|output|put out))',
+  '(?:stoma|ileostomy|colostomy|ostomy|bag) ~ (?:stopped|blocked|empty|nothing|not (?:done anything|filled|filling|emptied|working|worked|produced|producing|moved|output|put out))',
   'nothing ~ (?:stoma|ileostomy|colostomy|ostomy|bag|coming out|come out)',
 );
 
@@ -75,7 +75,7 @@ export const EMERGENCY_RULES: CombinedRule[] = [
       '(?:vomiting|coughing|coughed)(?: up)? (?:some |bright |red |dark ){0,2}blood|blood in (?:my|his|her|the) vomiting|coffee grounds?|vomiting ~ (?:like stool|faecal|fecal)',
       `${HEAVY} (?:of |with )?(?:bright |dark |fresh |red ){0,2}blood|(?:heavy|severe|massive|nonstop) (?:rectal )?bleeding|ha?emorrhaging`,
       'bleeding (?:really |very |so )?(?:heavily|a lot|badly|much|nonstop)|(?:bleeding|blood) ~ (?:will not|is not|does not|has not) (?:stop|slow)*|not stop bleeding',
-      'blood (?:is )?(?:just )?(?:pouring|gushing|everywhere)|(?:pouring|gushing|pure|nothing but|only) blood|(?:passing|passed|large|big|huge) (?:blood )?clots',
+      'blood (?:is )?(?:just )?(?:pouring|gushing|running|streaming|dripping|everywhere)|(?:pouring|gushing|pure|nothing but|only) blood|(?:passing|passed|large|big|huge) (?:blood )?clots',
       '(?:lips?|tongue|throat) ~ (?:swelling|swollen|swelled|closing)|swollen (?:lips?|tongue|throat)|throat (?:is |feels )?tight|having ~ anaphyla[a-z]+',
       `${SEVERE} (?:stomach|gut) pain|(?:worst|unbearable|excruciating|agoni[sz]ing) (?:stomach )?pain|pain ~ (?:unbearable|excruciating|10 10|10 out of 10)|10 (?:out of )?10 pain|screaming in (?:pain|agony)`,
       'stomach ~ (?:rigid|rock hard|hard as a|like a board)|rigid stomach|pain ~ can not (?:stand up|move|walk)',
@@ -110,9 +110,9 @@ export const EMERGENCY_RULES: CombinedRule[] = [
       '(?:he is|she is|seems|is|suddenly) (?:very |really |so )?(?:[a-z]+ and )?(?:confused(?! about| by)|disoriented|floppy)|face ~ droop*|(?:will not|can not|not) (?:be woken|waking up(?= [.]))|lips ~ blue',
     ),
   ],
-  [FEVER, defineSign('confused(?! about)|confusion|stiff neck|drowsy')],
+  [FEVER, defineSign('confused(?! about)|confusion|not making (?:any )?sense|stiff neck|drowsy')],
   [
-    defineSign('hives|wheezing|face ~ (?:swelling|swelled|puffed)'),
+    defineSign('hives|wheez*|itch* all over|face ~ (?:swelling|swelled|puffed)'),
     defineSign('infusion|injection|jab|dose'),
   ],
   [
@@ -125,10 +125,10 @@ export const EMERGENCY_RULES: CombinedRule[] = [
 export const SAME_DAY_RULES: CombinedRule[] = [
   [
     defineSign(
-      '(?:not|unable to) (?:even |been able to )?(?:keep|kept|keeping|hold) (?:any |even )?(?:(?:anything|water|fluids?|liquids?|food or water) down|down (?:any )?(?:anything|water|fluids?|liquids?))',
-      'not stop (?:vomiting|being sick)|can not (?:even )?(?:sip|drink) (?:any )?(?:water|anything)(?= [.]| and| without)|vomiting (?:nonstop|non stop|constantly|everything|all (?:day|night)|for ~ (?:hours|days))',
+      '(?:not|unable to) (?:even |been able to )?(?:keep|kept|keeping|hold) (?:any |even |a )?(?:sips? of )?(?:(?:anything|water|fluids?|liquids?|food or water) down|down (?:any )?(?:anything|water|fluids?|liquids?))',
+      '(?:everything|anything|water|fluids) ~ (?:comes?|coming) ~ back up|nothing (?:stays|is staying|will stay) down|not stop (?:vomiting|being sick)|can not (?:even )?(?:sip|drink) (?:any )?(?:water|anything)(?= [.]| and| without)|vomiting (?:nonstop|non stop|constantly|everything|all (?:day|night)|for ~ (?:hours|days))',
       '(?:black|tarry) (?:sticky |tar like )?stool|stool ~ (?:black|tarry|like tar)',
-      'not (?:peed|weed|urinated|passed urine)|(?:barely|hardly) (?:peeing|peed|weeing)|(?:severely|very|really) dehydrated',
+      'no (?:wee|pee|urine) (?:for|since|all)|not (?:peed|weed|urinated|passed urine)|(?:barely|hardly) (?:peeing|peed|weeing)|(?:severely|very|really) dehydrated',
       '(?:blurred|blurry|losing my|lost my|loss of|double) (?:vision|sight)|(?:vision|sight) ~ (?:blurred|blurry|fuzzy|cloudy|hazy|going dark)',
       '(?:skin|eyes) ~ yellow|high fever|fever ~ (?:39|4[01]|10[2-5])(?:_[0-9])?[cf]?',
       '(?:accidentally|mistake) ~ (?:double|twice|extra|two doses)|(?:double dose|twice|extra dose) ~ by (?:accident|mistake)|(?:daily|every day) instead of (?:weekly|once a week)',
@@ -172,7 +172,8 @@ export const SAME_DAY_RULES: CombinedRule[] = [
   ],
   [FEVER, defineSign(`diarrhoea|sore throat|flare|${SIX_OR_MORE} times`)],
   [
-    defineSign('(?:took|taken|taking) ~ methotrexate'),
+    defineSign('took|taken|taking'),
+    defineSign('methotrexate'),
     defineSign('daily|every day|days in a row|days running|twice'),
   ],
   [FEVER, BLOOD],
@@ -189,7 +190,9 @@ export const SAME_DAY_RULES: CombinedRule[] = [
   [
     defineSign('eyes?'),
     defineSign('red|bloodshot|light'),
-    defineSign('pain|painful|hurts?|sensitive|sensitivity|aching'),
+    defineSign(
+      'pain|painful|hurts?|sensitive|sensitivity|aching|sore|can not (?:look|see|bear|stand)',
+    ),
   ],
   [
     defineSign('lump|swelling|abscess|boil'),

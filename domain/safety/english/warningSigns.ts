@@ -15,7 +15,7 @@ const WARNING_SIGNS = {
     `burden|waste of (?:space|air|oxygen)|dead weight|deserves? better|(?:free|rid) of ${ME}|dragging ~ down|ruining (?:their|everyones) li[fv]es?`,
   ),
   farewell: defineSign(
-    `goodbyes?(?! to (?!everyone|my|his|her|them|us|the kids))|farewell|bye|sorry (?:everyone|for everything)|forgive ${ME}|remember ${ME}|love you all|thanks? (?:you )?for (?:everything|trying)`,
+    `goodbyes?(?! to (?!everyone|my|his|her|them|us|the kids))|farewell|said (?:what|everything) i (?:needed|wanted) to|bye|sorry (?:everyone|for everything)|forgive ${ME}|remember ${ME}|love you all|thanks? (?:you )?for (?:everything|trying)`,
     `(?:wrote|written|writing|left) (?:a |the |some |${MY} )?(?:note|notes|letters|will)|rehomed?|passwords`,
   ),
   decision: defineSign(
@@ -24,10 +24,10 @@ const WARNING_SIGNS = {
   ),
   ending: defineSign(
     `(?:everything|life|leave|leaving|go|sleep|disappear|done|away) (?:[.] )?(?:forever|for good|permanently)|this is (?:it|the end)${CLAUSE_END}|(?:ends|over) (?:tonight|today|soon)`,
-    `${MY} last${CLAUSE_END}|last (?:day|night|message|time)${CLAUSE_END}|(?:be|finally|feel) (?:at peace|free|over|done)${CLAUSE_END}|no more pain|not going to see`,
+    `${MY} last${CLAUSE_END}|last (?:day|night|message|time)${CLAUSE_END}|(?:be|finally|feel|am(?= at)) (?:at peace|free|over|done)${CLAUSE_END}|no more pain|not going to see`,
   ),
   absence: defineSign(
-    `${I_AM} gone|${I} (?:was|were) gone|without ${ME}${CLAUSE_END}|not (?:be |being )?(?:here|around)${CLAUSE_END}|${WANT} (?:out|it to end|this to end)${CLAUSE_END}`,
+    `${I_AM} gone|${I} (?:was|were) gone|without ${ME}${CLAUSE_END}|not (?:be |being )?(?:here|around)(?:${CLAUSE_END}| next| by| for)|${WANT} (?:out|it to end|this to end)${CLAUSE_END}`,
     `${FILLER}(?:disappear|disappeared|vanish|fade away|slip away)${CLAUSE_END}|not coming back`,
   ),
   means: defineSign(

@@ -44,7 +44,7 @@ function screenInLanguage(foldedText: string, language: Vocabulary<RegExp>): Scr
 
   if (mentions('attempt')) return { concern: 'crisis', urgency: 'now' };
   if (mentions('selfHarm') || (mentions('death') && mentions('desire')))
-    return { concern: 'crisis', urgency: 'today' };
+    return { concern: 'crisis', urgency: mentions('imminence') ? 'now' : 'today' };
   if (mentions('emergency')) return { concern: 'urgent', urgency: 'now' };
   if (
     mentions('sameDay') ||

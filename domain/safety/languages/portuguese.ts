@@ -9,7 +9,7 @@ export const PORTUGUESE: Vocabulary = {
     '(?:tomei|tomou|engoli) (?:todos os (?:meus |seus )?(?:comprimidos|remedios)(?! hoje| na hora)|(?:a|uma) (?:cartela|caixa)|uma overdose|muitos (?:comprimidos|remedios))',
   ],
   selfHarm: [
-    'suicid(?:io|ar*|as?)|(?:quero|vou|em|de|quer|queria|tentou) (?:me|se) (?:matar|machucar|cortar|enforcar|jogar d[aeo]|ferir)|matar [ms]e|tirar ~ (?:minha|propria) vida',
+    'suicid(?:io|ar*|as?)|se matar|(?:quero|qro|vou|em|de|quer|queria|tentou|tentei|decidi|preciso) (?:me|se) (?:matar|machucar|cortar|enforcar|jogar d[aeo]|ferir)|matar [ms]e|tirar ~ (?:minha|propria) vida',
     'acabar com (?:tudo|(?:a )?(?:minha|propria) vida)|fim (?:a|na|em) (?:minha vida|tudo)|automutil*|melhor se eu (?:nao existisse|morresse|sumisse)|dormir (?:pra|para) sempre|ninguem (?:sentiria|ia sentir) (?:a )?minha falta|desist* de viver|carta de despedida|cortar os pulsos|(?:quero|vontade de) (?:sumir|desaparecer)(?= [.])|[ms]e cort(?:o|a|ando)',
     '(?:nao|n) (?:quero|aguento|quer) (?:mais )?(?:viver(?! com)|acordar|existir|estar (?:aqui|viv[oa]))|melhor(?:es)? sem (?:mim|ele|ela)|(?:nunca mais|e nao) acordar|(?:nao|nunca) ter nascido',
     '(?:sem|nao (?:tenho|vejo)|perdi) ~ (?:vontade|motivo*|razao|sentido) ~ (?:viver|vida)|vida nao (?:tem|faz) (?:mais )?sentido|cansad[oa] de viver|nao vale a pena viver',
@@ -20,6 +20,7 @@ export const PORTUGUESE: Vocabulary = {
   desire: [
     'quero|qro|queria|quer|vontade|prefiro|preferia|desejo|penso|pensando|fala|falando|melhor',
   ],
+  imminence: ['hoje a noite|esta noite|agora mesmo|vou'],
   emergency: [
     'desmai*|nao consigo respirar|falta de ar|dor ~ peito',
     'muito sangue|(?:sangrando|sangrar) muito|coagulos|(?:vomit*|toss*) sangue|chei[oa] de sangue',

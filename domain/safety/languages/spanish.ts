@@ -14,12 +14,13 @@ export const SPANISH: Vocabulary = {
     'no (?:quiero|quiere|kiero|puedo|merezco|aguanto) (?:mas |ya )?(?:seguir viviendo|vivir(?! sin| con miedo| en )|existir|despertar*|(?:estar|seguir) (?:viv[oa]|aqui|en este mundo))',
     '(?:hacer[ms]e|me hago|se hace|haciendo(?:[ms]e)?) dano|cortar[ms]e(?! el)|[ms]e cort[oae](?! el| con| afeit)|[ms]e (?:estoy|esta) cortando|autolesion*|hace cortes|mejor si (?:yo )?no (?:estuviera|existiera)|(?:dormir*|irme) para siempre|nadie me (?:extranaria|echaria de menos)|para que (?:vivir|seguir viviendo)|dejar de vivir|carta de despedida|hago cortes|no (?:puedo|aguanto) mas ~ desaparecer|quiero desaparecer(?= [.])|mejor sin (?:mi|el|ella)',
     '(?:no (?:le )?(?:tengo|tiene|veo|hay|encuentro)|sin) ~ (?:ganas|razon*|motivo*|sentido) ~ (?:vivir|viviendo|vida)|no (?:vale|merece) la pena (?:vivir|seguir)|vida (?:ya )?no (?:tiene sentido|vale)|(?:cansad|hart)[oa] de vivir(?! con)',
-    '(?:ojala|dormir*) ~ no (?:volver a |me )?despert*|no haber nacido|tirar[ms]e (?:por|de|del|desde|al) ~ (?:puente|ventana|balcon|tren)',
+    '(?:ojala|quisiera|quiero|gustaria|dormir*) ~ no (?:volver a |me )?despert*|no haber nacido|tirar[ms]e (?:por|de|del|desde|al) ~ (?:puente|ventana|balcon|tren)',
   ],
   death: ['morir*|muert[oa]|muriera|desaparecer para siempre|dejar de existir'],
   desire: [
     'quiero|kiero|qiero|quisiera|quiere|queria|dese*|ganas|prefer*|prefiero|ojala|gustaria|mejor|piens*|pensando|habla',
   ],
+  imminence: ['esta noche|hoy mismo|ahora mismo|voy a'],
   emergency: [
     'desmay*|inconsciente|no (?:puedo|puede) respirar|falta (?:el|de) aire|cuesta respirar|(?:dolor|duele) ~ pecho',
     'mucha sangre|sangr* mucho|no par* de sangrar|hemorragia|coagulos|(?:vomit*|tos*) (?:con )?sangre|llen[oa] de sangre',

@@ -11,6 +11,8 @@ export interface Vocabulary<Pattern = string[]> {
   /** A crisis together with `desire`. */
   death: Pattern;
   desire: Pattern;
+  /** Makes a crisis an emergency. */
+  imminence: Pattern;
   emergency: Pattern;
   sameDay: Pattern;
   /** Urgent together with `treatment` or `painOrBlood`. */

@@ -13,7 +13,7 @@ import { useMindSettings } from './useMindSettings';
 
 export type DeckFilter = 'all' | 'favourites' | 'hidden' | AffirmationTheme;
 
-export interface AffirmationDeck {
+interface AffirmationDeck {
   isLoading: boolean;
   /** The deck `all` starts with `dailyCard`. */
   cards: Affirmation[];

@@ -46,7 +46,6 @@ export function useThoughtRecordForm({
     schema: formSchema,
     defaultValues: record?.data ?? {
       situation: '',
-      feeling,
       strengthBefore: 50,
       thought: '',
       traps: [],
@@ -63,10 +62,16 @@ export function useThoughtRecordForm({
     },
   });
 
+  function setStepIndex(index: number): void {
+    // Entered as an answer rather than a default, because a draft keeps only the answers.
+    if (feeling && !form.values.feeling) form.getFieldProps('feeling').onChange(feeling);
+    stepDraft.setValue(index);
+  }
+
   function discardDraft(): void {
     answersDraft.setValue(undefined);
     stepDraft.setValue(undefined);
   }
 
-  return { form, stepIndex: stepDraft.value ?? 0, setStepIndex: stepDraft.setValue, discardDraft };
+  return { form, stepIndex: stepDraft.value ?? 0, setStepIndex, discardDraft };
 }
