@@ -30,7 +30,7 @@ service cloud.firestore {
 
     function isValidEnvelope(record) {
       return record.keys().hasOnly(['kind', 'version', 'deleted', 'data', 'stamps', 'seq', 'at'])
-        && record.kind in ['profile', 'preferences', 'flareChange', 'foodCheck', 'myFood', 'foodFavourite', 'foodSettings', 'weight', 'chatThread', 'chatMessage', 'thoughtRecord', 'breathingSession', 'customAffirmation', 'moodCheckIn', 'safetyPlan', 'mindSettings', 'symptom', 'medication', 'doseLog', 'infusion', 'eim', 'mealPlan', 'report', 'travelGuide', 'restaurant', 'carePlan', 'careSummary', 'cycleNote']
+        && record.kind in ['profile', 'preferences', 'flareChange', 'foodCheck', 'myFood', 'foodFavourite', 'foodSettings', 'weight', 'weightSettings', 'chatThread', 'chatMessage', 'thoughtRecord', 'breathingSession', 'customAffirmation', 'moodCheckIn', 'safetyPlan', 'mindSettings', 'symptom', 'medication', 'doseLog', 'infusion', 'eim', 'mealPlan', 'report', 'travelGuide', 'restaurant', 'carePlan', 'careSummary', 'cycleNote']
         && isInteger(record.version, 1, 1000)
         && record.deleted is bool
         && record.data is map
@@ -132,12 +132,33 @@ service cloud.firestore {
     }
 
     function isValidWeight(data) {
-      return data.keys().hasOnly(['at', 'kg', 'enteredValue', 'enteredUnit', 'note'])
+      return data.keys().hasOnly(['at', 'kg', 'enteredValue', 'enteredUnit', 'note', 'isConfirmed'])
         && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
         && isNumber(data.kg, 20, 400)
         && isNumber(data.enteredValue, 0, 1000)
-        && data.enteredUnit in ['kg', 'lb', 'st']
-        && (!('note' in data) || (isString(data.note, 0, 1000)));
+        && data.enteredUnit in ['kg', 'lb']
+        && (!('note' in data) || (isString(data.note, 0, 4000)))
+        && (!('isConfirmed' in data) || (data.isConfirmed is bool));
+    }
+
+    function isValidWeightSettings(data) {
+      return data.keys().hasOnly(['areNumbersHidden', 'isReminderEnabled', 'reminderWeekday', 'reminderTime', 'agreedRange', 'lossResponse', 'rapidDropResponse'])
+        && (!('areNumbersHidden' in data) || (data.areNumbersHidden is bool))
+        && (!('isReminderEnabled' in data) || (data.isReminderEnabled is bool))
+        && (!('reminderWeekday' in data) || (isInteger(data.reminderWeekday, 0, 6)))
+        && (!('reminderTime' in data) || (data.reminderTime.matches('^([01][0-9]|2[0-3]):[0-5][0-9]$')))
+        && (!('agreedRange' in data) || (data.agreedRange.keys().hasOnly(['minKg', 'maxKg'])
+        && isNumber(data.agreedRange.minKg, 20, 400)
+        && isNumber(data.agreedRange.maxKg, 20, 400)))
+        && (!('lossResponse' in data) || (data.lossResponse.keys().hasOnly(['at', 'kg', 'answer', 'level'])
+        && data.lossResponse.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isNumber(data.lossResponse.kg, 20, 400)
+        && data.lossResponse.answer in ['acknowledged', 'planned']
+        && data.lossResponse.level in ['routine', 'prompt']))
+        && (!('rapidDropResponse' in data) || (data.rapidDropResponse.keys().hasOnly(['at', 'kg', 'answer'])
+        && data.rapidDropResponse.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isNumber(data.rapidDropResponse.kg, 20, 400)
+        && data.rapidDropResponse.answer in ['signs', 'noSigns', 'adviceRead']));
     }
 
     function isValidChatThread(data) {
@@ -352,6 +373,7 @@ service cloud.firestore {
         || (kind == 'foodFavourite' && isValidFoodFavourite(data))
         || (kind == 'foodSettings' && isValidFoodSettings(data))
         || (kind == 'weight' && isValidWeight(data))
+        || (kind == 'weightSettings' && isValidWeightSettings(data))
         || (kind == 'chatThread' && isValidChatThread(data))
         || (kind == 'chatMessage' && isValidChatMessage(data))
         || (kind == 'thoughtRecord' && isValidThoughtRecord(data))

@@ -10,10 +10,12 @@ import { useDraftForm, type DraftForm } from './useDraftForm';
 export type ProfileForm = DraftForm<Profile>;
 
 const EARLIEST_DIAGNOSIS_YEAR = 1930;
+const EARLIEST_BIRTH_YEAR = 1900;
 
 function createFormSchema(now: Date): z.ZodType<Profile, Profile> {
   return profileSchema.extend({
     diagnosisYear: defineInteger(EARLIEST_DIAGNOSIS_YEAR, now.getFullYear()).optional(),
+    birthYear: defineInteger(EARLIEST_BIRTH_YEAR, now.getFullYear()).optional(),
   });
 }
 

@@ -7,6 +7,7 @@ import Screen from '../components/Screen/Screen';
 import SectionHeading from '../components/SectionHeading';
 import SyncNotice from '../components/Sync/SyncNotice';
 import TileGrid from '../components/TileGrid';
+import LossWatch from '../components/Weight/LossWatch';
 import { HOME_TILES } from '../navigation/features';
 import { openRoute } from '../navigation/navigationRef';
 
@@ -14,6 +15,7 @@ export default function HomeScreen(): ReactElement {
   return (
     <Screen title={<Greeting />} canPullToSync>
       <SyncNotice />
+      <LossWatch />
       <FlareStatusCard />
       <SymptomsCard />
       <SectionHeading title="Your care" />

@@ -8,6 +8,7 @@ import {
   phoneSchema,
 } from '../fields';
 import type { KindDefinitions } from '../kindDefinition';
+import { weightUnitSchema } from './weight';
 
 export const diagnosisSchema = z.enum(['crohns', 'uc', 'unspecified'], 'Choose one.');
 export const dietTypeSchema = z.enum(
@@ -47,7 +48,7 @@ export const profileSchema = z.object({
 // Every field is optional, so a phone that creates the record overwrites no other phone's choices.
 const preferencesSchema = z.object({
   aiConsent: z.enum(['granted', 'declined']).optional(),
-  weightUnit: z.enum(['kg', 'lb', 'st']).optional(),
+  weightUnit: weightUnitSchema.optional(),
   areDoseRemindersEnabled: z.boolean().optional(),
   areDrugNamesOnLockScreen: z.boolean().optional(),
 });

@@ -13,6 +13,7 @@ import {
   NameField,
 } from '../../components/Profile/ProfileFields';
 import Screen from '../../components/Screen/Screen';
+import BodyFieldsCard from '../../components/Weight/BodyFieldsCard';
 import {
   DIAGNOSIS_OPTIONS,
   DIET_TYPE_OPTIONS,
@@ -36,6 +37,7 @@ export default function EditProfileScreen(): ReactElement {
         <ChoiceField label="Sex" options={SEX_OPTIONS} {...form.getFieldProps('sex')} />
         <CountryField label="Country" {...form.getFieldProps('country')} />
       </Card>
+      <BodyFieldsCard form={form} />
       <Card title="Your condition" icon="stomach">
         <ChoiceField
           label="Diagnosis"

@@ -1,17 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import ListRow from '../../components/ListRow';
+import IconButton from '../../components/IconButton';
+import QueryView from '../../components/QueryView';
 import ListScreen from '../../components/Screen/ListScreen';
-import { formatDate } from '../../helpers/format.helper';
+import SectionHeading from '../../components/SectionHeading';
+import ChartCard from '../../components/Weight/ChartCard';
+import LossWatch from '../../components/Weight/LossWatch';
+import PendingScreen from '../../components/Weight/PendingScreen';
+import ReadingRow from '../../components/Weight/ReadingRow';
+import SummaryCard from '../../components/Weight/SummaryCard';
 import { usePagedRecords } from '../../hooks/useRecords';
+import { useWeightOverview } from '../../hooks/weight/useWeightHistory';
+import { useWeightPreferences } from '../../hooks/weight/useWeightPreferences';
 
 export default function WeightScreen(): ReactElement {
+  const navigation = useNavigation();
+  const preferencesQuery = useWeightPreferences();
+  const overviewQuery = useWeightOverview();
+  const recordsQuery = usePagedRecords('weight');
+  const preferences = preferencesQuery.data;
+  if (!preferences) return <PendingScreen title="Weight" query={preferencesQuery} />;
+  if (overviewQuery.isLoading) return <PendingScreen title="Weight" query={overviewQuery} />;
+
+  const addButton = (
+    <Button label="Add reading" icon="plus" onPress={() => navigation.navigate('WeightEntry')} />
+  );
   return (
     <ListScreen
       title="Weight"
-      query={usePagedRecords('weight')}
-      emptyState={<EmptyState icon="scale-bathroom" title="No readings yet" />}
-      renderItem={({ data }) => <ListRow title={`${data.kg} kg`} subtitle={formatDate(data.at)} />}
-    />
+      headerAction={
+        <IconButton
+          icon="tune-variant"
+          label="Weight options"
+          variant="outlined"
+          onPress={() => navigation.navigate('WeightOptions')}
+        />
+      }
+      query={recordsQuery}
+      renderItem={record => <ReadingRow record={record} preferences={preferences} />}
+      emptyState={
+        <EmptyState
+          icon="scale-bathroom"
+          title="No readings yet"
+          hint="With IBD, losing weight without meaning to is worth catching early. Your readings will appear on one chart with your flares and steroid courses."
+        >
+          {addButton}
+          <Button
+            label="Import from another app"
+            variant="text"
+            onPress={() => navigation.navigate('WeightImport')}
+          />
+        </EmptyState>
+      }
+    >
+      <LossWatch showsDismissed />
+      <QueryView query={overviewQuery}>
+        {overview =>
+          overview && (
+            <>
+              <SummaryCard overview={overview} preferences={preferences} />
+              {addButton}
+              <ChartCard overview={overview} preferences={preferences} />
+              <SectionHeading title="Readings" />
+            </>
+          )
+        }
+      </QueryView>
+    </ListScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { readWeightFile, readWeightFileInSteps } from './import/readWeightFile';

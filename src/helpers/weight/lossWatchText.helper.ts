@@ -1,0 +1,26 @@
+import { LOW_BMI } from '../../../domain/weight/bmi';
+import type { Drop, LossFinding } from '../../../domain/weight/lossWatch';
+import { formatDifference, formatWeight } from '../../../domain/weight/units';
+import type { WeightPreferences } from '../../types/weight.type';
+import { formatDate } from '../format.helper';
+
+export function describeDrop(drop: Drop, { unit, areNumbersHidden }: WeightPreferences): string {
+  const { baseline, latest, kg, percent } = drop;
+  if (areNumbersHidden)
+    return `Your weight is noticeably lower than on ${formatDate(baseline.at)}.`;
+  return (
+    `Your weight has gone from ${formatWeight(baseline.kg, unit)} on ${formatDate(baseline.at)} ` +
+    `to ${formatWeight(latest.kg, unit)} on ${formatDate(latest.at)}. ` +
+    `That is ${formatDifference(kg, unit)} (${percent.toFixed(1)}%) lower.`
+  );
+}
+
+export function describeLoss(
+  { drop, lowBmi }: LossFinding,
+  preferences: WeightPreferences,
+): string {
+  const bmiText = preferences.areNumbersHidden
+    ? 'Your weight is low for your height.'
+    : `Your BMI is ${lowBmi?.toFixed(1)}, which is under ${LOW_BMI}.`;
+  return [drop && describeDrop(drop, preferences), lowBmi && bmiText].filter(Boolean).join(' ');
+}
