@@ -150,11 +150,13 @@ service cloud.firestore {
         && (!('agreedRange' in data) || (data.agreedRange.keys().hasOnly(['minKg', 'maxKg'])
         && isNumber(data.agreedRange.minKg, 20, 400)
         && isNumber(data.agreedRange.maxKg, 20, 400)))
-        && (!('lossResponse' in data) || (data.lossResponse.keys().hasOnly(['at', 'kg', 'answer', 'level'])
+        && (!('lossResponse' in data) || (data.lossResponse.keys().hasOnly(['at', 'kg', 'answer', 'level', 'lossPercent', 'hasLowBmi'])
         && data.lossResponse.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
         && isNumber(data.lossResponse.kg, 20, 400)
         && data.lossResponse.answer in ['acknowledged', 'planned']
-        && data.lossResponse.level in ['routine', 'prompt']))
+        && data.lossResponse.level in ['routine', 'prompt']
+        && isNumber(data.lossResponse.lossPercent, 0, 100)
+        && data.lossResponse.hasLowBmi is bool))
         && (!('rapidDropResponse' in data) || (data.rapidDropResponse.keys().hasOnly(['at', 'kg', 'answer'])
         && data.rapidDropResponse.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
         && isNumber(data.rapidDropResponse.kg, 20, 400)

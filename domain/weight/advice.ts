@@ -1,4 +1,4 @@
-import type { LossFinding } from './lossWatch';
+import type { LossFinding } from './lossWatch.type';
 
 export const DEHYDRATION_SIGNS = [
   'Feeling dizzy or light-headed',

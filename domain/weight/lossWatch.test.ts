@@ -81,7 +81,9 @@ describe('outliers', () => {
 
 // prettier-ignore
 describe('responses', () => {
-  const lossResponse = { at: getTime(60), kg: 66, level: 'routine', answer: 'planned' };
+  const lossResponse = {
+    at: getTime(60), kg: 66, answer: 'planned', level: 'routine', lossPercent: 5.7, hasLowBmi: false,
+  };
 
   test.each([
     ['holds while the weight is steady', [[0, 65.5]], 'planned'],
@@ -92,9 +94,13 @@ describe('responses', () => {
     expect(loss.answer).toBe(expected);
   });
 
-  test('an answer lapses when the level rises', () => {
-    const { loss } = evaluateRows([[150, 73], [60, 66], [0, 65.5]], { lossResponse });
-    expect(loss).toMatchObject({ level: 'prompt', answer: undefined });
+  test.each([
+    ['the level rises', 73.5, { lossPercent: 9.6 }, {}],
+    ['an older reading shows a greater loss', 72, {}, {}],
+    ['the BMI turns out to be low', 70, { level: 'prompt' }, { heightCm: 190 }],
+  ])('an answer lapses when %s', (_name, baselineKg, overrides, body) => {
+    const context = { lossResponse: { ...lossResponse, ...overrides }, body };
+    expect(evaluateRows([[150, baselineKg], [60, 66]], context).loss.answer).toBeUndefined();
   });
 
   test('an answer about a deleted reading does not hide a later loss', () => {

@@ -1,6 +1,14 @@
-import type { WeightSettings } from '../records/kinds/weight';
 import { addLocalDays, addLocalMonths, getDatePart, type LocalDate } from '../time/localTime';
-import { computeBmi, type BodyProfile } from './bmi';
+import { computeBmi } from './bmi';
+import type {
+  Drop,
+  LossFinding,
+  LossResponse,
+  LossWatch,
+  LossWatchContext,
+  RapidDropFinding,
+  RapidDropResponse,
+} from './lossWatch.type';
 import { excludeOutliers } from './outliers';
 import { countDaysBetween, findHighest, getLossPercent, type Reading } from './reading';
 import { roundToDecimals } from './units';
@@ -12,44 +20,6 @@ const RAPID_WINDOW_DAYS = 7;
 const RAPID_LOSS_KG = 2;
 const RAPID_LOSS_PERCENT = 3;
 const FURTHER_LOSS_PERCENT = 2;
-
-export type LossResponse = NonNullable<WeightSettings['lossResponse']>;
-export type RapidDropResponse = NonNullable<WeightSettings['rapidDropResponse']>;
-
-export interface Drop {
-  baseline: Reading;
-  latest: Reading;
-  kg: number;
-  percent: number;
-}
-
-export interface LossFinding {
-  level: LossResponse['level'];
-  latest: Reading;
-  /** Undefined when only the BMI is low. */
-  drop?: Drop;
-  lowBmi?: number;
-  /** The user's answer, for as long as it covers this finding. */
-  answer?: LossResponse['answer'];
-}
-
-export interface RapidDropFinding {
-  drop: Drop;
-  answer?: RapidDropResponse['answer'];
-}
-
-export interface LossWatch {
-  loss?: LossFinding;
-  rapidDrop?: RapidDropFinding;
-  /** Would cause a finding once the user confirms it. */
-  readingToConfirm?: Reading;
-}
-
-export interface LossWatchContext {
-  body: BodyProfile;
-  settings: Pick<WeightSettings, 'lossResponse' | 'rapidDropResponse'>;
-  today: LocalDate;
-}
 
 function measureDrop(readings: Reading[], since: string): Drop {
   const latest = readings[readings.length - 1];
@@ -69,6 +39,31 @@ function isResponseCurrent(
   );
 }
 
+export function createLossResponse(
+  { latest, level, drop, lowBmi }: LossFinding,
+  answer: LossResponse['answer'],
+): LossResponse {
+  const { at, kg } = latest;
+  return {
+    at,
+    kg,
+    answer,
+    level,
+    lossPercent: drop?.percent ?? 0,
+    hasLowBmi: lowBmi !== undefined,
+  };
+}
+
+/** A finding can worsen with no new reading, such as when older readings or a height are added. */
+function hasWorsened(finding: LossFinding, response: LossResponse): boolean {
+  const current = createLossResponse(finding, response.answer);
+  return (
+    (current.level === 'prompt' && response.level === 'routine') ||
+    (current.hasLowBmi && !response.hasLowBmi) ||
+    current.lossPercent - response.lossPercent >= FURTHER_LOSS_PERCENT
+  );
+}
+
 function findLoss(readings: Reading[], context: LossWatchContext): LossFinding | undefined {
   const latest = readings[readings.length - 1];
   if (!latest || latest.at < addLocalMonths(context.today, -LOSS_WINDOW_MONTHS)) return undefined;
@@ -80,15 +75,15 @@ function findLoss(readings: Reading[], context: LossWatchContext): LossFinding |
   if (!hasLoss && lowBmi === undefined) return undefined;
 
   const level = drop.percent > PROMPT_LOSS_PERCENT || lowBmi !== undefined ? 'prompt' : 'routine';
+  const finding: LossFinding = { level, latest, drop: hasLoss ? drop : undefined, lowBmi };
   const response = context.settings.lossResponse;
   const isAnswered =
     response !== undefined &&
     isResponseCurrent(response, latest, windowStart) &&
-    (response.level === 'prompt' || level === 'routine') &&
+    !hasWorsened(finding, response) &&
     // Weight that was regained and lost again is a new episode.
     measureDrop(readings, response.at).percent < ROUTINE_LOSS_PERCENT;
-  const answer = isAnswered ? response.answer : undefined;
-  return { level, latest, drop: hasLoss ? drop : undefined, lowBmi, answer };
+  return { ...finding, answer: isAnswered ? response.answer : undefined };
 }
 
 function isRapid({ kg, percent }: Drop): boolean {

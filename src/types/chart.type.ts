@@ -19,7 +19,8 @@ export interface ChartSpec {
   /** The line breaks between points that are more than this many calendar days apart. */
   maxGapDays: number;
   /** A fixed axis, or one fitted to the values that covers at least `minSpan`. */
-  yDomain: { min: number; max: number; ticks?: number[] } | { minSpan: number };
+  yDomain:
+    { min: number; max: number; ticks?: number[] } | { minSpan: number; tickSteps?: number[] };
   formatTick?(value: number): string;
   periods?: IllnessPeriod[];
   /** A horizontal band, such as an agreed range. */

@@ -39,6 +39,8 @@ const weightSettingsSchema = z.object({
       ...respondedReadingShape,
       answer: z.enum(['acknowledged', 'planned']),
       level: z.enum(['routine', 'prompt']),
+      lossPercent: z.number().min(0).max(100),
+      hasLowBmi: z.boolean(),
     })
     .optional(),
   rapidDropResponse: z

@@ -13,6 +13,8 @@ export interface Column {
   words: string[];
   /** Non-empty cells from all over the column. */
   sample: string[];
+  /** How many of the sampled rows have a value in it. */
+  filledCount: number;
 }
 
 export function getCell({ cells }: Row, column: Column | undefined): string {
@@ -35,6 +37,7 @@ export function listColumns(headers: string[], rows: Row[]): Column[] {
       index,
       header,
       words: getHeaderWords(header),
+      filledCount: sampledCells.filter(cell => /[1-9]/.test(cell)).length,
       sample: sampleEvenly(cells, SAMPLE_SIZE),
     };
   }).filter(column => column.sample.length > 0);

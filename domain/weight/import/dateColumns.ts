@@ -50,6 +50,7 @@ export function listDateSources(columns: Column[]): DateSource[] {
   const dateColumns = narrowColumns(columns.filter(isDateColumn), [
     ({ words }) => !hasAnyWord(words, WORDS.secondaryDate),
     ({ header }) => isDateOrTimeName(header),
+    ({ sample }) => new Set(sample).size > 1,
     ({ words }) => !words.includes('utc') && !words.includes('gmt'),
     ({ sample }) => !sample.some(isSerialNumber),
     ({ words }) => words.length === 1 && WORDS.date.has(words[0]),

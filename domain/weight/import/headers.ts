@@ -5,8 +5,13 @@ const MAX_HEADER_LENGTH = 120;
 // Matches the namespace of "com.example.weight.start_time" and of "…TypeIdentifierBodyMass".
 const NAMESPACE_PATTERN = /^(\w+\.){2,}(?=\w)|^\w+Identifier/i;
 
+// Lower-casing a header such as "WeightKg" or "EndDate" removes the boundary between its words.
+const COMPOUND_PATTERN = /^(.{3,})(kgs?|lbs?|pounds|date|time)$/;
+
 export function getHeaderWords(header: string): string[] {
-  return splitWords(header.slice(0, MAX_HEADER_LENGTH).replace(NAMESPACE_PATTERN, ''));
+  return splitWords(header.slice(0, MAX_HEADER_LENGTH).replace(NAMESPACE_PATTERN, '')).flatMap(
+    word => COMPOUND_PATTERN.exec(word)?.slice(1) ?? word,
+  );
 }
 
 /**
@@ -28,6 +33,11 @@ export function matchWeightName(text: string): 'exact' | 'qualified' | undefined
 export function isDateOrTimeName(text: string): boolean {
   const words = getHeaderWords(text);
   return hasAnyWord(words, WORDS.date) || hasAnyWord(words, WORDS.time);
+}
+
+export function isPlainDateName(text: string): boolean {
+  const words = getHeaderWords(text).filter(word => word !== 'start');
+  return words.length > 0 && words.every(word => WORDS.date.has(word) || WORDS.time.has(word));
 }
 
 export function isUnitName(text: string): boolean {

@@ -14,7 +14,8 @@ export interface Layout {
   excludedRows: ImportProblem[];
   date: DateSource;
   weight: WeightSource;
-  titleUnit?: FileUnit;
+  /** A unit that the file states outside the weight column. */
+  fileUnit?: FileUnit;
   noteColumn?: Column;
   confirmedColumn?: Column;
   deletedColumn?: Column;
@@ -33,6 +34,17 @@ function findTitleUnit(titleRows: Row[]): FileUnit | undefined {
         [WORDS.unit, WORDS.weight, WORDS.neutral].some(group => group.has(words[index - 1])),
     ),
   );
+}
+
+/** Scales report fat mass and muscle mass in the same unit as the weight. */
+function findCompositionUnit(headers: string[]): FileUnit | undefined {
+  const massHeaders = headers
+    .map(splitWords)
+    .filter(
+      words =>
+        words.includes('mass') && hasAnyWord(words, WORDS.derived) && !words.includes('index'),
+    );
+  return findStatedUnit(massHeaders.flat());
 }
 
 function findPeople(
@@ -111,7 +123,7 @@ export function resolveLayout(table: Table, answers: ImportAnswers): LayoutResul
     ],
     date,
     weight,
-    titleUnit: findTitleUnit(table.titleRows),
+    fileUnit: findTitleUnit(table.titleRows) ?? findCompositionUnit(table.headers),
     noteColumn: otherColumns.find(({ words }) => WORDS.note.has(words[words.length - 1])),
     confirmedColumn: otherColumns.find(({ words }) => words.join() === 'confirmed'),
     deletedColumn: otherColumns.find(({ words }) => words.includes('deleted')),

@@ -37,6 +37,12 @@ const LAYOUTS = {
   'one row per measurement': 'Day,Metric,Unit,Amount\n2025-03-04,Weight,lbs,155\n2025-03-04,Pulse,bpm,64\n2025-03-05,Lean body mass,kg,55\n2025-03-21,Weight (My scales),kg,69.9',
   'several tables': 'Date,Steps\n2025-03-01,90\n\nBody\nDate,Weight kg\n2025-03-04,70.3\n2025-03-21,69.9\n\nDate,Minutes\n2025-03-22,80',
   'a repeated header': 'Date,Weight kg\n2025-03-04,70.3\nDate,Weight kg\n2025-03-21,69.9',
+  'a row of remarks': 'Date,Weight kg\n2025-03-04,70.3\nHoliday,day off\n2025-03-21,69.9',
+  'mixed separators': 'Date\tkg\n20250304\t70.3\n20250305\t\n20250321,69.9',
+  'joined words': 'startdate,enddate,weightkg,bmi\n2025-03-04,2025-03-05,70.3,22\n2025-03-21,2025-03-22,69.9,22',
+  'full-width digits': 'Date,kg\n2025-03-04,７０．３\n２０２５/０３/２１,69.9',
+  'a partly filled conversion': 'Date,kg,lb\n2025-03-04,70.3,155\n2025-03-21,,154',
+  'a unit only on other masses': 'Date,Weight,Fat mass (lb)\n2025-03-04,155,30\n2025-03-21,154,30',
   'deleted rows': 'Date,Weight kg,Deleted\n2025-03-04,70.3,false\n2025-03-05,77,true\n2025-03-21,69.9,false',
   'an unclosed quote': 'Date,Weight kg,Note\n2025-03-04,70.3,"tired\n2025-03-21,69.9,',
 };

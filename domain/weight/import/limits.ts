@@ -15,10 +15,11 @@ export function findTextRefusal(text: string): string | undefined {
   return isMarkupOrJson || text.includes('\0') ? NOT_CSV_MESSAGE : undefined;
 }
 
-/** `dataLines` are the lines that contain a digit, so headers and empty rows do not count. */
-export function findLinesRefusal(dataLines: string[]): string | undefined {
+/** `dataLines` are the `lines` that contain a digit, so headers and empty rows do not count. */
+export function findLinesRefusal(lines: string[], dataLines: string[]): string | undefined {
   if (dataLines.length === 0) return 'This file has no readings in it.';
-  if (dataLines.length > MAX_ROW_COUNT)
+  const textLineCount = lines.filter(line => /[^\s,;"]/.test(line)).length - dataLines.length;
+  if (Math.max(dataLines.length, textLineCount) > MAX_ROW_COUNT)
     return 'This file has over 50,000 rows. Split it into smaller files and import each one.';
-  return dataLines.some(line => line.length > MAX_LINE_LENGTH) ? NOT_CSV_MESSAGE : undefined;
+  return lines.some(line => line.length > MAX_LINE_LENGTH) ? NOT_CSV_MESSAGE : undefined;
 }

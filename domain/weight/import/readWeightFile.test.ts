@@ -115,7 +115,7 @@ describe('export', () => {
     '2020-01-01',
     '71',
     'Ünï 🙂',
-    `${'line\n'.repeat(400)}end`,
+    `${'line\n'.repeat(399)}end`,
     '1 2 3 4 5 6 7 8 9 '.repeat(9) + '0',
   ])('imports back unchanged, case %#', note => {
     const entries = [

@@ -47,7 +47,7 @@ function* readRows(layout: Layout, parser: RowParser, answers: ImportAnswers): S
     layout.date.columns[0].header,
     answers.dateOrder,
   );
-  const defaultUnit = layout.titleUnit ?? findSharedUnit(parsedRows) ?? answers.unit;
+  const defaultUnit = layout.fileUnit ?? findSharedUnit(parsedRows) ?? answers.unit;
   const rowWithoutUnit = defaultUnit ? undefined : parsedRows.find(row => !row.unit);
   const questions: ImportQuestion[] = rowWithoutUnit
     ? [{ answer: 'unit', example: rowWithoutUnit.weightText }]
@@ -83,7 +83,7 @@ export function* readWeightFileInSteps(
   if (textRefusal) return createRefusal(textRefusal);
   const lines = text.replace(/\r\n?/g, '\n').split('\n');
   const dataLines = lines.filter(line => /\d/.test(line));
-  const linesRefusal = findLinesRefusal(dataLines);
+  const linesRefusal = findLinesRefusal(lines, dataLines);
   if (linesRefusal) return createRefusal(linesRefusal);
   yield 0;
 

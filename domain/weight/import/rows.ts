@@ -8,6 +8,7 @@ import { isClockTime } from './timeCell';
 import { parseWeightCell } from './weightCell';
 
 const DELIMITERS = [',', ';', '\t', '|', ' '];
+const FULL_WIDTH_NUMBER_PATTERN = /^[０-９][，-：\d\s.,:/-]*$/;
 const DELIMITER_SAMPLE_SIZE = 40;
 const ROW_LINE_COUNTS = [1, 50, MAX_NOTE_LENGTH];
 
@@ -29,8 +30,9 @@ function parseLines(
   return Papa.parse<string[]>(lines.join('\n'), { delimiter, newline: '\n', preview: maxRowCount });
 }
 
-/** Papa Parse keeps the quotes of a cell that has a space before its opening quote. */
 function cleanCell(cell: string): string {
+  if (FULL_WIDTH_NUMBER_PATTERN.test(cell)) return cell.normalize('NFKC').trim();
+  // Papa Parse keeps the quotes of a cell that has a space before its opening quote.
   return cell.startsWith(' ') ? cell.trim().replace(/^"(.*)"$/, '$1') : cell.trim();
 }
 
@@ -72,13 +74,21 @@ function parseSingleRow(lines: string[], lineIndex: number, delimiter: string): 
   return parseLines([lines[lineIndex].replace(/"/g, '')], delimiter).data[0] ?? [];
 }
 
+/** A typed file can change its separator from line to line, such as from a tab to spaces. */
+function splitUndividedRow(cells: string[]): string[] {
+  const [text] = cells;
+  if (cells.length !== 1 || !/^\d/.test(text) || parseDateCell(text)) return cells;
+  const splitCells = convertSpacesToTabs(text.replace(/^([\d./-]{6,})[,;|]/, '$1 ')).split('\t');
+  return parseDateCell(splitCells[0]) ? splitCells : cells;
+}
+
 /** Returns the rows that have any content. */
 export function* parseRows(lines: string[], delimiter: string): Steps<Row[]> {
   const rows: Row[] = [];
   let lineIndex = 0;
 
   function appendRow(rawCells: string[]): void {
-    const cells = rawCells.map(cleanCell);
+    const cells = splitUndividedRow(rawCells.map(cleanCell));
     if (cells.some(cell => cell !== '')) rows.push({ line: lineIndex + 1, cells });
     lineIndex += rawCells.join('').split('\n').length;
   }

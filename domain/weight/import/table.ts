@@ -1,5 +1,5 @@
 import { parseDateCell } from './dateCell';
-import { isDateOrTimeName, isUnitName, matchWeightName } from './headers';
+import { isDateOrTimeName, isPlainDateName, isUnitName, matchWeightName } from './headers';
 import type { Row } from './import.type';
 import { parseWeightCell } from './weightCell';
 
@@ -35,7 +35,9 @@ function isDataRow(row: Row): boolean {
 }
 
 function isHeaderRow(row: Row): boolean {
-  return !hasValue(row) && countFilledCells(row) > 1 && row.cells.some(isDateOrTimeName);
+  if (hasValue(row) || countFilledCells(row) < 2) return false;
+  // Without a weight's name beside it, a remark such as "day off" must not start a new table.
+  return row.cells.some(row.cells.some(matchWeightName) ? isDateOrTimeName : isPlainDateName);
 }
 
 /** Appends a second header row, such as one that holds the units, to the first. */
@@ -56,7 +58,7 @@ function findUnnamedTable(rows: Row[]): Table {
   const titleRows = leadingRows.filter(row => !hasValue(row));
   const lastTitleRow = titleRows[titleRows.length - 1];
   const hasHeader =
-    lastTitleRow?.cells.length === rows[startIndex].cells.length &&
+    lastTitleRow?.cells.length >= countFilledCells(rows[startIndex]) &&
     countFilledCells(lastTitleRow) > 1;
   return {
     titleRows: hasHeader ? titleRows.slice(0, -1) : titleRows,

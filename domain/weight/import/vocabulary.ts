@@ -30,14 +30,14 @@ export const WORDS = {
     loss lost gain gained remaining min max minimum maximum percent percentage rate ratio level unit
     units offset id lifting training ziel differenz fett muskel objectif cible grasse maigre osseuse
     musculaire objetivo meta grasa magra ósea gorda grassa obiettivo muscolare doel verschil цель`),
-  date: defineWords(`date dates datetime timestamp day when datum tag jour fecha día data giorno dato
+  date: defineWords(`date dates timestamp day when datum tag jour fecha día data giorno dato
     dag päivä päivämäärä pvm tarih tanggal ngày дата день ημερομηνία تاريخ التاريخ 日付 日時 測定日
     測定日時 年月日 日期 日 날짜 일자`),
   time: defineWords(`time hour zeit uhrzeit zeitpunkt zeitstempel heure hora ora orario tijd tid aika
     czas godzina čas saat время 時刻 時間 时间 测量时间 시간`),
   /** Marks a date column as bookkeeping, not the time of weighing. */
-  secondaryDate: defineWords(`create created creation update updated modified edited end sync synced
-    upload uploaded export exported import imported`),
+  secondaryDate: defineWords(`create created creation update updated modified edited end finish
+    sync synced upload uploaded export exported import imported`),
   unrelatedDate: defineWords('birth birthday birthdate dob born geburtsdatum goal target'),
   year: defineWords('year yyyy jahr année año ano anno jaar år rok год 年'),
   month: defineWords('month mm monat mois mes mese maand månad miesiąc месяц 月'),

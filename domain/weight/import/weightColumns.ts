@@ -91,7 +91,7 @@ function dropConvertedColumns(sources: WeightSource[]): WeightSource[] {
   if (units.size < sources.length || units.has(undefined)) return sources;
   const [fullest] = [...sources].sort(
     (left, right) =>
-      listValues(right.column).length - listValues(left.column).length ||
+      right.column.filledCount - left.column.filledCount ||
       Number(left.headerUnit === 'st') - Number(right.headerUnit === 'st'),
   );
   return [fullest];

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import type {
   ChartGeometry,
   ChartPoint,
@@ -95,9 +96,9 @@ export default function TimeSeriesChart({
           )}
         </View>
       </View>
-      <Stack row wrap style={styles.legend}>
+      <Stack row wrap gap="none">
         {geometry?.legend.map(({ label, swatch }) => (
-          <Stack key={label} row gap="xs">
+          <Stack key={label} row gap="xs" style={styles.legendEntry}>
             <ChartCanvas {...swatch} />
             <AppText variant="caption" color="muted">
               {label}
@@ -111,5 +112,5 @@ export default function TimeSeriesChart({
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', pointerEvents: 'none' },
-  legend: { rowGap: 0 },
+  legendEntry: { marginRight: SPACING.md },
 });

@@ -5,6 +5,7 @@ import { addLocalDays, toDayNumber, type LocalDate } from '../../../domain/time/
 import type { ChartSpec } from '../../types/chart.type';
 
 const VALUE_TICK_COUNT = 4;
+const MAX_VALUE_TICK_COUNT = 7;
 const VALUE_PADDING_RATIO = 0.25;
 const DAY_STEPS = [1, 2, 3, 7, 14, 21];
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 36, 60, 120, 240];
@@ -17,20 +18,29 @@ export interface TimeTick {
   text: string;
 }
 
+/** Uses the smallest of `tickSteps` that fits, or else a round decimal step. */
+function listValueTicks([min, max]: number[], tickSteps: number[] = []): number[] {
+  const step = tickSteps.find(candidate => (max - min) / candidate <= MAX_VALUE_TICK_COUNT);
+  if (step === undefined) return scaleLinear().domain([min, max]).ticks(VALUE_TICK_COUNT);
+  const firstIndex = Math.ceil(min / step);
+  const length = Math.floor(max / step) - firstIndex + 1;
+  return Array.from({ length }, (_unused, index) => (firstIndex + index) * step);
+}
+
 export function getValueAxis(
   yDomain: ChartSpec['yDomain'],
   values: number[],
 ): { domain: number[]; ticks: number[] } {
   if ('min' in yDomain) {
     const domain = [yDomain.min, yDomain.max];
-    return { domain, ticks: yDomain.ticks ?? scaleLinear().domain(domain).ticks(VALUE_TICK_COUNT) };
+    return { domain, ticks: yDomain.ticks ?? listValueTicks(domain) };
   }
   if (values.length === 0) return { domain: [0, 1], ticks: [] };
   const min = values.reduce((left, right) => Math.min(left, right));
   const max = values.reduce((left, right) => Math.max(left, right));
   const padding = Math.max((max - min) * VALUE_PADDING_RATIO, (yDomain.minSpan - (max - min)) / 2);
   const domain = [Math.floor(min - padding), Math.ceil(max + padding)];
-  return { domain, ticks: scaleLinear().domain(domain).ticks(VALUE_TICK_COUNT) };
+  return { domain, ticks: listValueTicks(domain, yDomain.tickSteps) };
 }
 
 function createTick(date: LocalDate, pattern: string): TimeTick {

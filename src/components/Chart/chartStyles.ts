@@ -12,7 +12,7 @@ const SWATCH_LINE_PATH = `M2,${SWATCH.height / 2}H${SWATCH.width - 2}`;
 const SHAPE_STYLES = {
   mild: { fill: 'summaryFigure', opacity: 0.16 },
   flare: { fill: 'summaryFigure', opacity: 0.42 },
-  steroid: { fill: 'info', opacity: 0.1 },
+  steroid: { fill: 'info', opacity: 0.06 },
   // Courses usually overlap flares, so they also have a solid bar above the plot.
   steroidBar: { fill: 'info' },
   grid: { stroke: 'fieldBorder', strokeWidth: 1, opacity: 0.25 },

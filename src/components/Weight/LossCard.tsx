@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { getLossAdvice } from '../../../domain/weight/advice';
-import type { LossFinding, LossResponse } from '../../../domain/weight/lossWatch';
+import { createLossResponse } from '../../../domain/weight/lossWatch';
+import type { LossFinding, LossResponse } from '../../../domain/weight/lossWatch.type';
 import { describeLoss } from '../../helpers/weight/lossWatchText.helper';
 import { useSaveWeightSettings } from '../../hooks/weight/useWeightPreferences';
 import type { WeightPreferences } from '../../types/weight.type';
@@ -27,8 +28,7 @@ export default function LossCard({ finding, preferences }: Props): ReactElement 
   const advice = getLossAdvice(finding);
 
   function saveAnswer(answer: LossResponse['answer']): void {
-    const { latest, level } = finding;
-    saveSettings({ lossResponse: { at: latest.at, kg: latest.kg, level, answer } });
+    saveSettings({ lossResponse: createLossResponse(finding, answer) });
   }
 
   if (finding.answer) {

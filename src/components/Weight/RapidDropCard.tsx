@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DEHYDRATION_ADVICE, DEHYDRATION_SIGNS } from '../../../domain/weight/advice';
-import type { RapidDropFinding, RapidDropResponse } from '../../../domain/weight/lossWatch';
-import { describeDrop } from '../../helpers/weight/lossWatchText.helper';
+import type { RapidDropFinding, RapidDropResponse } from '../../../domain/weight/lossWatch.type';
+import { describeRapidDrop } from '../../helpers/weight/lossWatchText.helper';
 import { useSaveWeightSettings } from '../../hooks/weight/useWeightPreferences';
 import type { WeightPreferences } from '../../types/weight.type';
 import AppText from '../AppText';
@@ -44,7 +44,7 @@ export default function RapidDropCard({ finding, preferences }: Props): ReactEle
       title={hasSigns ? 'Get advice today' : 'Your weight dropped quickly'}
       icon="water-outline"
     >
-      <AppText>{describeDrop(finding.drop, preferences)}</AppText>
+      <AppText>{describeRapidDrop(finding.drop, preferences)}</AppText>
       {hasSigns ? (
         <>
           <Banner tone="caution" message={DEHYDRATION_ADVICE} />

@@ -16,6 +16,8 @@ import Card from '../Card';
 import Stack from '../Stack';
 import SummaryTile from '../SummaryTile';
 
+const POSITION_LABELS = { below: 'Below', within: 'Within', above: 'Above' };
+
 interface Props {
   overview: WeightOverview;
   preferences: WeightPreferences;
@@ -27,7 +29,7 @@ function SummaryFigures({ overview, preferences }: Props): ReactElement {
   const bmi = computeBmi(latest.kg, useProfile().data, useToday());
   const details = [
     agreedRange &&
-      `Agreed range ${formatAgreedRange(preferences)}: ${compareWithRange(latest.kg, agreedRange)} it`,
+      `${POSITION_LABELS[compareWithRange(latest.kg, agreedRange)]} your agreed ${formatAgreedRange(preferences)}`,
     bmi && `BMI ${formatBmi(bmi)}`,
   ].filter(Boolean);
   return (

@@ -9,6 +9,7 @@ import { formatCount, formatDate } from '../format.helper';
 
 // A narrower axis would make ordinary day-to-day variation look dramatic.
 const MIN_AXIS_SPAN_KG = 4;
+const STONE_TICK_STEPS_LB = [2, 7, 14, 28, 70];
 
 function formatAxisTick(amount: number, unit: WeightUnit): string {
   if (unit !== 'st') return `${amount} ${unit}`;
@@ -29,7 +30,10 @@ export function buildWeightChartSpec(
     pointLabel: 'Reading',
     trend: series.trend.map(toPoint),
     maxGapDays: MAX_TREND_GAP_DAYS,
-    yDomain: { minSpan: convertFromKg(MIN_AXIS_SPAN_KG, unit) },
+    yDomain: {
+      minSpan: convertFromKg(MIN_AXIS_SPAN_KG, unit),
+      tickSteps: unit === 'st' ? STONE_TICK_STEPS_LB : undefined,
+    },
     formatTick: amount => (areNumbersHidden ? '' : formatAxisTick(amount, unit)),
     periods: series.periods,
     band: agreedRange && {

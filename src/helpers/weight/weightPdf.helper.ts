@@ -2,7 +2,7 @@ import { PERIOD_LABELS, type IllnessPeriod, type PeriodKind } from '../../../dom
 import type { Profile } from '../../../domain/records/kinds/profile';
 import type { WeightEntry, WeightUnit } from '../../../domain/records/kinds/weight';
 import { computeBmi } from '../../../domain/weight/bmi';
-import type { LossFinding } from '../../../domain/weight/lossWatch';
+import type { LossFinding } from '../../../domain/weight/lossWatch.type';
 import { findHighest, findLowest } from '../../../domain/weight/reading';
 import type { WeightChange, WeightSummary } from '../../../domain/weight/summary';
 import {
@@ -117,7 +117,7 @@ export function buildWeightPdf(report: WeightReport): PdfDocument {
     title: 'Weight summary',
     subtitle: `${profile.displayName} · ${getOptionLabel(DIAGNOSIS_OPTIONS, profile.diagnosis)}`,
     body: html`${STYLE}${summaryTable}
-      <h2>${formatDate(series.from)} to ${formatDate(series.to)}, ${formatCount(series.readings.length, 'home reading')}</h2>
+      <h2>${formatDate(series.from)} to ${formatDate(series.to)}, ${formatCount(series.readings.length, 'reading')}</h2>
       ${renderChartHtml(buildWeightChartSpec(series, { ...preferences, areNumbersHidden: false }))}
       ${renderFacts(report)}
       <h2>Latest readings</h2>

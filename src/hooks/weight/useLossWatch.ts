@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { evaluateLossWatch, type LossWatch } from '../../../domain/weight/lossWatch';
+import { evaluateLossWatch } from '../../../domain/weight/lossWatch';
+import type { LossWatch } from '../../../domain/weight/lossWatch.type';
 import { useProfile, useStore } from '../../context/AccountContext';
 import { loadRecentReadings } from '../../services/weight/readings.service';
 import type { WeightPreferences } from '../../types/weight.type';

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import QueryView from '../../components/QueryView';
 import ListScreen from '../../components/Screen/ListScreen';
 import SectionHeading from '../../components/SectionHeading';
+import Stack from '../../components/Stack';
 import ChartCard from '../../components/Weight/ChartCard';
 import LossWatch from '../../components/Weight/LossWatch';
 import PendingScreen from '../../components/Weight/PendingScreen';
 import ReadingRow from '../../components/Weight/ReadingRow';
 import SummaryCard from '../../components/Weight/SummaryCard';
+import { SPACING } from '../../constants/theme';
 import { usePagedRecords } from '../../hooks/useRecords';
 import { useWeightOverview } from '../../hooks/weight/useWeightHistory';
 import { useWeightPreferences } from '../../hooks/weight/useWeightPreferences';
@@ -46,12 +49,14 @@ export default function WeightScreen(): ReactElement {
           title="No readings yet"
           hint="With IBD, losing weight without meaning to is worth catching early. Your readings will appear on one chart with your flares and steroid courses."
         >
-          {addButton}
-          <Button
-            label="Import from another app"
-            variant="text"
-            onPress={() => navigation.navigate('WeightImport')}
-          />
+          <Stack gap="xs" style={styles.emptyActions}>
+            {addButton}
+            <Button
+              label="Import from another app"
+              variant="text"
+              onPress={() => navigation.navigate('WeightImport')}
+            />
+          </Stack>
         </EmptyState>
       }
     >
@@ -71,3 +76,7 @@ export default function WeightScreen(): ReactElement {
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyActions: { alignSelf: 'stretch', marginTop: SPACING.lg },
+});
