@@ -37,7 +37,7 @@ function parseRemainderPounds({ poundsText }: WeightInput): number {
 }
 
 /** Returns the amount to one decimal, or NaN when the text is not a number. */
-export function parseWeightInput(input: WeightInput): number {
+function parseWeightInput(input: WeightInput): number {
   const main = parseDecimal(input.mainText);
   const amount = input.unit === 'st' ? main * POUNDS_PER_STONE + parseRemainderPounds(input) : main;
   return roundToDecimals(amount, 1);

@@ -21,7 +21,7 @@ export interface Layout {
   deletedColumn?: Column;
 }
 
-export type LayoutResult = { layout: Layout } | { question: ImportQuestion } | { refusal: string };
+type LayoutResult = { layout: Layout } | { question: ImportQuestion } | { refusal: string };
 
 function findTitleUnit(titleRows: Row[]): FileUnit | undefined {
   const text = titleRows.map(row => row.cells.join(', ')).join('\n');

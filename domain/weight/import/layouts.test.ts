@@ -43,6 +43,7 @@ const LAYOUTS = {
   'full-width digits': 'Date,kg\n2025-03-04,７０．３\n２０２５/０３/２１,69.9',
   'a partly filled conversion': 'Date,kg,lb\n2025-03-04,70.3,155\n2025-03-21,,154',
   'a unit only on other masses': 'Date,Weight,Fat mass (lb)\n2025-03-04,155,30\n2025-03-21,154,30',
+  'readings beside averages': 'In kg\nDate,Moving average,Recorded\n2025-03-04,71,70.3\n2025-03-21,71,69.9',
   'deleted rows': 'Date,Weight kg,Deleted\n2025-03-04,70.3,false\n2025-03-05,77,true\n2025-03-21,69.9,false',
   'an unclosed quote': 'Date,Weight kg,Note\n2025-03-04,70.3,"tired\n2025-03-21,69.9,',
 };
@@ -78,6 +79,14 @@ test.each([
 test.each(['1742558400', '1742558400000'])('reads the Unix time %s as local time', text => {
   const [reading] = readWeightFile(`timestamp,kg\n${text},70`).readings;
   expect(new Date(reading.at).toISOString()).toBe('2025-03-21T12:00:00.000Z');
+});
+
+test('reads a half pound written as a fraction', () => {
+  expect(readWeightFile('Date,Weight\n2025-03-21,11st 3½').readings[0].enteredValue).toBe(157.5);
+});
+
+test('drops a note that is only a placeholder', () => {
+  expect(readWeightFile('Date,kg,Remarks\n2025-03-21,70,--').readings[0].note).toBeUndefined();
 });
 
 test('reads a separate time column', () => {

@@ -81,7 +81,7 @@ export function* readWeightFileInSteps(
 ): Steps<WeightFile> {
   const textRefusal = findTextRefusal(text);
   if (textRefusal) return createRefusal(textRefusal);
-  const lines = text.replace(/\r\n?/g, '\n').split('\n');
+  const lines = text.trimEnd().replace(/\r\n?/g, '\n').split('\n');
   const dataLines = lines.filter(line => /\d/.test(line));
   const linesRefusal = findLinesRefusal(lines, dataLines);
   if (linesRefusal) return createRefusal(linesRefusal);

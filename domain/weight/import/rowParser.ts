@@ -15,6 +15,7 @@ import { WORDS, findStatedUnit } from './vocabulary';
 import { convertFileValue, parseWeightCell } from './weightCell';
 import { getWeightText } from './weightColumns';
 
+const PLACEHOLDER_PATTERN = /^-+$/;
 const UNRECOGNISED_DATE = 'date not recognised';
 const UNRECOGNISED_WEIGHT = 'weight not recognised';
 
@@ -75,7 +76,7 @@ export class RowParser {
     const unitText = weight.headerUnit ? '' : getCell(row, weight.unitColumn);
     const columnUnit = unitText ? findStatedUnit(getHeaderWords(unitText)) : weight.headerUnit;
     if (unitText && !columnUnit) return { line, message: 'unit not recognised' };
-    const note = unescapeFormula(getCell(row, noteColumn));
+    const note = unescapeFormula(getCell(row, noteColumn).replace(PLACEHOLDER_PATTERN, ''));
     if (note.length > MAX_NOTE_LENGTH)
       return { line, message: `note longer than ${MAX_NOTE_LENGTH} characters` };
 

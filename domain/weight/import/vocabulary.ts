@@ -51,6 +51,8 @@ export const WORDS = {
     opmerking notitie uwagi заметка комментарий メモ 備考 备注 메모`),
   person: defineWords(`user username person name nickname member members profile patient subject
     participant who benutzer nom utilisateur nombre usuario nome utente naam`),
+  /** Names the reading in a table that also has a goal or an average. */
+  measured: defineWords('actual recorded measured'),
   exercise: defineWords('reps repetitions wiederholungen'),
   affirmative: defineWords('yes true y'),
 };

@@ -10,7 +10,7 @@ const NUMBER_PATTERN = /^(\d+(?:[.,]\d*)?(?:e\+?\d+)?)\s*([^\d\s.,]*)\.?$/i;
 const STONES_PATTERN =
   /^(\d{1,2})\s*(st\.?|stones?|[-:' ]),?\s*(\d{1,2}(?:[.,]\d+)?)\s*(?:lbs?\.?|pounds?)?$/i;
 
-export interface WeightCell {
+interface WeightCell {
   value: number;
   /** Set when the cell itself states it. */
   unit?: FileUnit;
@@ -23,7 +23,8 @@ function parseDecimal(text: string): number {
 /** Accepts "72,4", "159.6 lbs" and "11 st 4 lb", and "11-4" when `columnUnit` is stones. */
 export function parseWeightCell(text: string, columnUnit?: FileUnit): WeightCell | undefined {
   if (text.length > MAX_CELL_LENGTH) return undefined;
-  const numberMatch = NUMBER_PATTERN.exec(text);
+  const decimalText = text.replace(/ ?½/, '.5');
+  const numberMatch = NUMBER_PATTERN.exec(decimalText);
   if (numberMatch) {
     const [, numberText, suffix] = numberMatch;
     const unit = suffix === '' ? undefined : findUnit(suffix.toLowerCase());
@@ -33,7 +34,7 @@ export function parseWeightCell(text: string, columnUnit?: FileUnit): WeightCell
     return { value: parseDecimal(numberText) * (hasThousandsSeparator ? 1000 : 1), unit };
   }
 
-  const stonesMatch = STONES_PATTERN.exec(text);
+  const stonesMatch = STONES_PATTERN.exec(decimalText);
   if (!stonesMatch) return undefined;
   const [, stonesText, separator, poundsText] = stonesMatch;
   const pounds = parseDecimal(poundsText);

@@ -115,6 +115,7 @@ export function listWeightSources(
       hasAnyWord(column.words, WORDS.value) &&
       (isMetricTable || !!unitColumn?.sample.every(isUnitName)),
     ({ column }) => column.header === '' && hasUnitInCells(column),
+    ({ column }) => WORDS.measured.has(column.words.join()) && isPlausibleColumn(column),
   ];
   const matches = rules.map(rule => sources.filter(rule)).find(result => result.length > 0);
   if (matches) {

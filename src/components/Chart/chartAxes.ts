@@ -13,7 +13,7 @@ const MAX_MONTH_STEP = 600;
 const DAYS_PER_MONTH = 31;
 const MAX_DAY_TICK_SPAN = 75;
 
-export interface TimeTick {
+interface TimeTick {
   date: LocalDate;
   text: string;
 }

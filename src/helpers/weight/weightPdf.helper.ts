@@ -33,7 +33,7 @@ const STYLE = html`<style>
   .note { width: 300pt; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 </style>`;
 
-export interface WeightReport {
+interface WeightReport {
   profile: Profile;
   preferences: WeightPreferences;
   summary: WeightSummary;

@@ -11,7 +11,7 @@ import { useToastOnError } from '../useAction';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
 import { useSaveWeightSettings } from './useWeightPreferences';
 
-export interface AgreedRangeForm extends DraftForm<{ lower: WeightInput; upper: WeightInput }> {
+interface AgreedRangeForm extends DraftForm<{ lower: WeightInput; upper: WeightInput }> {
   removeRange(): Promise<void>;
 }
 

@@ -31,7 +31,7 @@ export interface EntryFormOptions {
   initialMeasurement?: Measurement;
 }
 
-export interface WeightEntryForm extends DraftForm<EntryValues> {
+interface WeightEntryForm extends DraftForm<EntryValues> {
   switchUnit(unit: WeightUnit): void;
 }
 

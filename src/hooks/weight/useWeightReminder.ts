@@ -3,7 +3,7 @@ import { useAccount } from '../../context/AccountContext';
 import { usePorts } from '../../context/RuntimeContext';
 import { useToastOnError } from '../useAction';
 
-export interface WeightReminder {
+interface WeightReminder {
   /** The reminder is on, but the phone does not allow notifications. */
   isBlocked: boolean;
   setEnabled(isEnabled: boolean): Promise<void>;
