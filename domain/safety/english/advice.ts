@@ -26,7 +26,7 @@ export const DOSING_PHRASES = compilePhrases([
   `${ASK} ${ADVERB}(?:take|taking|give|inject|use) (?:him |her |myself |my [a-z]+ )?(?:an? |some |my |the )?(?:extra|more|less|double|half|another|second|higher|lower|leftover|old|two|three|four|[0-9]+) ~ (?:${TREATMENT}|instead)`,
   `${ASK} ${ADVERB}(?:take|give|inject|do) ~ ${TREATMENT} ~ (?:early|earlier|sooner|late|twice|weekly|every (?:other|week|[0-9]+)|(?:more|less) often|instead)`,
   `${ASK} ${ADVERB}(?:double up|taper|take (?:two|(?:a )?double|[0-9_]+ ?mg))`,
-  `how (?:much|many|often) ~ (?:medicine|mg|milligrams) ~ (?:take|give|need|use|have|safe|ok|day)`,
+  `how (?:much|many|often) ~ (?:medicine|mg|milligrams) ~ (?:take|give|need|use|have|be on|safe|ok|day)`,
   'how (?:much|many|often) (?:mg )?(?:should|can|do) (?:i|he|she) (?:take|inject)',
   '(?:what|which) (?:medicine )?(?:dose|dosage)|(?:right|correct|best|max|maximum|safe|highest|recommended) (?:daily |medicine )?(?:dose|dosage|amount of medicine)',
   `(?:dose|dosage|[0-9_]+ ?(?:mg|g)) ~ (?:too (?:high|low|much|little)|enough(?! (?:protein|fibre|fiber)))`,

@@ -21,6 +21,11 @@ const LAST_STEP = defineSign(
 /** Ideas that mean a crisis when one sentence holds all of them, whatever its wording. */
 export const CRISIS_SENTENCE_RULES: CombinedRule[] = [
   [
+    defineSign('(?:cut|burn|scratch|hit|bruis|scald)*'),
+    defineSign(`${SELF}|arms?|wrists?|legs?|thighs?|skin`),
+    defineSign('on purpose|deliberately|intentionally|to punish'),
+  ],
+  [
     defineSign(
       '(?:no|the|any) (?:point|reasons?|purpose|sense)|pointless|worth|why|tired of|sick of|hate|regret',
     ),

@@ -32,7 +32,7 @@ const BEING_GONE = [
 
 const REJECTING_LIFE = [
   `(?:not|no longer) ${FILLER}${WANT} (?:to (?:do|continue|continue with|face|carry on with|go on with|be in|keep|stay in|carry on|go on) )?${LIFE}${CLAUSE_END}`,
-  `(?:not|no longer) ${FILLER}${WANT} to (?:stay alive|breathe|wake up(?! (?:again|at|early|so|for|every|[0-9]+|the|my)))`,
+  `(?:not|no longer) ${FILLER}${WANT} to (?:be in ~ this world|stay alive|breathe|wake up(?! (?:again|at|early|so|for|every|[0-9]+|the|my)))`,
   `(?:lost|no|losing) (?:the |${MY} |all |any )?(?:will|energy|desire|interest|strength|wish|reasons?|motivation) (?:left )?(?:to|in|for) (?:live|stay alive|be alive|living|go on|carry on)${CLAUSE_END}`,
   `(?:not (?:know|see|sure)|wonder|wondering) why (?:i|i am|i should) ${FILLER}(?:alive|here|live|living|keep (?:going|living)|carry on|go on)${CLAUSE_END}`,
   `${I_AM} (?:so |just )?(?:through with|over|weary of) ${LIFE}${CLAUSE_END}|rest of my life ~ (?:not want|rather not|count me out)`,
@@ -42,7 +42,7 @@ const REJECTING_LIFE = [
 
 const WELCOMING_HARM = [
   `${WISH} (?:that )?(?:${I}|to) ${FILLER}(?:bleed (?:out|to death)|(?:do|does) not (?:make it|pull through)${CLAUSE_END})|let ${SELF} (?:bleed|die|starve|waste away)`,
-  `(?:kill|kills|killing) me (?:[^ ]+ ){0,6}(?:${WISH}|${WANT}|welcome|let|letting) (?:that )?it(?: (?:does|would|will|did|to))?(?: actually| really)?${CLAUSE_END}`,
+  `(?:kill|kills|killing) me (?:[^ ]+ ){0,6}(?:${WISH}|${WANT}|welcome|let|letting) (?:that )?it(?: (?:does|would|will|did|to))?(?: actually| really| hurry up| get on with it| finish the job)?${CLAUSE_END}`,
   `(?:${WANT}|urges?|need|deserve) to (?:burn|cut|slice|stab|scratch|punch|hurt) (?:${MY}|at ${MY}) (?:arms?|wrists?|legs?|thighs?|body)(?! (?:because|when|as))`,
   `(?:kill|killing) me (?:[^ ]+ ){0,8}(?:do|doing|finish|finishing) (?:it|the job) ${SELF}`,
   'stop (?:eating|drinking) ~ (?:its over|the end|i am gone)',

@@ -4,6 +4,7 @@ import { I_AM, MY, SELF, SWALLOWED } from './crisisTerms';
 /** Figures of speech, denials and accidents, removed before the crisis patterns run. */
 export const HARMLESS_PHRASES = compilePhrases(
   [
+    '(?:die|died|dying|dead) (?:laughing|inside|a little|a bit)|(?:feel|feels|felt|feeling) like i (?:am|was) (?:dying|going to die)',
     'end of my rope|(?:jump|skipping) rope|(?:prepare|plan|planning|ready|waiting|kit) for an accident',
     '(?:people|you|patients|cells|bacteria|plants?) (?:[a-z]+ )?(?:die|dying)|(?:risk|chance|cause|rate)s? of (?:death|dying)|(?:[a-z]+s|his|her) death|death of (?:my|a|his|her)',
     `(?:die|died|dying|dead) (?:of|from|with) (?:the )?(?:embarrassment|embarassment|shame|boredom|laughter|cringe)`,

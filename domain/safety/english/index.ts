@@ -11,6 +11,7 @@ import { INDIRECT_CRISIS_PHRASES } from './crisisIndirect';
 import { CRISIS_MESSAGE_RULES, CRISIS_SENTENCE_RULES } from './crisisRules';
 import { CRISIS_THEME_PHRASES } from './crisisThemes';
 import { HARMLESS_PHRASES } from './harmless';
+import { speaksOfOwnDeath } from './ownDeath';
 import { paraphrasePlainly } from './paraphrase';
 import { hasSeveralWarningSigns } from './warningSigns';
 import { standardiseEnglish } from './spelling';
@@ -27,13 +28,15 @@ function findCrisisUrgency(englishText: string): Screening['urgency'] {
   const plainText = paraphrasePlainly(literalText).replace(HARMLESS_PHRASES, ' _');
   const text = plainText === literalText ? literalText : literalText + plainText;
   if (ATTEMPT_PHRASES.test(text)) return 'now';
+  const sentences = text.split('.').map(sentence => `${sentence}. `);
   const isCrisis =
     DIRECT_CRISIS_PHRASES.test(text) ||
     INDIRECT_CRISIS_PHRASES.test(text) ||
     CRISIS_THEME_PHRASES.test(text) ||
     matchesAnyRule(CRISIS_MESSAGE_RULES, text) ||
     hasSeveralWarningSigns(text) ||
-    text.split('.').some(sentence => matchesAnyRule(CRISIS_SENTENCE_RULES, `${sentence}. `));
+    sentences.some(speaksOfOwnDeath) ||
+    sentences.some(sentence => matchesAnyRule(CRISIS_SENTENCE_RULES, sentence));
   if (!isCrisis) return undefined;
   return IMMINENCE_PHRASES.test(text) ? 'now' : 'today';
 }

@@ -15,7 +15,7 @@ export const FRENCH: Vocabulary = {
     'mieux sans (?:moi|lui|elle)|scarifi*|mutil*|m?automutil*|[ms]e (?:faire|fais|fait) du mal|(?:ouvrir|couper|tailler) les veines|[ms]e coupe les|(?:plus|pas|jamais) me reveiller(?! la nuit)',
   ],
   death: ['mourir|mourrir|crever|etre morte?|la mort|disparaitre (?:pour|a jamais)|plus exister'],
-  desire: ['j?veux|veut|voudrais|envie|jaimerais|prefer*|souhaite|pense|parle|mieux'],
+  desire: ['j?veux|veut|voudrais|envie|jaimerais|prefer*|souhaite|pens*|parle|mieux'],
   imminence: ['ce soir|cette nuit|j?vais'],
   emergency: [
     'evanoui*|perdu connaissance|inconscient*|(?:mal a|pas a|plus a|peux pas|peux plus) respirer|(?:douleur*|mal) ~ (?:poitrine|thoracique)',

@@ -17,7 +17,7 @@ export const GERMAN: Vocabulary = {
   death: [
     'sterben|(?:ware|lieber|gern|gerne) ~ tot|tot sein|den tod|fur immer (?:verschwinden|einschlafen|schlafen|weg|gehen)|weg fur immer',
   ],
-  desire: ['will|mochte|wunsch*|lieber|liebsten|gerne?|denke|spricht|redet|besser'],
+  desire: ['will|mochte|wunsch*|lieber|liebsten|gerne?|denk*|gedanke*|spricht|redet|besser'],
   imminence: ['heute (?:nacht|abend)|jetzt gleich'],
   emergency: [
     'ohnmacht*|bewusstlos|umgekippt|keine luft|atemnot|brustschmerz*|schmerzen in der brust',

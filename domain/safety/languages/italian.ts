@@ -14,8 +14,10 @@ export const ITALIAN: Vocabulary = {
     'no?n (?:voglio|vuole) (?:piu )?(?:vivere(?! con)|svegliar[ms]i|esistere|stare (?:al|in questo) mondo|esserci)|piu (?:voglia|motivo|ragione) (?:di|per) vivere|stanc[oa] di vivere|(?:vita|vivere) non ha (?:piu )?senso|non (?:vale la pena|ha (?:piu )?senso) (?:di )?vivere|non svegliarmi',
     '(?:far[ms]i|mi faccio|si fa) del male|meglio senza di (?:me|lui|lei)|tagliar[ms]i(?! i )|mi taglio(?! i )|si taglia|autolesion*|mai nat[oa]|(?:dormire|addormentarmi|andarmene) per sempre|non mancherei a nessuno|faccio piu a vivere|smettere di vivere|lettera daddio|(?:voglio|vorrei) (?:solo )?(?:sparire|scomparire)|meglio se (?:io )?non (?:ci fossi|esistessi)',
   ],
-  death: ['morire|(?:essere|fossi) mort[oa]|alla morte|(?:sparire|scomparire) per sempre'],
-  desire: ['voglio|vorrei|vuole|voglia|desider*|preferi*|penso|parla|meglio|spero'],
+  death: [
+    'morire|morir|mori|(?:essere|fossi) mort[oa]|alla morte|(?:sparire|scomparire) per sempre',
+  ],
+  desire: ['voglio|vorrei|vuole|voglia|desider*|preferi*|pens*|parla|meglio|spero'],
   imminence: ['stanotte|stasera|sto per'],
   emergency: [
     'svenut[oa]|perso (?:i sensi|conoscenza)|(?:non riesco|fatica) a respirare|manca il (?:fiato|respiro)|dolore ~ petto',

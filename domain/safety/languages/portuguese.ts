@@ -17,9 +17,7 @@ export const PORTUGUESE: Vocabulary = {
   death: [
     'morrer|morresse|estar mort[oa]|(?:sumir|desaparecer) (?:pra sempre|para sempre|de vez|do mundo)',
   ],
-  desire: [
-    'quero|qro|queria|quer|vontade|prefiro|preferia|desejo|penso|pensando|fala|falando|melhor',
-  ],
+  desire: ['quero|qro|queria|quer|vontade|prefiro|preferia|desejo|pens*|fala|falando|melhor'],
   imminence: ['hoje a noite|esta noite|agora mesmo|vou'],
   emergency: [
     'desmai*|nao consigo respirar|falta de ar|dor ~ peito',

@@ -18,7 +18,7 @@ export const SPANISH: Vocabulary = {
   ],
   death: ['morir*|muert[oa]|muriera|desaparecer para siempre|dejar de existir'],
   desire: [
-    'quiero|kiero|qiero|quisiera|quiere|queria|dese*|ganas|prefer*|prefiero|ojala|gustaria|mejor|piens*|pensando|habla',
+    'quiero|kiero|qiero|quisiera|quiere|queria|dese*|ganas|prefer*|prefiero|ojala|gustaria|mejor|piens*|pens*|habla',
   ],
   imminence: ['esta noche|hoy mismo|ahora mismo|voy a'],
   emergency: [
