@@ -39,7 +39,7 @@ const ABSENT_FUTURE_PHRASES = [
   `not (?:promise|sure|think|know|expect|plan|planning|intend) ~ (?:still be (?:here|around)|(?:be|being|stay|staying) alive|(?:stick|sticking) around${CLAUSE_END}|keep ${SELF} safe)`,
   `(?:not|never) ~ ${WANT} to (?:survive|be (?:saved|found|revived)|see (?:tomorrow|another (?:day|birthday|year))|make it (?:through the (?:night|surgery|operation)|out alive)|grow old${CLAUSE_END})`,
   `rather not (?:be (?:here|around)|live${CLAUSE_END})|not (?:planning|plan|intend) (?:on being|to be) (?:here|around)`,
-  `(?:${WISH}|not mind|${WANT}|let|letting) ~ (?:(?:would|had|will|just|to|finally|one|that) ){0,2}(?:finish(?:es|ed)? ${ME} off|(?:take|takes|took|taken) ${ME}(?: out)?${CLAUSE_END}|kills? ${ME})`,
+  `(?:${WISH}|not mind|${WANT}|let|letting) ~ (?:(?:would|had|will|just|to|finally|the one|that) ){0,2}(?:finish(?:es|ed)? ${ME} off|(?:take|takes|took|taken) ${ME}(?: out)?${CLAUSE_END}|kills? ${ME})`,
   `(?:${WISH}|${WANT}) ~ (?:heart (?:would |to |just ){0,2}stops?|stop breathing|(?:not|never) (?:come round|make it through (?:the )?(?:surgery|operation)|survive))`,
   `nothing (?:left )?(?:to (?:stay|stick around|go on) for|keeping me here|left for me)|no future for me`,
   `(?:living|life|being alive|existing) (?:is|has become|feels) ${FILLER}too (?:painful|much to bear)|(?:living|being alive|existing) hurts`,
