@@ -53,7 +53,7 @@ function restrictImports(group, message) {
 }
 
 export default typescript.config(
-  { ignores: ['.dev', 'android', 'ios', 'functions/dist'] },
+  { ignores: ['.dev', 'build', 'android', 'ios', 'functions/dist'] },
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -22,7 +22,8 @@ export class BackendStack {
 
   constructor(portOffset: number) {
     this.ports = getServicePorts(portOffset);
-    this.workingDirectory = resolve('.dev', String(portOffset));
+    // Not under .dev: the functions emulator does not watch paths inside a dot directory.
+    this.workingDirectory = resolve('build/emulators', String(portOffset));
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
       process.on(signal, () => this.stopAndExit(130));
   }
