@@ -85,3 +85,4 @@ export const dailyCareKinds = {
 
 export type Medication = z.infer<typeof medicationSchema>;
 export type Infusion = z.infer<typeof infusionSchema>;
+export type Symptom = z.infer<typeof symptomSchema>;

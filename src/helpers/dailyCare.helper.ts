@@ -1,0 +1,42 @@
+import type { Medication, Symptom } from '../../domain/records/kinds/dailyCare';
+import { WEEKDAY_OPTIONS } from '../constants/dailyCareOptions';
+import { formatCount } from './format.helper';
+
+const DAYS_PER_WEEK = 7;
+
+/** Describes an entry or a daily total: "3 stools, type 6, blood, pain 4/10, urgency 2/10, ...". */
+export function describeSymptoms(symptoms: Omit<Symptom, 'at' | 'note'>): string {
+  return [
+    formatCount(symptoms.stoolCount, 'stool'),
+    symptoms.bristol && `Bristol type ${symptoms.bristol}`,
+    symptoms.blood ? 'blood' : 'no blood',
+    `pain ${symptoms.pain}/10`,
+    `urgency ${symptoms.urgency}/10`,
+    `fatigue ${symptoms.fatigue}/10`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function describeInterval(intervalDays: number): string {
+  const isWholeWeeks = intervalDays % DAYS_PER_WEEK === 0;
+  const count = isWholeWeeks ? intervalDays / DAYS_PER_WEEK : intervalDays;
+  const unit = isWholeWeeks ? 'week' : 'day';
+  return count === 1 ? `Every ${unit}` : `Every ${formatCount(count, unit)}`;
+}
+
+/** For example "Every day at 08:00, 20:00", "Mon, Thu at 09:00" or "Every 2 weeks at 20:00". */
+export function describeSchedule({
+  schedule,
+  times,
+}: Pick<Medication, 'schedule' | 'times'>): string {
+  if (schedule.type === 'asNeeded') return 'As needed';
+  const dayTextByType = {
+    daily: 'Every day',
+    weekdays: WEEKDAY_OPTIONS.filter(({ value }) => schedule.weekdays?.includes(value))
+      .map(({ label }) => label)
+      .join(', '),
+    interval: describeInterval(schedule.intervalDays ?? 1),
+  };
+  return `${dayTextByType[schedule.type]} at ${times.join(', ')}`;
+}
