@@ -3,7 +3,13 @@ import { getFood } from './foods';
 import { PREPARATIONS, type Preparation } from './preparations';
 
 const RECIPE_ENTRY_PATTERN = /^(\?)?(\*)?(~)?(?:(\w+):)?(.+)$/;
-const TRACE_ATTRIBUTES: readonly FoodAttribute[] = [...ALLERGENS, 'meat', 'grapefruit'];
+const TRACE_ATTRIBUTES: readonly FoodAttribute[] = [
+  ...ALLERGENS,
+  'meat',
+  'animalRennet',
+  'grapefruit',
+  'traceAlcohol',
+];
 
 /** One node of a food's recipe tree. In a list of components, the first is the food itself. */
 export interface Component {
@@ -44,6 +50,12 @@ export function applyPreparation(components: Component[], preparation: Preparati
   });
 }
 
+function listTraceAttributes(attributes: FoodAttribute[]): FoodAttribute[] {
+  return attributes
+    .map(attribute => (attribute === 'alcohol' ? 'traceAlcohol' : attribute))
+    .filter(attribute => TRACE_ATTRIBUTES.includes(attribute));
+}
+
 function expandRecipeEntry(entry: string, dish: Food): Component[] {
   const [, optionalMark, defaultMark, traceMark, preparationId, name] =
     RECIPE_ENTRY_PATTERN.exec(entry) ?? [];
@@ -58,9 +70,9 @@ function expandRecipeEntry(entry: string, dish: Food): Component[] {
     food: component.food,
     path: [dish, ...component.path],
     // A recipe marks its raw vegetables explicitly, so `oftenRaw` no longer applies.
-    attributes: component.attributes.filter(attribute =>
-      traceMark ? TRACE_ATTRIBUTES.includes(attribute) : attribute !== 'oftenRaw',
-    ),
+    attributes: traceMark
+      ? listTraceAttributes(component.attributes)
+      : component.attributes.filter(attribute => attribute !== 'oftenRaw'),
     isOptional: component.isOptional || Boolean(optionalMark),
     isTrace: component.isTrace || Boolean(traceMark),
     defaultFood: defaultMark ? food : component.defaultFood,

@@ -20,13 +20,15 @@ export type FoodAttribute =
   | 'fatty' | 'deepFried' | 'hotSpice' | 'mildSpice' | 'caffeine' | 'fizz' | 'addedPolyols'
   | 'alcohol' | 'traceAlcohol' | 'sugary' | 'acidic' | 'laxative'
   // Origin
-  | 'vegetable' | 'meat' | 'poultry' | 'redMeat' | 'processedMeat'
+  | 'vegetable' | 'meat' | 'poultry' | 'redMeat' | 'processedMeat' | 'animalRennet'
   // Infection risk
   | 'toxic' | 'highInfectionRisk' | 'rawAnimal' | 'rawFish' | 'rawStarch' | 'listeria' | 'undercooked'
   // Medicine interactions
-  | 'grapefruit' | 'calcium' | 'stJohnsWort' | 'tyramine'
+  | 'grapefruit' | 'calcium' | 'stJohnsWort' | 'tyramine' | 'supplement'
   // The name does not determine the ingredients
-  | 'unspecified' | 'substitutes';
+  | 'unspecified' | 'substitutes' | 'seasoned'
+  // The kinds of fruit, vegetable or seasoning vary beyond those in the recipe
+  | 'variableFruit' | 'variableVegetables' | 'variableSeasonings';
 
 /** `low:` gives the serving that stays low in FODMAPs; `may:` an allergen in some products. */
 type FoodTag = FoodAttribute | `low:${string}` | `may:${Allergen}`;
@@ -51,7 +53,7 @@ export interface CatalogueSection {
 export type FoodGroup =
   | 'fruit' | 'vegetables' | 'grains' | 'meat' | 'seafood' | 'dairy' | 'pulses' | 'nuts' | 'seasonings'
   | 'sauces' | 'snacks' | 'sweets' | 'drinks' | 'everydayMeals' | 'europeanMeals' | 'latinMeals'
-  | 'southAsianMeals' | 'eastAsianMeals' | 'middleEasternMeals' | 'hazards';
+  | 'southAsianMeals' | 'eastAsianMeals' | 'middleEasternMeals' | 'supplements' | 'hazards';
 
 export interface Food {
   name: string;

@@ -11,8 +11,11 @@ export const ARTICLES = ['a', 'an', 'the', 'any', 'added'];
 
 /** Words that make a whole phrase something other than food, as in "beer shampoo". */
 export const NON_FOOD_WORDS = `
-soap|shampoo|conditioner|lotion|moisturiser|moisturizer|scrub|lip balm|lipstick|shaving|toothpaste|mouthwash|deodorant|perfume|sunscreen|essential oil|baby oil|hand cream|face cream|bath
-candle|scented|freshener|cleaner|paint|glue|plastic|rubber|wooden|paper|toy|vape|cigarette|phone|iphone|laptop|dog food|cat food|pet food|play dough`;
+  soap|shampoo|conditioner|lotion|moisturiser|moisturizer|scrub|lip balm|lipstick|shaving|toothpaste|mouthwash|deodorant|perfume|sunscreen|essential oil|baby oil|hand cream|face cream|bath
+  candle|scented|freshener|cleaner|paint|glue|plastic|rubber|wooden|paper|toy|vape|cigarette|phone|iphone|laptop|dog food|cat food|pet food|play dough
+  body butter|body wash|face wash|face mask|hair mask|hair oil|hair gel|sun cream|suncream|cold cream|night cream|eye cream|ointment|serum|balm|chapstick|lip gloss|nail polish|makeup|cologne|vaseline|petroleum|massage|incense|potpourri|diffuser|litter|bait|bird seed|fish food|fertiliser|fertilizer|compost|mulch
+  computer|macbook|ipad|watch|tv|charger|keyboard|software|app|browser|silicon|poker|golf|tennis|pong|wood|metal|cardboard|styrofoam|concrete|gravel|sand|dirt|chalk|crayon|pencil|eraser|marker|ink|sticker|magnet|balloon|slime|playdoh|lego|plush|costume|emoji|tattoo|poster|book
+  shirt|sock|shoe|boot|hat|sweater|towel|cloth|napkin|tissue|pillow|blanket|carpet|curtain|sofa|chair|desk|lamp|door|car|tire|tyre|brick|opener|cutter|grater|peeler|cooker|maker|machine|knife|wrapper|coaster|cork|cellar|tank`;
 
 /** Common words that are one typo away from a food. They are never corrected. */
 export const ORDINARY_WORDS = `
@@ -21,33 +24,54 @@ padding|place|preserved|rather|routine|space|stay|streak|swollen|thing|trip|wait
 
 /** Words that change no attribute: grammar, quantities, cuts and harmless adjectives. */
 export const FILLERS = `
-a|an|the|of|some|any|my|i|im|ive|me|we|it|is|are|was|be|am|this|that|for|from|at|to|by|as|do|does|if|de|la|al|el
-can|could|should|may|will|would|what|how|about|ok|okay|safe|good|bad|fine|alright|please|thanks|want|like|try
-eat|ate|eating|have|had|having|can i drink|to drink|drank|drinking|got|made|served|ordered|just|only|very|really|more|less|too
-today|tonight|yesterday|now|morning|afternoon|evening|night|breakfast|brunch|lunch|dinner|supper|snack|meal|for dessert
-one|two|three|four|five|six|seven|eight|nine|ten|twelve|dozen|half|quarter|third|couple|few|several|lot|little|bit|x|approx
-g|gm|gram|kg|mg|ml|l|litre|liter|oz|ounce|fl|lb|pound|inch|c|tsp|tbsp|tbs|teaspoon|tablespoon|spoon|spoonful|percent|cal|calorie
-cup|mug|glass|bottle|carton|jar|tin|tub|pot|pack|packet|package|pouch|bag|box|bowl|plate|platter|dish|container
-slice|piece|pc|serving|portion|helping|handful|bite|sip|scoop|splash|dash|pinch|drizzle|dollop|square|cube|chunk|stick|strip
-side|on the side|on top|bunch|head|stalk|spear|floret|leaf|leaves|halves|segment|flake|sheet
-boneless|bone in|lean
-small|medium|med|large|lg|sm|big|mini|tiny|jumbo|giant|huge|regular|tall|grande|venti|double|single|triple|size|sized|fun size|footlong|kid|baby|thin|thick|extra|added
-plain|freshly|frozen|organic|natural|homemade|home made|home|instant|original|classic|simple|basic|traditional|style|store bought
-whole|ripe|unripe|firm|soft|hard|soft shell|hard shell|dry|warm|cool|cold|iced|chilled|still|bottled|filtered|weak|strong|light|lite|lightly|clear|brewed|squeezed|pressed|dark roast|medium roast
-sliced|chopped|diced|cubed|crushed|cut|cut up|slivered|shaved|crumbled|melted|toasted|seared|pan seared|whipped|mixed|mix|blend|assorted|topped|covered|coated|dipped|pulled|caramelized|caramelised|heated|pitted|shelled|seedless|deseeded|rinsed|drained|infused
-low fat|reduced fat|full fat|fat free|non fat|no fat|skim|skimmed|semi skimmed|skinny|diet|zero|low sodium|low salt|low sugar|low calorie|no added sugar|no sugar added|unsweetened|unsweet|unsalted|salted|salty|seasoned|sweet|sour|savory|savoury|sharp|mature|aged|no bake|no pulp|pulp free|without pulp
-pasteurised|pasteurized|extra virgin|grass fed|free range|wild|wild caught|farmed|atlantic|alaskan|sockeye|flavored|flavoured|flavor|flavour|extract|fortified|heirloom|fuji|gala|hass|jasmine|black|yellow|golden|purple
-hour|minute|min|ago|pm|noon|day|earlier|later|late|before|after|during|last|again|another|each|total|around|roughly|approximately|many|much|full|rest|second|work|bed|workout|shared|sample|taste|nibble|mouthful|sprinkle of|squeeze|drop|stack|sleeve|sachet|tray|rack|ear|pat|knob|sprig|quart|gallon|cl|pcs|lrg|sml|xl
-low cal|lo cal|high protein|reduced sodium|reduced sugar|less sugar|half caf|nitro|concentrate|decent|delicious|tasty|yummy|juicy|crusty|both|granules|usual|normal|real|pure|young|new|nice|quick|easy|various|variety|brand|type|rich|fluffy|flaked|flaky|rolled|puffed|popped|cracked|halved|soaked|steeped|charred|reheated|microwave|oven|pan|grill|kettle|open faced|deep dish|personal|artisan|gourmet|rustic|country|farm|garden|summer|winter|tropical|rainbow|himalayan|kosher|halal|yukon|yukon gold|vidalia|bartlett|valencia|meyer|concord`;
+  a|an|the|of|some|any|my|i|im|ive|me|we|it|is|are|was|be|am|this|that|for|from|at|to|by|as|do|does|if|de|la|al|el
+  can|could|should|may|will|would|what|how|about|ok|okay|safe|good|bad|fine|alright|please|thanks|want|like|try
+  eat|ate|eating|have|had|having|can i drink|to drink|drank|drinking|got|made|served|ordered|just|only|very|really|more|less|too
+  today|tonight|yesterday|now|morning|afternoon|evening|night|breakfast|brunch|lunch|dinner|supper|snack|meal|for dessert
+  one|two|three|four|five|six|seven|eight|nine|ten|twelve|dozen|half|quarter|third|couple|few|several|lot|little|bit|x|approx
+  g|gm|gram|kg|mg|ml|l|litre|liter|oz|ounce|fl|lb|pound|inch|c|tsp|tbsp|tbs|teaspoon|tablespoon|spoon|spoonful|percent|cal|calorie
+  cup|mug|glass|bottle|carton|jar|tin|tub|pot|pack|packet|package|pouch|bag|box|bowl|plate|platter|dish|container
+  slice|piece|pc|serving|portion|helping|handful|bite|sip|scoop|splash|dash|pinch|drizzle|dollop|square|cube|chunk|stick|strip
+  side|on the side|on top|bunch|head|stalk|spear|floret|leaf|leaves|halves|segment|flake|sheet
+  boneless|bone in|lean
+  small|medium|med|large|lg|sm|big|mini|tiny|jumbo|giant|huge|regular|tall|grande|venti|double|single|triple|size|sized|fun size|footlong|kid|baby|thin|thick|extra|added
+  plain|freshly|frozen|organic|natural|homemade|home made|home|instant|original|classic|simple|basic|traditional|style|store bought
+  whole|ripe|unripe|firm|soft|hard|soft shell|hard shell|dry|warm|cool|cold|iced|chilled|still|bottled|filtered|weak|strong|light|lite|lightly|clear|brewed|squeezed|pressed|dark roast|medium roast
+  sliced|chopped|diced|cubed|crushed|cut|cut up|slivered|shaved|crumbled|melted|toasted|seared|pan seared|whipped|mixed|mix|blend|assorted|topped|covered|coated|dipped|pulled|caramelized|caramelised|heated|pitted|shelled|seedless|deseeded|rinsed|drained|infused
+  low fat|reduced fat|full fat|fat free|non fat|no fat|skim|skimmed|semi skimmed|skinny|diet|zero|low sodium|low salt|low sugar|low calorie|no added sugar|no sugar added|unsweetened|unsweet|unsalted|salted|salty|sweet|sour|savory|savoury|sharp|mature|aged|no bake|no pulp|pulp free|without pulp
+  pasteurised|pasteurized|extra virgin|grass fed|free range|wild|wild caught|farmed|atlantic|alaskan|sockeye|flavored|flavoured|flavor|flavour|extract|fortified|heirloom|fuji|gala|hass|jasmine|black|yellow|golden|purple
+  hour|minute|min|ago|pm|noon|day|earlier|later|late|before|after|during|last|again|another|each|total|around|roughly|approximately|many|much|full|rest|second|work|bed|workout|shared|sample|taste|nibble|mouthful|sprinkle of|squeeze|drop|stack|sleeve|sachet|tray|rack|ear|pat|knob|sprig|quart|gallon|cl|pcs|lrg|sml|xl
+  low cal|lo cal|high protein|reduced sodium|reduced sugar|less sugar|half caf|nitro|concentrate|decent|delicious|tasty|yummy|juicy|crusty|both|granules|usual|normal|real|pure|young|new|nice|quick|easy|various|variety|brand|type|rich|fluffy|flaked|flaky|rolled|puffed|popped|cracked|halved|soaked|steeped|charred|reheated|microwave|oven|pan|grill|kettle|open faced|deep dish|personal|artisan|gourmet|rustic|country|farm|garden|summer|winter|tropical|rainbow|himalayan|kosher|halal|yukon|yukon gold|vidalia|bartlett|valencia|meyer|concord
+  our|your|his|her|their|they|you|he|she|mom|mum|dad|grandma|wife|husband|friend|family|daughter|son|were|been|has|did|get|took|take|taken|tried|finished|grabbed|bought|make|making|going to|gonna|so|up|out|off|all|most|other|same|own|as well|as usual|kind of|sort of|maybe|probably|mostly|about to|etc|ish|pls|hi|hello|when|while|which|there|these|those|allowed|suitable|recommended|craving|hungry|dont know|consumed|forgot|log|add|containing|including|inside|into|per|via
+  monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend|week|daily|midnight|midday|mid|early|bedtime|teatime|lunchtime|time|hr|pre|post|first|next|overnight|holiday|christmas|xmas|thanksgiving|easter|halloween|valentines|birthday|bday|wedding|party|picnic|potluck|office|school|cafeteria|canteen|hospital|hotel|airport|plane|gym|game|movie|theater|cinema|meeting|to go|on the go|appetizer|starter|entree|main|course|order|snacking|food|item|recipe
+  eleven|fifteen|twenty|thirty|fourth|eighth|hundred|pair|ct|count|qt|gr|grm|cc|cm|ltr|tbl|tblsp|tspn|pkt|pkg|pk|btl|heaped|heaping|level|scant|generous|amount|partial|smidge|tad|touch|hint|swig|gulp|lick|sliver|slab|block|round|lump|blob|smear|dab|pile|bowlful|plateful|glassful|cupful|teacup|jug|pitcher|flask|thermos|tumbler|ladle|basket|board|kit|pod|k cup|bulb|stem|tip|crown|clove of|shaving of|shred|crumb|duo|trio|sampler|selection|assortment|bite size|bitesize|share size|king size|snack size|smaller|larger|bigger|smallish|petite|miniature|junior|jr|short|long|mega|super|trenta|standard|average
+  hot brewed|lukewarm|room temperature|room temp|thawed|defrosted|warmed|prepared|premade|pre made|ready made|packaged|boxed|jarred|bagged|homegrown|home grown|home cooked|handmade|homestyle|house made|local|seasonal|craft|draft|draught|tap|purified|distilled|alkaline|diluted|frothed|foamed|shaken|stirred|on the rocks|neat|straight|finely|thinly|slightly|well|fully|spiralized|julienned|riced|quartered|torn|trimmed|cored|deboned|unflavored|unflavoured|unseasoned|bland|moist|tangy|mellow|bold|blonde|blonde roast|light roast|french roast|breakfast blend|colombian|sumatra|arabica|loose leaf|long grain|short grain|thin crust|stone ground|all natural|cage free|pasture raised|non gmo|uncured|nitrate free|lowfat|nonfat|semi|semi sweet|unsweetend|no salt added|less salt|reduced|enriched|cultured|active|uht|sea salted|lighter|favorite|favourite|best|great|lovely|perfect|fancy|cheap|generic|typical|different|multi|org
+  envy|jazz|braeburn|mcintosh|cosmic crisp|bosc|anjou|conference|navel|cara cara|bing|rainier|ataulfo|alphonso|deglet|idaho|maris piper|lacinato|curly|vine|pacific|norwegian|skipjack|yellowfin|angus|wagyu|kobe|vermont|wisconsin`;
 
-/** Brands, cuisines, colours and cuts. Beside a food they are ignored; alone they name an unknown food. */
+/** Brands, colours and cuts. Beside a food they are ignored; alone they name an unknown food. */
 export const QUALIFIERS = `
-red|white|green|brown|dark|blue|special|combo|deluxe|supreme|house|deli|street|keto|low carb|paleo|healthy|energy|topping|filling|paste|bake|cluster|crunch|verde|roja|rojo|ultimate|signature|premium|protein style|puff|ring|skillet|medley|substitute
-pint|shot|drink|beverage|leftover|left over|wedge|ball|link|patty|skewer|breast|thigh|leg|fillet|filet|loin|tenderloin|shank|shoulder|chop|white meat|dark meat
-takeaway|takeout|take out|restaurant|buffet|fast food|bento
-american|british|english|irish|scottish|french|italian|spanish|greek|german|polish|swedish|turkish|lebanese|persian|moroccan|mediterranean|mexican|cuban|hawaiian|southern|southwest|california|new york|tuscan
-indian|south indian|punjabi|goan|kerala|hyderabadi|bengali|pakistani|asian|chinese|cantonese|taiwanese|japanese|korean|thai|vietnamese|filipino|malaysian|ethiopian|jamaican
-mcdonalds|burger king|wendys|taco bell|chick fil a|popeyes|in and out|five guys|shake shack|jack in the box|panera|panera bread|panda express|pizza hut|papa johns|olive garden|arbys|sonic|ihop|dennys|jimmy johns|jersey mikes|dairy queen|del taco|rubios|greggs|pret|wagamama
-starbucks|dunkin|dunkin donuts|peets|costa|tim hortons|krispy kreme|keurig|lipton|twinings|tazo|yogi
-trader joes|tjs|costco|kirkland|whole foods|walmart|safeway|kroger|aldi|lidl|tesco|sainsburys|asda|waitrose
-kelloggs|quaker|general mills|nabisco|kraft|heinz|campbells|progresso|nestle|dannon|danone|muller|alpro|silk|jif|skippy|justins|smuckers|hellmanns|annies|amys|lean cuisine|stouffers|healthy choice|digiorno|tyson|oscar mayer|jimmy dean|sargento|tillamook|kerrygold|sabra|barilla|dole|welchs|minute maid|ocean spray|pepperidge farm|girl scout|mcvities|amul|haldirams|sees|dove|sunbelt|blue diamond|planters|bobs red mill|natures path|kodiak|thomas|sara lee|boars head|hormel|applegate|morningstar|gardein|birds eye|uncle bens|knorr|prego|raos|bushs|hidden valley|newmans|califia|so delicious|horizon|stonyfield|breyers|dreyers|talenti|keebler|entenmanns|snyders|stacys|orville|bolthouse|odwalla|suja|gts|vega|optimum nutrition|vital proteins|folgers|bigelow|celestial seasonings|sweetgreen|cava grill|qdoba|el pollo loco|carls jr|whataburger|raising canes|wingstop|applebees|little caesars|einstein|7 eleven`;
+  red|white|green|brown|dark|blue|house|deli|street|healthy|energy|paste|premium|protein style
+  pint|shot|drink|beverage|leftover|left over|wedge|link|breast|thigh|leg|fillet|filet|loin|tenderloin|shank|shoulder|chop|white meat|dark meat
+  american|british|english|irish|scottish|german|polish|swedish|california|new york
+  starbucks|dunkin|dunkin donuts|peets|costa|tim hortons|krispy kreme|keurig|lipton|twinings|tazo|yogi
+  trader joes|tjs|costco|kirkland|whole foods|walmart|safeway|kroger|aldi|lidl|tesco|sainsburys|asda|waitrose
+  kelloggs|quaker|general mills|nabisco|kraft|heinz|campbells|progresso|nestle|dannon|danone|muller|alpro|silk|jif|skippy|justins|smuckers|hellmanns|annies|amys|digiorno|tyson|oscar mayer|jimmy dean|sargento|tillamook|kerrygold|sabra|barilla|dole|welchs|minute maid|ocean spray|pepperidge farm|girl scout|mcvities|amul|haldirams|sees|dove|sunbelt|blue diamond|planters|bobs red mill|natures path|kodiak|thomas|sara lee|boars head|hormel|applegate|birds eye|uncle bens|knorr|prego|raos|bushs|hidden valley|newmans|califia|so delicious|horizon|stonyfield|breyers|dreyers|talenti|keebler|entenmanns|snyders|stacys|orville|bolthouse|odwalla|suja|gts|vega|optimum nutrition|vital proteins|folgers|bigelow|celestial seasonings|einstein|7 eleven
+  root|heart|neck|belly|rump|chuck|flank|tail|claw|medallion|finger|twist|swirl|chew|capsule|tablet|softgel|pill|isolate|liquid|harvest|autumn|fall|spring|forest|sunrise|western|texas|chicago|boston|new england|canadian|belgian|dutch|russian|hungarian|portuguese|icelandic|australian|european|superfood|power|wellness|immunity|recovery|breakfast style|ancient|original recipe
+  great value|market pantry|good and gather|simple truth|target|publix|wegmans|heb|vons|ralphs|albertsons|sams club|morrisons|marks and spencer|m and s|co op|simply|naked|del monte|green giant|goya|motts|sun maid|starkist|bumble bee|chicken of the sea|perdue|foster farms|butterball|jennie o|hillshire|hillshire farm|johnsonville|aidells|hebrew national|nathans|ore ida|mccain|pillsbury|betty crocker|duncan hines|bisquick|krusteaz|land o lakes|lurpak|daisy|cabot|organic valley|good culture|two good|light and fit|yeo valley|kite hill|daiya|violife|miyokos|follow your heart|ripple|nutpods|planet oat|international delight|natures own|oroweat|warburtons|hovis|kingsmill|udis|schar|canyon bakehouse|mission|old el paso|siete|simple mills|late july|cape cod|utz|boom chicka pop|lesser evil|bear naked|cascadian farm|purely elizabeth|lundberg|near east|swanson|pacific foods|hunts|frenchs|kikkoman|sweet baby rays|kens|primal kitchen|braggs|classico|bertolli|totinos|red baron|bibigo|nissin|maruchan|nongshim|boca|field roast|lightlife|dr praegers|linda mccartney|blue bell|baskin robbins|cold stone|yasso|outshine|crumbl|tates|famous amos|russell stover|brachs|lilys|hu|justin|wonderful|emerald|fisher|sunkist|driscolls|dutch bros|caribou|philz|coffee bean|la colombe|stok|illy|lavazza|maxwell house|teavana|tetley|pg tips|yorkshire|pukka|traditional medicinals|honest|health ade|synergy|lifeway|vita coco|zico|harmless harvest|smoothie king|herbalife|isagenix|garden of life|nature made|atkins|quest|ghost|isopure|myprotein`;
+
+/** Qualifiers that imply a sauce or marinade: "Thai chicken" is not plain chicken. */
+export const CUISINES = `
+  french|italian|spanish|greek|turkish|lebanese|persian|moroccan|mediterranean|middle eastern|african|ethiopian|nigerian|afghan|tuscan|sicilian|provencal
+  mexican|tex mex|baja|santa fe|fiesta|cuban|hawaiian|jamaican|caribbean|brazilian|peruvian|southern|southwest|southwestern|verde|roja|rojo
+  indian|south indian|north indian|punjabi|gujarati|goan|kerala|hyderabadi|kashmiri|mughlai|amritsari|achari|bengali|pakistani|nepali|sri lankan
+  asian|oriental|chinese|cantonese|shanghai|taiwanese|mongolian|japanese|korean|thai|vietnamese|filipino|malaysian|indonesian|burmese`;
+
+/** Qualifiers that imply unlisted ingredients: "keto bread" is often made of almonds. */
+export const RECIPE_QUALIFIERS = `
+  mcdonalds|burger king|wendys|taco bell|in and out|five guys|shake shack|jack in the box|panera|panera bread|panda express|pizza hut|papa johns|olive garden|arbys|sonic|ihop|dennys|jimmy johns|jersey mikes|dairy queen|del taco|rubios|greggs|pret|wagamama
+  sweetgreen|cava grill|qdoba|el pollo loco|carls jr|whataburger|applebees|little caesars|cheesecake factory|pf changs|red lobster|red robin|outback|cracker barrel|waffle house|texas roadhouse|culvers|hardees|white castle|quiznos|firehouse|potbelly|wawa|moes|mcd|itsu
+  lean cuisine|stouffers|healthy choice|smart ones|marie callenders|hello fresh|blue apron|weight watchers|nutrisystem|morningstar|gardein
+  keto|low carb|paleo|special|combo|deluxe|supreme|signature|ultimate|topping|filling|bake|cluster|crunch|puff|ring|skillet|medley|substitute|alternative|ball|patty|skewer|roll up|pinwheel|takeaway|takeout|take out|restaurant|buffet|fast food|bento|ready meal|frozen dinner|tv dinner`;
+
+export const FRIED_CHICKEN_CHAINS =
+  'chick fil a|chickfila|popeyes|raising canes|wingstop|zaxbys|bojangles|jollibee|buffalo wild wings';

@@ -2,9 +2,11 @@ import { createSpellingCorrector, type SpellingCorrector } from './spelling';
 import { joinStems, splitPhrases, splitWords, toPhraseKey, toStem } from './words';
 
 const MAX_PHRASE_WORDS = 5;
-// Shorter compounds are often words of their own, such as "eggshell".
-const MIN_COMPOUND_LENGTH = 10;
-const MIN_PART_LENGTH = 3;
+const MIN_COMPOUND_LENGTH = 7;
+// A shorter compound with a filler in it is often a word of its own, such as "dishwater".
+const MIN_FILLER_COMPOUND_LENGTH = 10;
+const MIN_PART_LENGTH = 2;
+const TWO_LETTER_PARTS = ['of', 'on', 'in'];
 const MAX_PART_LENGTH = 14;
 
 export interface Token<Term> {
@@ -89,13 +91,19 @@ export class Lexicon<Term> {
       for (let length = MIN_PART_LENGTH; length <= MAX_PART_LENGTH; length++) {
         const part = word.slice(start, start + length);
         const laterParts = partsByStart.get(start + length);
-        if (laterParts && this.stemCounts.has(toStem(part)))
-          partsByStart.set(start, [part, ...laterParts]);
+        const isWord =
+          part.length > MIN_PART_LENGTH
+            ? this.stemCounts.has(toStem(part))
+            : TWO_LETTER_PARTS.includes(part);
+        if (laterParts && isWord) partsByStart.set(start, [part, ...laterParts]);
       }
     }
     const parts = partsByStart.get(0) ?? [];
     const terms = this.tokeniseWords(parts).map(({ term }) => term);
-    const isMeaningful = terms.some(term => term && !this.isIgnored(term));
+    const meaningfulCount = terms.filter(term => term && !this.isIgnored(term)).length;
+    const isMeaningful =
+      meaningfulCount > 0 &&
+      (word.length >= MIN_FILLER_COMPOUND_LENGTH || meaningfulCount === terms.length);
     return isMeaningful && terms.every(Boolean) ? parts : [word];
   }
 }

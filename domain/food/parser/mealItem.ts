@@ -17,6 +17,8 @@ const OTHER_MAIN_INGREDIENTS = [
 /** Foods that say how the produce before them is prepared, as in "carrot juice". */
 const PREPARATIONS_BY_FORM: Record<string, Preparation | undefined> = {
   juice: PREPARATIONS.strained,
+  cordial: PREPARATIONS.strained,
+  sorbet: PREPARATIONS.strained,
   smoothie: PREPARATIONS.blended,
   soup: PREPARATIONS.cooked,
   salad: PREPARATIONS.raw,
@@ -58,15 +60,18 @@ export function getItemKey(item: MealItem): string {
   return [...[...item.preparationNames].sort(), item.food.name].join(' ');
 }
 
-export function prepareItem(item: MealItem, preparation: Preparation): void {
-  const components = applyPreparation(item.components, preparation);
-  const isChanged = components.some(
+export function isChangedByPreparation(item: MealItem, preparation: Preparation): boolean {
+  return applyPreparation(item.components, preparation).some(
     ({ attributes }, index) => attributes.join() !== item.components[index].attributes.join(),
   );
+}
+
+export function prepareItem(item: MealItem, preparation: Preparation): void {
+  const isChanged = isChangedByPreparation(item, preparation);
   const [name] = splitPhrases(preparation.names);
   if (isChanged && !item.preparationNames.includes(name)) item.preparationNames.push(name);
   item.omittedAttributes.push(...(preparation.removes ?? []));
-  item.components = components;
+  item.components = applyPreparation(item.components, preparation);
 }
 
 /** A variety counts as its parent food: "no cheese" removes mozzarella. */

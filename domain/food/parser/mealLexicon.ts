@@ -5,14 +5,18 @@ import { createLazyValue } from '../lazyValue';
 import {
   ALTERNATIVES,
   CONJUNCTIONS,
+  CUISINES,
   FILLERS,
+  FRIED_CHICKEN_CHAINS,
   NEGATIONS,
   NON_FOOD_WORDS,
   ORDINARY_WORDS,
   PREPOSITIONS,
   QUALIFIERS,
+  RECIPE_QUALIFIERS,
 } from './grammar';
 import { Lexicon, toLexiconEntries } from './lexicon';
+import { splitPhrases, toPhraseKey } from './words';
 
 export type Separator = 'comma' | 'and' | 'or' | 'with' | 'negation';
 
@@ -20,10 +24,22 @@ export type MealTerm =
   | ({ kind: 'food' } & NamedFood)
   | { kind: 'preparation'; preparation: Preparation }
   | { kind: 'separator'; separator: Separator }
-  | { kind: 'filler' | 'qualifier' | 'freeSuffix' | 'nonFood' | 'ordinaryWord' };
+  | { kind: 'qualifier'; preparation?: Preparation }
+  | { kind: 'filler' | 'freeSuffix' | 'nonFood' | 'ordinaryWord' };
 
 function toSeparatorEntries(phrases: string, separator: Separator): [string, MealTerm][] {
   return toLexiconEntries<MealTerm>(phrases, { kind: 'separator', separator });
+}
+
+/** Each phrase becomes a preparation with its own name, so that the label reads "thai chicken". */
+function toQualifierEntries(
+  phrases: string,
+  effect: Omit<Preparation, 'names'>,
+): [string, MealTerm][] {
+  return splitPhrases(phrases).map(phrase => [
+    toPhraseKey(phrase),
+    { kind: 'qualifier', preparation: { ...effect, names: phrase } },
+  ]);
 }
 
 export const getMealLexicon = createLazyValue(
@@ -33,6 +49,12 @@ export const getMealLexicon = createLazyValue(
         ...toLexiconEntries<MealTerm>(ORDINARY_WORDS, { kind: 'ordinaryWord' }),
         ...toLexiconEntries<MealTerm>(FILLERS, { kind: 'filler' }),
         ...toLexiconEntries<MealTerm>(QUALIFIERS, { kind: 'qualifier' }),
+        ...toQualifierEntries(CUISINES, { adds: ['seasoned'] }),
+        ...toQualifierEntries(RECIPE_QUALIFIERS, { adds: ['substitutes'] }),
+        ...toQualifierEntries(FRIED_CHICKEN_CHAINS, {
+          adds: ['substitutes'],
+          derives: { poultry: 'deepFried' },
+        }),
         ...toLexiconEntries<MealTerm>(NON_FOOD_WORDS, { kind: 'nonFood' }),
         ...toLexiconEntries<MealTerm>('free', { kind: 'freeSuffix' }),
         ...toSeparatorEntries(',', 'comma'),

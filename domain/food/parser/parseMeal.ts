@@ -1,15 +1,23 @@
 import type { Food } from '../catalogue/food.type';
+import { PREPARATIONS, type Preparation } from '../catalogue/preparations';
 import {
   combineAdjacentItems,
   createMealItem,
   excludeIngredient,
   hasIngredient,
+  isChangedByPreparation,
   isMilk,
   prepareItem,
   replaceDefault,
   type MealItem,
 } from './mealItem';
 import { readPhrases, type FoodMention, type Phrase } from './phrases';
+
+const DONENESS_PREPARATIONS: Preparation[] = [
+  PREPARATIONS.rare,
+  PREPARATIONS.runny,
+  PREPARATIONS.undercooked,
+];
 
 export interface ParsedMeal {
   items: MealItem[];
@@ -19,10 +27,18 @@ export interface ParsedMeal {
   corrections: { typed: string; name: string }[];
 }
 
+/** Doneness is applied last, so that "grilled" does not undo "rare" in "rare grilled steak". */
+function sortPreparations(preparations: Preparation[]): Preparation[] {
+  return [
+    ...new Set(preparations.filter(preparation => !DONENESS_PREPARATIONS.includes(preparation))),
+    ...DONENESS_PREPARATIONS.filter(preparation => preparations.includes(preparation)),
+  ];
+}
+
 function createItems(mentions: FoodMention[]): MealItem[] {
   const items = mentions.map(({ food, name, preparations }) => {
     const item = createMealItem(food, name);
-    for (const preparation of new Set(preparations)) prepareItem(item, preparation);
+    for (const preparation of sortPreparations(preparations)) prepareItem(item, preparation);
     return item;
   });
   items.slice(1).forEach((item, index) => combineAdjacentItems(items[index], item));
@@ -40,11 +56,33 @@ function isExclusion(phrase: Phrase, followsExclusion: boolean, dish: MealItem[]
   );
 }
 
-/** Applies "apple, peeled" to the apple. "Not fried" and "fried <unknown>" describe nothing. */
-function applyTrailingPreparations(phrase: Phrase, item: MealItem | undefined): void {
-  if (!item || phrase.separator === 'negation') return;
+/** "Not decaf coffee" is coffee: a negation that excludes no food cancels its gentler preparations. */
+function listIncludedMentions(
+  { mentions, separator }: Phrase,
+  isExcluding: boolean,
+): FoodMention[] {
+  if (isExcluding) return mentions.slice(1);
+  if (separator !== 'negation') return mentions;
+  return mentions.map(mention => ({
+    ...mention,
+    preparations: mention.preparations.filter(({ removes }) => !removes),
+  }));
+}
+
+/**
+ * Applies "apple, peeled" to the apple and "steak and rice, rare" to the steak.
+ * "Not fried" and "fried <unknown>" describe nothing.
+ */
+function applyTrailingPreparations(phrase: Phrase, items: MealItem[]): void {
+  const nearestItems = [...items].reverse();
+  if (items.length === 0 || phrase.separator === 'negation') return;
   if (phrase.mentions.length === 0 && phrase.unknownWords.length > 0) return;
-  for (const preparation of new Set(phrase.trailingPreparations)) prepareItem(item, preparation);
+  for (const preparation of sortPreparations(phrase.trailingPreparations)) {
+    const target = DONENESS_PREPARATIONS.includes(preparation)
+      ? nearestItems.find(item => isChangedByPreparation(item, preparation))
+      : nearestItems[0];
+    if (target) prepareItem(target, preparation);
+  }
 }
 
 /** An exclusion changes only the dish beside it, and never removes a food that was typed itself. */
@@ -61,7 +99,7 @@ export function parseMeal(text: string): ParsedMeal {
 
   for (const phrase of readPhrases(text)) {
     const isExcluding = isExclusion(phrase, followsExclusion, dish);
-    const items = createItems(phrase.mentions.slice(isExcluding ? 1 : 0));
+    const items = createItems(listIncludedMentions(phrase, isExcluding));
     // "Burger no onion fries" changes the burger, and "curry, no onion pizza" the pizza.
     if (isExcluding)
       excludeFood(phrase.mentions[0].food, followsFood || items.length === 0 ? dish : items);
@@ -70,12 +108,12 @@ export function parseMeal(text: string): ParsedMeal {
     }
     if (items.length > 0) dish = phrase.separator === 'with' ? [...dish, ...items] : items;
     for (const food of phrase.absentFoods) excludeFood(food, items.length > 0 ? items : dish);
-    applyTrailingPreparations(phrase, dish[dish.length - 1]);
     followsExclusion = isExcluding;
     followsFood = phrase.mentions.length > 0;
     for (const item of items) item.isUncertain = phrase.unknownWords.length > 0;
 
     meal.items.push(...items);
+    applyTrailingPreparations(phrase, meal.items);
     if (phrase.unknownWords.length > 0) meal.unrecognised.push(phrase.unknownWords.join(' '));
     for (const { token, name } of phrase.mentions) {
       if (token.isCorrected) meal.corrections.push({ typed: token.text, name });

@@ -46,7 +46,7 @@ function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
       phrase.unknownWords.push(token.text);
       // The pending preparations may describe the unknown food, so only the stricter ones are kept.
       phrase.trailingPreparations = phrase.trailingPreparations.filter(({ removes }) => !removes);
-    } else if (term.kind === 'preparation') {
+    } else if ((term.kind === 'preparation' || term.kind === 'qualifier') && term.preparation) {
       phrase.trailingPreparations.push(term.preparation);
     } else if (term.kind === 'food' && tokens[index + 1]?.term?.kind === 'freeSuffix') {
       phrase.absentFoods.push(term.food);

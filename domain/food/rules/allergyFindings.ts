@@ -42,7 +42,7 @@ function createTraceFinding(allergy: FoodAllergy): Finding {
 }
 
 function checkComponent(component: Component, item: MealItem, allergy: FoodAllergy): Finding[] {
-  const { food, attributes, isOptional, isExcluded } = component;
+  const { food, attributes, isOptional, isExcluded, isTrace } = component;
   const isRoot = food === item.food;
   const isMatch =
     hasAnyAttribute(attributes, allergy.attributes) ||
@@ -54,6 +54,7 @@ function checkComponent(component: Component, item: MealItem, allergy: FoodAller
   const isPossible =
     isMatch ||
     hasAnyAttribute(food.possibleAllergens, allergy.attributes) ||
+    (isTrace && hasAnyAttribute(food.attributes, allergy.attributes)) ||
     hasAnyAttribute(attributes, allergy.suspectedAllergens) ||
     (isRoot && allergy.isSeasoning && item.components.length >= MIN_SEASONED_COMPONENT_COUNT);
   const reason = `some recipes clash with "${allergy.text}" on your allergy list. Check the label or ask.`;

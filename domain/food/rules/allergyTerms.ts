@@ -1,8 +1,8 @@
 import type { FoodAttribute } from '../catalogue/food.type';
 
-/** Allergies that name a class of foods, by attribute or by words in the foods' names. */
+/** Allergies that name a class of foods, by attribute or by words in the foods' names. Suspected attributes give caution. */
 // prettier-ignore
-export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodWords?: string][] = [
+export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodWords?: string, suspectedAttributes?: FoodAttribute[]][] = [
   ['milk|dairy|cows milk|milk protein|casein|whey|cmpa|cheese', ['milk']],
   ['lactose|lactase', ['lactose']],
   ['egg|egs|egg white|albumin', ['egg']],
@@ -13,11 +13,11 @@ export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodW
   ['mollusc|mollusk|bivalve', ['mollusc']],
   ['nut', ['treeNut', 'peanut']],
   ['tree nut', ['treeNut']],
-  ['peanut|groundnut|ground nut|arachis|pnut', ['peanut']],
+  ['peanut|groundnut|ground nut|arachis|pnut', ['peanut'], '', ['lupin']],
   ['wheat', ['wheat']],
   ['gluten|coeliac|celiac|sprue|ncgs|gf', ['gluten']],
   ['soy|soya|soja|soy lecithin', ['soy']],
-  ['lupin|lupine', ['lupin']],
+  ['lupin|lupine', ['lupin'], '', ['peanut']],
   ['sulphite|sulfite|sulphur dioxide|sulfur dioxide|metabisulphite|metabisulfite', ['sulphite']],
   ['fructose', ['fructose']],
   ['fructan', ['fructans']],
@@ -28,7 +28,8 @@ export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodW
   ['meat', ['meat']],
   ['poultry', [], 'chicken|turkey|duck|goose|quail'],
   ['spicy|chilli|chili|capsaicin', ['hotSpice'], 'chilli|paprika'],
-  ['corn|maize|sweetcorn', [], 'corn|sweetcorn|cornmeal'],
+  // Sugary products are often sweetened with corn syrup.
+  ['corn|maize|sweetcorn', [], 'corn|sweetcorn|cornmeal', ['sugary']],
   ['chocolate|cocoa', [], 'cocoa'],
   ['coffee', [], 'coffee|espresso'],
   ['pepper|peppers|bell pepper|capsicum', [], 'pepper|paprika'],
@@ -43,6 +44,11 @@ export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodW
   ['berry', [], 'berry|strawberry|raspberry|blueberry|blackberry|cranberry|gooseberry|blackcurrant'],
   ['melon', [], 'cantaloupe|honeydew|watermelon'],
   ['fungi', [], 'mushroom|quorn|yeast'],
+  ['mushroom', [], 'mushroom|quorn'],
+  ['bean', [], 'bean|soybeans', ['pulse']],
+  ['banana', [], 'banana|plantain'],
+  ['squash|gourd', [], 'squash|pumpkin|courgette|gourd'],
+  ['brassica|cruciferous|cruciferous vegetables', [], 'broccoli|cauliflower|cabbage|kale|brussels sprouts|pak choi|greens|kohlrabi|turnip|swede|radish|rocket|watercress'],
 ];
 
 /** Medicines that the IBD medicine list lacks, and environmental allergens. */

@@ -16,7 +16,7 @@ const CONDITIONS_BY_MEDICINE_ID: Record<string, MedicineCondition | undefined> =
   ozanimod: 'ozanimod',
 };
 const IMMUNOSUPPRESSANT_CLASS_PATTERN =
-  /\b(cortico)?steroids?\b|biologic|immunosuppress|anti.?tnf|\bjak\b|\baza\b/i;
+  /\b(cortico)?steroids?\b|biologic|immunosuppress|anti.?tnf|\bjak\b|\baza\b|mab\b|tinib\b|mycophenol/i;
 const MEDICINE_SEPARATOR_PATTERN = /[,;+&/]| and | with /i;
 
 interface PersonConditions {
@@ -26,9 +26,9 @@ interface PersonConditions {
 }
 
 function listMedicineConditions(text: string): [MedicineCondition, medicineName: string][] {
-  const medicines = text
-    .split(MEDICINE_SEPARATOR_PATTERN)
-    .flatMap(part => identifyMedicine(part) ?? []);
+  // Single words are tried too, since "prednisone Rinvoq" names two medicines with no separator.
+  const parts = [...text.split(MEDICINE_SEPARATOR_PATTERN), ...text.split(' ')];
+  const medicines = [...new Set(parts.flatMap(part => identifyMedicine(part) ?? []))];
   if (medicines.length === 0) {
     return [
       [

@@ -97,6 +97,13 @@ export const DIET_RULES: FoodRule[] = [
     isTolerance: true,
   },
   {
+    attributes: ['seasoned'],
+    ratings: { lowFodmap: 'caution' },
+    reason: 'sauces, marinades and spice mixes often hold onion or garlic.',
+    guidance: GUIDANCE.practice,
+    isTolerance: true,
+  },
+  {
     attributes: ['processedMeat'],
     ratings: { always: 'caution' },
     reason: 'processed meat is best kept for now and then.',
@@ -112,7 +119,13 @@ export const DIET_RULES: FoodRule[] = [
     attributes: ['meat', 'fish', 'crustacean', 'mollusc'],
     ratings: { vegetarian: 'avoid' },
     reason: "not vegetarian, so it doesn't fit the diet you chose.",
-    guidance: 'The diet in your profile',
+    guidance: GUIDANCE.profile,
+  },
+  {
+    attributes: ['animalRennet'],
+    ratings: { vegetarian: 'caution' },
+    reason: 'usually made with animal rennet, so look for a vegetarian version.',
+    guidance: GUIDANCE.profile,
   },
   {
     attributes: ['unspecified'],

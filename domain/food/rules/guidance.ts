@@ -9,5 +9,6 @@ export const GUIDANCE = {
   infection: 'NHS food safety advice for people on biologics',
   medicine: 'Prescribing information for your medicine',
   allergen: 'UK, EU and US allergen labelling lists',
+  profile: 'The diet in your profile',
   practice: 'Common dietetic practice',
 };

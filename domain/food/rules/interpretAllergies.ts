@@ -1,6 +1,6 @@
 import { identifyMedicine } from '../../medicines/identifyMedicine';
 import { isMixedDish, listComponents } from '../catalogue/components';
-import { ALLERGENS, type Food, type FoodAttribute } from '../catalogue/food.type';
+import { ALLERGENS, type Food, type FoodAttribute, type FoodGroup } from '../catalogue/food.type';
 import { getFoodsByPhrase } from '../catalogue/foods';
 import { createLazyValue } from '../lazyValue';
 import { ALTERNATIVES, CONJUNCTIONS, FILLERS, NEGATIONS, PREPOSITIONS } from '../parser/grammar';
@@ -24,13 +24,19 @@ const VAGUE_FOOD_NAMES = [
   'sweetener',
   'oil',
 ];
+/** The attribute of the dishes that may hold any food of a group, such as kiwi in a smoothie. */
+const VARIABLE_ATTRIBUTES: Partial<Record<FoodGroup, FoodAttribute>> = {
+  fruit: 'variableFruit',
+  vegetables: 'variableVegetables',
+  seasonings: 'variableSeasonings',
+};
 const NO_ALLERGY_PATTERN = /^(n\/a|no|-*|no (known )?(food |drug )?allerg\w+)$/i;
 
 interface AllergyTarget {
   attributes: FoodAttribute[];
   /** Phrase keys to look for in the names of ingredients. */
   foodKeys: string[];
-  /** Allergens of a mixed food that was named as the allergy; any of them may be the cause. */
+  /** Attributes that make a match possible, such as the allergens of a dish named as the allergy. */
   suspectedAllergens: FoodAttribute[];
 }
 
@@ -55,9 +61,10 @@ const getAllergyLexicon = createLazyValue(
         ...[...getFoodsByPhrase()].map(([key, { food }]): [string, AllergyTerm] => [key, { food }]),
         ...toLexiconEntries(ALLERGY_FILLERS, { isFiller: true }),
         ...toLexiconEntries(NON_FOOD_ALLERGENS, {}),
-        ...ALLERGY_CLASSES.flatMap(([names, attributes, foodWords]) =>
+        ...ALLERGY_CLASSES.flatMap(([names, attributes, foodWords, suspectedAllergens]) =>
           toLexiconEntries(names, {
             attributes,
+            suspectedAllergens,
             foodKeys: foodWords ? splitPhrases(foodWords).map(toPhraseKey) : [],
           }),
         ),
@@ -108,14 +115,16 @@ function interpretAllergy(text: string): FoodAllergy | undefined {
     term?.food ? getFoodTarget(term.food, key) : (term ?? {}),
   );
   const foodKeys = targets.flatMap(target => target.foodKeys ?? []);
+  const groups = foodKeys.flatMap(key => getFoodsByPhrase().get(key)?.food.group ?? []);
   const allergy: FoodAllergy = {
     text,
     attributes: targets.flatMap(target => target.attributes ?? []),
     foodKeys: unknownKeys.length > 0 ? [...foodKeys, unknownKeys.join(' ')] : foodKeys,
-    suspectedAllergens: targets.flatMap(target => target.suspectedAllergens ?? []),
-    isSeasoning: foodKeys.some(
-      key => key === 'onion' || getFoodsByPhrase().get(key)?.food.group === 'seasonings',
-    ),
+    suspectedAllergens: [
+      ...targets.flatMap(target => target.suspectedAllergens ?? []),
+      ...groups.flatMap(group => VARIABLE_ATTRIBUTES[group] ?? []),
+    ],
+    isSeasoning: foodKeys.includes('onion') || groups.includes('seasonings'),
     isUnclear:
       tokens.length === 0 ||
       unknownKeys.length > 0 ||

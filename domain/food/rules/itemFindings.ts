@@ -20,6 +20,8 @@ export const VERDICT_FINDINGS: Record<FoodVerdict, Finding> = {
   trigger: { rating: 'avoid', reason: 'you marked this as a trigger in My foods.' },
 };
 
+const HAZARD_GUIDANCE = [GUIDANCE.medicine, GUIDANCE.infection, GUIDANCE.stoma];
+
 interface ActiveRule {
   attributes: FoodAttribute[];
   finding: Finding;
@@ -84,6 +86,11 @@ function listRatedAttributes({ attributes, food }: Component): FoodAttribute[] {
   return [...attributes, isModerate ? 'moderateFodmap' : 'highFodmap'];
 }
 
+/** An ingredient that only some recipes use counts one step less, but a hazard is still mentioned. */
+function getOptionalRating({ rating, guidance }: Finding): FoodRating {
+  return guidance && HAZARD_GUIDANCE.includes(guidance) ? 'caution' : easeRating(rating);
+}
+
 function listComponentFindings(component: Component, { rules, verdicts }: RuleSet): Finding[] {
   const attributes = listRatedAttributes(component);
   const findings = rules
@@ -94,12 +101,11 @@ function listComponentFindings(component: Component, { rules, verdicts }: RuleSe
   if (labels.some(label => verdicts.get(label) === 'trigger')) {
     findings.push({ ...VERDICT_FINDINGS.trigger, rating: component.isTrace ? 'caution' : 'avoid' });
   }
-  // An ingredient that only some recipes use counts one step less.
   return findings
     .map(finding => ({
       ...finding,
       component,
-      rating: component.isOptional ? easeRating(finding.rating) : finding.rating,
+      rating: component.isOptional ? getOptionalRating(finding) : finding.rating,
     }))
     .filter(({ rating }) => rating !== 'safe');
 }

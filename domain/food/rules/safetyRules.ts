@@ -44,7 +44,7 @@ export const SAFETY_RULES: FoodRule[] = [
     attributes: ['calcium'],
     ratings: { ciprofloxacin: 'caution' },
     reason:
-      'leave the gap that the leaflet gives, because calcium blocks the uptake of your antibiotic.',
+      'leave the gap that the leaflet gives, because minerals such as calcium block the uptake of your antibiotic.',
     guidance: GUIDANCE.medicine,
   },
   {
@@ -52,6 +52,13 @@ export const SAFETY_RULES: FoodRule[] = [
     ratings: { always: 'caution', grapefruitSensitive: 'avoid', tofacitinib: 'avoid' },
     reason: 'ask a pharmacist first, because this herb weakens many medicines.',
     guidance: GUIDANCE.medicine,
+  },
+  {
+    attributes: ['supplement'],
+    ratings: { always: 'caution' },
+    reason:
+      'this can upset the gut or affect medicines, so ask a pharmacist unless your team advised it.',
+    guidance: GUIDANCE.practice,
   },
   {
     attributes: ['tyramine'],
@@ -72,6 +79,13 @@ export const SAFETY_RULES: FoodRule[] = [
     reason: 'this can carry infections that are harder to fight on your medicine.',
     guidance: GUIDANCE.infection,
     gentlerTip: 'Choose a version that is cooked until steaming hot.',
+  },
+  {
+    attributes: ['rawFish', 'listeria'],
+    ratings: { unidentifiedMedicine: 'caution' },
+    reason:
+      "this can carry infections, so ask a pharmacist if the medicine that we don't know lowers your immunity.",
+    guidance: GUIDANCE.practice,
   },
   {
     attributes: ['undercooked'],
@@ -102,7 +116,7 @@ export const SAFETY_RULES: FoodRule[] = [
     gentlerTip: 'Choose cooked fish for now.',
   },
   {
-    attributes: ['unspecified', 'substitutes'],
+    attributes: ['unspecified', 'substitutes', 'seasoned'],
     ratings: { foodAllergy: 'caution' },
     reason: 'recipes differ a lot, so check the label or ask about your allergy.',
     guidance: GUIDANCE.allergen,

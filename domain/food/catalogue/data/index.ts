@@ -17,6 +17,7 @@ import { SEAFOOD } from './seafood';
 import { SEASONINGS } from './seasonings';
 import { SNACKS } from './snacks';
 import { SOUTH_ASIAN_MEALS } from './southAsianMeals';
+import { SUPPLEMENTS } from './supplements';
 import { SWEETS } from './sweets';
 import { VEGETABLES } from './vegetables';
 
@@ -34,6 +35,7 @@ export const CATALOGUE_SECTIONS: Record<FoodGroup, CatalogueSection[]> = {
   sweets: SWEETS,
   sauces: SAUCES,
   seasonings: SEASONINGS,
+  supplements: SUPPLEMENTS,
   everydayMeals: EVERYDAY_MEALS,
   europeanMeals: EUROPEAN_MEALS,
   latinMeals: LATIN_MEALS,
