@@ -26,7 +26,7 @@ export type FoodAttribute =
   // Medicine interactions
   | 'grapefruit' | 'calcium' | 'stJohnsWort' | 'tyramine' | 'supplement'
   // The name does not determine the ingredients
-  | 'unspecified' | 'substitutes' | 'seasoned'
+  | 'unspecified' | 'substitutes' | 'seasoned' | 'possibleDairy'
   // The kinds of fruit, vegetable or seasoning vary beyond those in the recipe
   | 'variableFruit' | 'variableVegetables' | 'variableSeasonings';
 

@@ -1,7 +1,7 @@
 import type { FoodAttribute } from './food.type';
 
 export interface Preparation {
-  /** Phrases separated by `|`; the first is displayed. */
+  /** Phrases separated by `|`; the first is displayed. Empty for an effect with no label. */
   names: string;
   removes?: FoodAttribute[];
   /** Limits `removes` to the ingredients that have one of these attributes. */
@@ -47,14 +47,17 @@ export const PREPARATIONS = {
   tough: { names: 'tough|gristly|gristle|sinewy|chewy', derives: { meat: 'gristle' } },
   curried: { names: 'curried', adds: ['mildSpice', 'fructans', 'substitutes'] },
   smoked: { names: 'smoked|cured|cold smoked', derives: { fish: 'undercooked', redMeat: 'processedMeat' } },
-  pickled: { names: 'pickled|fermented', derives: { vegetable: 'raw' } },
+  pickled: { names: 'pickled|fermented', adds: ['substitutes'], derives: { vegetable: 'raw', fish: 'undercooked' } },
   cooked: {
-    names: 'cooked|boiled|steamed|grilled|baked|roasted|roast|poached|braised|sauteed|saute|broiled|microwaved|rotisserie|air fried|hard boiled|scrambled|well done|wilted|chargrilled|charbroiled|blanched|simmered|over hard|airfried|air fryer',
+    names: 'cooked|boiled|steamed|grilled|baked|roasted|roast|poached|braised|broiled|microwaved|air fried|hard boiled|scrambled|well done|wilted|chargrilled|charbroiled|blanched|simmered|over hard|airfried|air fryer',
     removes: [...UNCOOKED, 'listeria'],
     derives: { listeria: 'undercooked' },
     scope: 'ingredient',
   },
-  wellCooked: { names: 'well-cooked|soft cooked|slow cooked|overcooked|stewed|cooked until soft', removes: [...UNCOOKED, 'fibrous', 'gristle'], derives: { fibrous: 'tenderFibre' }, scope: 'ingredient' },
+  sauteed: { names: 'sautéed|saute|sauted', removes: UNCOOKED, adds: ['possibleDairy'], scope: 'ingredient' },
+  whipped: { names: 'whipped', adds: ['possibleDairy'] },
+  rotisserie: { names: 'rotisserie', adds: ['variableSeasonings'] },
+  wellCooked: { names: 'well-cooked|soft cooked|slow cooked|slow cooker|crock pot|pressure cooked|overcooked|stewed|cooked until soft', removes: [...UNCOOKED, 'fibrous', 'gristle'], derives: { fibrous: 'tenderFibre' }, scope: 'ingredient' },
   canned: { names: 'canned|tinned', removes: [...UNCOOKED, 'skin'], scope: 'ingredient' },
   peeled: { names: 'peeled|skinless|skinned|no skin|without skin|without the skin|skin off|skin removed|no peel|without peel', removes: ['skin'], scope: 'ingredient' },
   unpeeled: { names: 'skin-on|unpeeled|not peeled|with skin|with the skin|with skin on|with the skin on|with peel|with the peel|skin|peel', adds: ['skin'] },
@@ -73,18 +76,22 @@ export const PREPARATIONS = {
   panFried: { names: 'pan-fried|shallow fried|greasy|oily|fatty|confit', adds: ['fatty'] },
   stirFried: { names: 'stir-fried|wok fried', adds: ['fatty', 'seasoned'] },
   battered: { names: 'battered|breaded|crumbed|beer battered', adds: ['deepFried', 'wheat', 'gluten', 'substitutes'] },
-  creamy: { names: 'creamy|creamed|cheesy|buttery|milky', adds: ['milk', 'lactose', 'fatty'] },
+  creamy: { names: 'creamy|creamed|a la mode|cheesy|buttery|milky', adds: ['milk', 'lactose', 'fatty'] },
   loaded: { names: 'loaded|smothered', adds: ['milk', 'lactose', 'fatty', 'unspecified'] },
-  marinated: { names: 'marinated|glazed|crusted|encrusted|dressed', adds: ['seasoned'] },
+  marinated: { names: 'marinated|dressed', adds: ['seasoned'] },
+  glazed: { names: 'glazed', adds: ['seasoned'] },
+  crusted: { names: 'crusted|encrusted', adds: ['seasoned'] },
   seasoned: { names: 'seasoned|dry rub|rubbed|herbed|zesty', adds: ['seasoned'] },
   nutty: { names: 'nutty', adds: ['treeNut', 'peanut', 'hardPieces'] },
   barbecued: { names: 'BBQ|barbecue|barbeque|barbecued', adds: ['seasoned'] },
   stuffed: { names: 'stuffed|filled', adds: ['unspecified'] },
   fresh: { names: 'fresh|grated|shredded', derives: { oftenRaw: 'raw' } },
-  spicy: { names: 'spicy|extra hot|very hot|fiery|cajun|jerk|buffalo|szechuan|sichuan|schezwan|hunan|peri peri|piri piri|blackened|chipotle|flamin hot|diablo|szechwan|creole|firecracker', adds: ['hotSpice', 'seasoned'] },
+  spicy: { names: 'spicy|extra hot|very hot|fiery|cajun|jerk|buffalo|szechuan|sichuan|schezwan|hunan|peri peri|piri piri|blackened|chipotle|flamin hot|diablo|szechwan|nashville hot|creole|firecracker', adds: ['hotSpice', 'seasoned'] },
   hot: { names: 'hot', derives: { mildSpice: 'hotSpice' } },
   mild: { names: 'mild|not spicy|non spicy|not hot|not too spicy', removes: ['hotSpice'], derives: { hotSpice: 'mildSpice' } },
-  sweetened: { names: 'sweetened|candied|frosted|sugary', adds: ['sugary'] },
+  sweetened: { names: 'sweetened|candied|sugary|sugared', adds: ['sugary'] },
+  frosted: { names: 'frosted', adds: ['sugary', 'possibleDairy'] },
+  withPulp: { names: 'pulpy|with pulp|with bits|extra pulp', adds: ['tenderFibre'] },
   sugarFree: { names: 'sugar-free|sugarless|diabetic', removes: ['sugary'], adds: ['addedPolyols'] },
   fizzy: { names: 'fizzy|sparkling|carbonated', adds: ['fizz'] },
   caffeinated: { names: 'caffeinated', adds: ['caffeine'] },
@@ -93,7 +100,7 @@ export const PREPARATIONS = {
   alcoholFree: { names: 'alcohol-free|non alcoholic|zero alcohol|virgin', removes: ['alcohol'], derives: { alcohol: 'traceAlcohol' } },
   lactoseFree: { names: 'lactose-free|no lactose|without lactose|low lactose', removes: ['lactose'] },
   dairyFree: { names: 'dairy-free|non dairy|no dairy|without dairy', removes: ['milk', 'lactose'], adds: ['substitutes'], scope: 'phrase' },
-  glutenFree: { names: 'gluten-free|gf|no gluten|without gluten|wheat free|flourless|grain free', removes: ['gluten', 'wheat', 'fructans'], removesFrom: ['gluten'], scope: 'phrase' },
+  glutenFree: { names: 'gluten-free|gf|no gluten|without gluten|wheat free|flourless|grain free', removes: ['gluten', 'wheat', 'fructans'], removesFrom: ['gluten'], adds: ['substitutes'], scope: 'phrase' },
   nutFree: { names: 'nut-free|no nuts|without nuts|hold the nuts', removes: ['treeNut', 'peanut', 'hardPieces'], removesFrom: ['treeNut', 'peanut'] },
   eggFree: { names: 'egg-free|eggless', removes: ['egg'] },
   vegetarian: { names: 'vegetarian|meatless|meat free|no meat|without meat', removes: MEAT_AND_FISH, adds: ['substitutes'], scope: 'phrase' },

@@ -6,7 +6,7 @@ const MIN_COMPOUND_LENGTH = 7;
 // A shorter compound with a filler in it is often a word of its own, such as "dishwater".
 const MIN_FILLER_COMPOUND_LENGTH = 10;
 const MIN_PART_LENGTH = 2;
-const TWO_LETTER_PARTS = ['of', 'on', 'in'];
+const TWO_LETTER_PARTS = ['of', 'on', 'in', 'pb'];
 const MAX_PART_LENGTH = 14;
 
 export interface Token<Term> {

@@ -12,18 +12,41 @@ const OTHER_MAIN_INGREDIENTS = [
   'potato',
   'aubergine',
   'cauliflower',
+  'sweet potato',
+  'pumpkin',
+  'butternut squash',
+  'spinach',
+  'okra',
+  'jackfruit',
+  'halloumi',
+  'falafel',
 ];
 
 /** Foods that say how the produce before them is prepared, as in "carrot juice". */
 const PREPARATIONS_BY_FORM: Record<string, Preparation | undefined> = {
   juice: PREPARATIONS.strained,
   cordial: PREPARATIONS.strained,
+  'sports drink': PREPARATIONS.strained,
+  jello: PREPARATIONS.strained,
+  'ice lolly': PREPARATIONS.strained,
   sorbet: PREPARATIONS.strained,
   smoothie: PREPARATIONS.blended,
   soup: PREPARATIONS.cooked,
   salad: PREPARATIONS.raw,
 };
 
+/** After another food, these name a recipe that the catalogue lacks: "crab salad" has mayonnaise. */
+const GENERIC_DISH_NAMES = [
+  'salad',
+  'bread',
+  'loaf',
+  'roll',
+  'bun',
+  'soup',
+  'stew',
+  'casserole',
+  'pie',
+];
 const RAW_DISH_NAMES = ['sashimi', 'steak tartare', 'carpaccio'];
 
 /** One food of a meal, as prepared. `name` is the name that was typed. */
@@ -69,7 +92,7 @@ export function isChangedByPreparation(item: MealItem, preparation: Preparation)
 export function prepareItem(item: MealItem, preparation: Preparation): void {
   const isChanged = isChangedByPreparation(item, preparation);
   const [name] = splitPhrases(preparation.names);
-  if (isChanged && !item.preparationNames.includes(name)) item.preparationNames.push(name);
+  if (isChanged && name && !item.preparationNames.includes(name)) item.preparationNames.push(name);
   item.omittedAttributes.push(...(preparation.removes ?? []));
   item.components = applyPreparation(item.components, preparation);
 }
@@ -122,11 +145,17 @@ export function replaceDefault(item: MealItem, replacement: Food): void {
 
 /** Applies what two adjacent foods say about each other, as in "paneer tikka" or "turkey sandwich". */
 export function combineAdjacentItems(first: MealItem, second: MealItem): void {
-  replaceDefault(second, first.food);
+  // "Spinach meatballs" are still made of meat.
+  if (second.food.group !== 'meat' || PROTEIN_GROUPS.includes(first.food.group))
+    replaceDefault(second, first.food);
   if (PROTEIN_GROUPS.includes(second.food.group) && !second.food.attributes.includes('pulse')) {
     replaceDefault(first, second.food);
   }
-  second.components = applyPreparation(second.components, { names: '', removes: ['unspecified'] });
+  second.components = applyPreparation(second.components, {
+    names: '',
+    removes: ['unspecified'],
+    adds: GENERIC_DISH_NAMES.includes(second.name) ? ['substitutes'] : [],
+  });
   if (RAW_DISH_NAMES.includes(second.food.name)) prepareItem(first, PREPARATIONS.raw);
   const preparation = PREPARATIONS_BY_FORM[second.food.name];
   if (preparation && ['fruit', 'vegetables'].includes(first.food.group))

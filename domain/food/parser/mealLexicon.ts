@@ -5,6 +5,7 @@ import { createLazyValue } from '../lazyValue';
 import {
   ALTERNATIVES,
   CONJUNCTIONS,
+  CRUNCHY_QUALIFIERS,
   CUISINES,
   FILLERS,
   FRIED_CHICKEN_CHAINS,
@@ -14,6 +15,7 @@ import {
   PREPOSITIONS,
   QUALIFIERS,
   RECIPE_QUALIFIERS,
+  SPICED_CUISINES,
 } from './grammar';
 import { Lexicon, toLexiconEntries } from './lexicon';
 import { splitPhrases, toPhraseKey } from './words';
@@ -31,14 +33,11 @@ function toSeparatorEntries(phrases: string, separator: Separator): [string, Mea
   return toLexiconEntries<MealTerm>(phrases, { kind: 'separator', separator });
 }
 
-/** Each phrase becomes a preparation with its own name, so that the label reads "thai chicken". */
-function toQualifierEntries(
-  phrases: string,
-  effect: Omit<Preparation, 'names'>,
-): [string, MealTerm][] {
+/** Each phrase names its own preparation ("thai chicken"), unless `effect.names` overrides that. */
+function toQualifierEntries(phrases: string, effect: Partial<Preparation>): [string, MealTerm][] {
   return splitPhrases(phrases).map(phrase => [
     toPhraseKey(phrase),
-    { kind: 'qualifier', preparation: { ...effect, names: phrase } },
+    { kind: 'qualifier', preparation: { names: phrase, ...effect } },
   ]);
 }
 
@@ -50,7 +49,12 @@ export const getMealLexicon = createLazyValue(
         ...toLexiconEntries<MealTerm>(FILLERS, { kind: 'filler' }),
         ...toLexiconEntries<MealTerm>(QUALIFIERS, { kind: 'qualifier' }),
         ...toQualifierEntries(CUISINES, { adds: ['seasoned'] }),
-        ...toQualifierEntries(RECIPE_QUALIFIERS, { adds: ['substitutes'] }),
+        ...toQualifierEntries(SPICED_CUISINES, { adds: ['seasoned', 'mildSpice'] }),
+        ...toQualifierEntries(RECIPE_QUALIFIERS, { names: '', adds: ['substitutes'] }),
+        ...toQualifierEntries(CRUNCHY_QUALIFIERS, {
+          names: 'crunchy',
+          adds: ['substitutes', 'hardPieces'],
+        }),
         ...toQualifierEntries(FRIED_CHICKEN_CHAINS, {
           adds: ['substitutes'],
           derives: { poultry: 'deepFried' },

@@ -65,14 +65,35 @@ function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
   return phrase;
 }
 
+interface TokenGroup {
+  separator: Separator;
+  tokens: Token<MealTerm>[];
+}
+
+/** True for "breaded" in "breaded and baked cod", which describes the food after the separator. */
+function isLeadingPreparation({ separator, tokens }: TokenGroup, isFirstGroup: boolean): boolean {
+  return (
+    (isFirstGroup || separator === 'with' || separator === 'and') &&
+    tokens.length > 0 &&
+    tokens.every(({ term }) => term?.kind === 'preparation')
+  );
+}
+
 export function readPhrases(text: string): Phrase[] {
-  const groups: { separator: Separator; tokens: Token<MealTerm>[] }[] = [
-    { separator: 'comma', tokens: [] },
-  ];
-  for (const token of getMealLexicon().tokeniseText(text)) {
-    if (token.term?.kind === 'separator')
-      groups.push({ separator: token.term.separator, tokens: [] });
-    else groups[groups.length - 1].tokens.push(token);
+  const groups: TokenGroup[] = [{ separator: 'comma', tokens: [] }];
+  const tokens = getMealLexicon().tokeniseText(text);
+  for (const [index, token] of tokens.entries()) {
+    const group = groups[groups.length - 1];
+    if (token.term?.kind !== 'separator') {
+      group.tokens.push(token);
+      continue;
+    }
+    const { separator } = token.term;
+    const joinsPreparations =
+      (separator === 'and' || separator === 'comma') &&
+      tokens[index + 1]?.term?.kind === 'preparation' &&
+      isLeadingPreparation(group, groups.length === 1);
+    if (!joinsPreparations) groups.push({ separator, tokens: [] });
   }
-  return groups.map(({ separator, tokens }) => readPhrase(separator, tokens));
+  return groups.map(group => readPhrase(group.separator, group.tokens));
 }

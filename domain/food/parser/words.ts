@@ -3,6 +3,7 @@ const INVARIANT_WORDS = new Set([
   'greens',
   'sweets',
   'fries',
+  'tenders',
   'ors',
   'arbys',
   'is',
@@ -12,6 +13,10 @@ const INVARIANT_WORDS = new Set([
   'this',
 ]);
 
+// At the end of a clause, as in "coffee with 2%", these mean milk.
+const IMPLIED_MILK_PATTERN =
+  /\b(with|w|of|and)\s+([12]%|(semi[ -])?skim(med)?|nonfat)(?=\s*(,|$))/g;
+
 /** Splits text into lower-case words, numbers and "," separators. Other scripts and emoji are kept. */
 export function splitWords(text: string): string[] {
   const normalisedText = text
@@ -20,6 +25,7 @@ export function splitWords(text: string): string[] {
     .replace(/[\u0300-\u036f]|['’‘`]/g, '')
     .replace(/\bw\/o(ut)?\b/g, ' without ')
     .replace(/\bw\//g, ' with ')
+    .replace(IMPLIED_MILK_PATTERN, '$& milk')
     .replace(/\b(dr|st|oz|tsp|tbsp|lb|lg|sm|med)\./g, '$1 ')
     .replace(/(\d)[./](?=\d)/g, '$1')
     .replace(/&|\bn\b/g, ' and ')

@@ -3,8 +3,8 @@ import type { FoodAttribute } from '../catalogue/food.type';
 /** Allergies that name a class of foods, by attribute or by words in the foods' names. Suspected attributes give caution. */
 // prettier-ignore
 export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodWords?: string, suspectedAttributes?: FoodAttribute[]][] = [
-  ['milk|dairy|cows milk|milk protein|casein|whey|cmpa|cheese', ['milk']],
-  ['lactose|lactase', ['lactose']],
+  ['milk|dairy|cows milk|milk protein|casein|whey|cmpa|cheese', ['milk'], '', ['possibleDairy']],
+  ['lactose|lactase', ['lactose'], '', ['unspecified']],
   ['egg|egs|egg white|albumin', ['egg']],
   ['fish|finned fish', ['fish']],
   ['shellfish|shell fish', ['crustacean', 'mollusc']],
@@ -35,7 +35,7 @@ export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodW
   ['pepper|peppers|bell pepper|capsicum', [], 'pepper|paprika'],
   ['legume|pulse', ['pulse', 'peanut', 'soy', 'lupin'], 'bean|pea|lentil|chickpea'],
   ['nightshade', [], 'tomato|potato|aubergine|bell pepper|chilli|paprika|tomatillo|poblano|goji'],
-  ['onion', [], 'onion|shallot|leek'],
+  ['onion', [], 'onion|shallot|leek', ['variableSeasonings']],
   ['orange', [], 'orange|mandarin'],
   ['seed', ['sesame'], 'seed|flaxseed'],
   ['allium', [], 'onion|garlic|leek|shallot|chives'],

@@ -46,6 +46,11 @@ function listMedicineConditions(text: string): [MedicineCondition, medicineName:
   return entries;
 }
 
+/** Lactose matters by the serving, so an unlisted minor ingredient needs no warning. */
+function isLactoseIntolerance({ attributes, foodKeys }: FoodAllergy): boolean {
+  return foodKeys.length === 0 && attributes.length === 1 && attributes[0] === 'lactose';
+}
+
 export function readConditions(context: HealthContext): PersonConditions {
   const allergies = interpretAllergies(context.allergies);
   const profileConditions: Condition[] = [
@@ -58,7 +63,7 @@ export function readConditions(context: HealthContext): PersonConditions {
   const conditions = new Map<Condition, string[]>(
     profileConditions.map(condition => [condition, []]),
   );
-  if (allergies.length > 0) conditions.set('foodAllergy', []);
+  if (!allergies.every(isLactoseIntolerance)) conditions.set('foodAllergy', []);
   for (const [condition, medicineName] of context.medications.flatMap(listMedicineConditions)) {
     conditions.set(condition, [...(conditions.get(condition) ?? []), medicineName]);
   }

@@ -13,6 +13,6 @@ export const HAZARDS: CatalogueSection[] = [
     ['raw cassava'],
     ['raw elderberries'],
     ['pufferfish|puffer fish|fugu'],
-    ['household chemical|bleach|antifreeze|detergent|tide pod|drain cleaner|poison|rat poison|weed killer|motor oil|engine oil|petrol|gasoline|rubbing alcohol|isopropyl alcohol|methanol|white spirit|hand sanitizer|hand sanitiser|battery'],
+    ['household chemical|bleach|antifreeze|detergent|tide pod|drain cleaner|poison|rat poison|weed killer|motor oil|engine oil|petrol|gasoline|rubbing alcohol|isopropyl alcohol|methanol|white spirit|hand sanitizer|hand sanitiser|battery|dry ice|lighter fluid|turpentine|kerosene|ammonia|borax|mothball'],
   ] },
 ];

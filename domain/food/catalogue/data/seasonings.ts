@@ -38,7 +38,6 @@ export const SEASONINGS: CatalogueSection[] = [
     ['Sichuan pepper|mala', 'hotSpice'],
     ['wasabi|horseradish', 'hotSpice', 'may:mustard', 'may:sulphite'],
     ['yeast|nutritional yeast|nooch|brewers yeast'],
-    ['cocoa|cacao|cocoa powder|cocoa butter|cacao butter|carob'],
     ['vinegar|apple cider vinegar|cider vinegar|rice vinegar|acv', 'may:sulphite'],
     ['balsamic vinegar|balsamic|wine vinegar|red wine vinegar|white wine vinegar|sherry vinegar|champagne vinegar', 'sulphite'],
   ], dishes: [
@@ -50,6 +49,7 @@ export const SEASONINGS: CatalogueSection[] = [
     ['dukkah', 'hazelnuts, sesame seeds', 'may:peanut'],
     ['furikake', '~seaweed, ~sesame seeds, ~tuna', 'pips'],
     ['cacao nibs|cocoa nibs', 'cocoa', 'hardPieces'],
+    ['vanilla extract|vanilla essence', 'vanilla', 'traceAlcohol'],
     ['spice mix|seasoning|taco seasoning|italian seasoning|old bay|seasoned salt|lemon pepper|adobo seasoning|sazon|steak seasoning|poultry seasoning|mrs dash', 'herbs, paprika, ?garlic, ?onion', 'seasoned'],
   ] },
   { portion: 'a tablespoon', swaps: 'olive oil, maple syrup, sugar', ingredients: [
@@ -65,7 +65,7 @@ export const SEASONINGS: CatalogueSection[] = [
     ['inulin|chicory root|prebiotic|chicory root fiber|fos', 'fructans', 'softFibre'],
   ], dishes: [
     ['garlic-infused oil|garlic oil|garlic-infused olive oil', 'olive oil, ~garlic'],
-    ['sesame oil', '~sesame seeds'],
+    ['sesame oil|gingelly oil|til oil', '~sesame seeds'],
     ['peanut oil|groundnut oil|arachis oil', '~peanuts'],
     ['coconut oil', '~coconut'],
     ['avocado oil', '~avocado'],

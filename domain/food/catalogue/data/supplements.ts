@@ -4,8 +4,8 @@ import type { CatalogueSection } from '../food.type';
 export const SUPPLEMENTS: CatalogueSection[] = [
   { portion: 'ask your IBD team or pharmacist', swaps: 'water', tags: ['substitutes'], dishes: [
     ['vitamins|vit|vitamin d|vit d|vitamin b|vit b|b12|vitamin b12|b complex|vitamin b complex|vitamin c|vit c|vitamin e|vitamin k|folic acid|folate|biotin', '?gelatine'],
-    ['multivitamin|multivit|multi vitamin|prenatal|centrum|calcium|zinc', '?gelatine', 'calcium'],
-    ['mineral supplement|iron supplement|iron tablet|iron pill|magnesium|magnesium citrate|magnesium glycinate|potassium|selenium', '?gelatine', 'calcium', 'supplement'],
+    ['multivitamin|multivit|multi vitamin|prenatal|centrum|calcium|zinc|airborne|berocca', '?gelatine', 'calcium'],
+    ['mineral supplement|iron supplement|iron tablet|iron pill|magnesium|magnesium citrate|magnesium glycinate|potassium|selenium|iron|tums|antacid', '?gelatine', 'calcium', 'supplement'],
     ['supplement|creatine|bcaa|amino acids|glutamine|l glutamine|theanine|melatonin|coq10|digestive enzymes|activated charcoal|cbd|cbd oil|resveratrol|quercetin|chlorophyll', '?gelatine', 'supplement'],
     ['herbal supplement|ashwagandha|ginseng|ginkgo|maca|milk thistle|valerian|rhodiola|berberine|boswellia|slippery elm|kava|chaga|cordyceps|adaptogen|evening primrose oil|turmeric capsule', '?gelatine', 'supplement'],
     ['probiotic supplement|probiotic|acidophilus|culturelle|florastor|visbiome|vsl', '?gelatine', 'supplement', 'may:milk'],
