@@ -92,7 +92,7 @@ export const PREPARATIONS = {
   sweetened: { names: 'sweetened|candied|sugary|sugared', adds: ['sugary'] },
   frosted: { names: 'frosted', adds: ['sugary', 'possibleDairy'] },
   withPulp: { names: 'pulpy|with pulp|with bits|extra pulp', adds: ['tenderFibre'] },
-  sugarFree: { names: 'sugar-free|sugarless|diabetic', removes: ['sugary'], adds: ['addedPolyols'] },
+  sugarFree: { names: 'sugar-free|sugarless|sf|diabetic', removes: ['sugary'], adds: ['addedPolyols'] },
   fizzy: { names: 'fizzy|sparkling|carbonated', adds: ['fizz'] },
   caffeinated: { names: 'caffeinated', adds: ['caffeine'] },
   decaf: { names: 'decaf|decaffeinated|caffeine free|decaff|no caffeine|without caffeine', removes: ['caffeine'] },

@@ -16,6 +16,10 @@ test.each([
   ['mullet', ['mullet']],
   ['icecream', ['ice cream']],
   ['coconutmilkchiapudding', ['coconut milk', 'chia pudding']],
+  ['eggtoast', ['egg', 'toast']],
+  ['eggsontoast', ['egg', 'toast']],
+  ['thai chicken', ['thai chicken']],
+  ['tea with skimmed milk', ['tea', 'milk']],
   ['creme brulee', ['crème brûlée']],
   ['curry no onion and a beer', ['curry', 'beer']],
   ['rice, not a lot of nuts', ['rice', 'nuts']],
@@ -27,12 +31,21 @@ test.each([
   });
 });
 
-test.each(['soap', 'chair', 'bear', 'tank', 'better', 'khachapuri', 'beer shampoo', '花生', '🥜'])(
-  'leaves "%s" unrecognised',
-  text => {
-    expect(parseMeal(text)).toMatchObject({ items: [], unrecognised: [text] });
-  },
-);
+test.each([
+  'soap',
+  'chair',
+  'bear',
+  'tank',
+  'better',
+  'theme',
+  'dishwater',
+  'khachapuri',
+  'beer shampoo',
+  '花生',
+  '🥜',
+])('leaves "%s" unrecognised', text => {
+  expect(parseMeal(text)).toMatchObject({ items: [], unrecognised: [text] });
+});
 
 test('a brand without a food is unrecognised', () => {
   expect(parseMeal('banana and mcdonalds').unrecognised).toEqual(['mcdonalds']);

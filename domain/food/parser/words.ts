@@ -15,7 +15,7 @@ const INVARIANT_WORDS = new Set([
 
 // At the end of a clause, as in "coffee with 2%", these mean milk.
 const IMPLIED_MILK_PATTERN =
-  /\b(with|w|of|and)\s+([12]%|(semi[ -])?skim(med)?|nonfat)(?=\s*(,|$))/g;
+  /\b(with|w|of|and)\s+([12]%|(semi[ -])?skim(med)?|nonfat|whole)(?=\s*(,|$))/g;
 
 /** Splits text into lower-case words, numbers and "," separators. Other scripts and emoji are kept. */
 export function splitWords(text: string): string[] {

@@ -1,4 +1,4 @@
-import { hasAnyAttribute, type Component } from '../catalogue/components';
+import { hasAnyAttribute, isMixedDish, type Component } from '../catalogue/components';
 import { ALLERGENS, type FoodGroup } from '../catalogue/food.type';
 import type { MealItem } from '../parser/mealItem';
 import { toPhraseKey } from '../parser/words';
@@ -17,6 +17,20 @@ const LOOKALIKE_KEYS = [
 /** In these groups, another name describes a variety ("cherry tomato") and not an ingredient. */
 const PRODUCE_GROUPS: FoodGroup[] = ['fruit', 'vegetables'];
 const MIN_SEASONED_COMPONENT_COUNT = 5;
+/** Cooks swap and mix the foods of these groups: beef meatballs often hold pork. */
+const INTERCHANGEABLE_GROUPS: FoodGroup[] = ['fruit', 'vegetables', 'meat', 'pulses'];
+const FIXED_RECIPE_GROUPS: FoodGroup[] = ['sauces', 'fruit'];
+/** These are in so many dishes that they suggest no other food of their group. */
+const STAPLE_NAMES = [
+  'lemon',
+  'lime',
+  'onion',
+  'shallot',
+  'spring onion',
+  'potato',
+  'chicken',
+  'turkey',
+];
 
 export function mentionsAllergy(name: string, { foodKeys }: FoodAllergy): boolean {
   if (foodKeys.length === 0) return false;
@@ -41,6 +55,25 @@ function createTraceFinding(allergy: FoodAllergy): Finding {
   return { ...createAllergyFinding(allergy), rating: 'caution', reason };
 }
 
+/** Recipes name every major allergen, but not every seasoning, fruit, vegetable, meat or pulse. */
+function mayBeUnlisted(
+  { components, food: dish }: MealItem,
+  { groups, isSeasoning }: FoodAllergy,
+): boolean {
+  if (isSeasoning && components.length >= MIN_SEASONED_COMPONENT_COUNT) return true;
+  if (groups.length === 0 || FIXED_RECIPE_GROUPS.includes(dish.group) || !isMixedDish(components))
+    return false;
+  return components.some(
+    ({ food, isOptional, isTrace }) =>
+      !food.recipe &&
+      !isOptional &&
+      !isTrace &&
+      groups.includes(food.group) &&
+      INTERCHANGEABLE_GROUPS.includes(food.group) &&
+      !STAPLE_NAMES.includes(food.name),
+  );
+}
+
 function checkComponent(component: Component, item: MealItem, allergy: FoodAllergy): Finding[] {
   const { food, attributes, isOptional, isExcluded, isTrace } = component;
   const isRoot = food === item.food;
@@ -56,7 +89,7 @@ function checkComponent(component: Component, item: MealItem, allergy: FoodAller
     hasAnyAttribute(food.possibleAllergens, allergy.attributes) ||
     (isTrace && hasAnyAttribute(food.attributes, allergy.attributes)) ||
     hasAnyAttribute(attributes, allergy.suspectedAllergens) ||
-    (isRoot && allergy.isSeasoning && item.components.length >= MIN_SEASONED_COMPONENT_COUNT);
+    (isRoot && mayBeUnlisted(item, allergy));
   const reason = `some recipes clash with "${allergy.text}" on your allergy list. Check the label or ask.`;
   return isPossible
     ? [{ ...createAllergyFinding(allergy, component), rating: 'caution', reason }]

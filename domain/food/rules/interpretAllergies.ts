@@ -44,6 +44,8 @@ export interface FoodAllergy extends AllergyTarget {
   /** The profile entry as typed. */
   text: string;
   isUnclear: boolean;
+  /** The catalogue groups of `foodKeys`. */
+  groups: FoodGroup[];
   /** Recipes do not list every seasoning, so its absence from one proves nothing. */
   isSeasoning: boolean;
 }
@@ -124,6 +126,7 @@ function interpretAllergy(text: string): FoodAllergy | undefined {
       ...targets.flatMap(target => target.suspectedAllergens ?? []),
       ...groups.flatMap(group => VARIABLE_ATTRIBUTES[group] ?? []),
     ],
+    groups,
     isSeasoning: foodKeys.includes('onion') || groups.includes('seasonings'),
     isUnclear:
       tokens.length === 0 ||

@@ -16,7 +16,7 @@ export const DAIRY: CatalogueSection[] = [
     ['probiotic drink|yakult|actimel', 'lactose', 'low:1 small bottle'],
   ] },
   { portion: 'a matchbox-sized piece (30 g)', swaps: 'cheddar, mozzarella, cottage cheese, egg, tofu', ingredients: [['cheese|fromage', 'milk', 'calcium']], dishes: [
-    ['cheddar|cheddar cheese|red leicester|colby|colby jack|monterey jack|jack cheese|double gloucester|wensleydale|cheshire cheese|lancashire cheese|colby cheese|cheddar jack', 'cheese'],
+    ['cheddar|cheddar cheese|red leicester|colby|colby jack|monterey jack|jack cheese', 'cheese'],
     ['parmesan|parmesan cheese|parm|parmigiano|pecorino|romano|asiago|grana padano|parmigiano reggiano', 'cheese', 'tyramine', 'animalRennet'],
     ['Swiss cheese|swiss|emmental|gruyere|jarlsberg|comte', 'cheese', 'tyramine'],
     ['gouda|gouda cheese|edam|havarti|muenster|babybel|manchego|fontina', 'cheese'],
@@ -42,13 +42,14 @@ export const DAIRY: CatalogueSection[] = [
   { portion: 'a tablespoon', swaps: 'olive oil, lactose-free yogurt, lactose-free milk, rice milk', ingredients: [
     ['butter|makhan|buttered|lurpak', 'milk'],
     ['ghee|clarified butter', 'milk'],
-    ['margarine|spread|earth balance|smart balance|flora|country crock|benecol', 'may:milk', 'may:soy'],
     ['cream|double cream|heavy cream|whipping cream|whipped cream|whip cream|clotted cream|malai|cool whip|creme|whip|reddi wip|chantilly', 'milk', 'lactose', 'fatty', 'low:2 tablespoons', 'calcium'],
     ['sour cream|creme fraiche|crema|soured cream', 'milk', 'lactose', 'low:2 tablespoons', 'calcium'],
     ['half and half|half half|creamer|coffee creamer|coffee mate|single cream|light cream|whitener|coffeemate|international delight', 'milk', 'lactose', 'low:2 tablespoons'],
+  ], dishes: [
+    ['margarine|spread|earth balance|smart balance|flora|country crock', 'oil, ?~sunflower seeds', 'may:milk', 'may:soy'],
   ] },
   { portion: 'a glass (200 ml), or a small pot', swaps: 'rice milk, lactose-free milk, almond milk, oat milk', tags: ['calcium'], dishes: [
-    ['almond milk|almond breeze|almond creamer|almond yogurt|almond milk yogurt|almond mylk|almond milk creamer|blue diamond almond milk', '~almonds'],
+    ['almond milk|almond breeze|almond creamer|almond yogurt|almond milk yogurt|almond mylk|almond milk creamer', '~almonds'],
     ['soy milk|soya milk|soy creamer', '~soybeans', 'gos'],
     ['oat milk|oatly|oat creamer|oat mylk|oat milk creamer', '~oats', 'fructans', 'low:half a glass'],
     ['plant milk|mylk|non-dairy milk|dairy-free milk|plant-based milk|silk|alpro|califia', '?almond milk, ?soy milk, ?oat milk, ?pea protein'],
@@ -67,7 +68,7 @@ export const DAIRY: CatalogueSection[] = [
     ['scrambled eggs|scramble|egg scramble', 'egg, ?butter'],
     ['fried egg', 'egg, oil', 'fatty'],
     ['soft-boiled egg|dippy egg', 'egg', 'undercooked'],
-    ['omelette|omelet|egg omelette|egg omelet|omlet|omlette|omlett|omelete', 'egg, ?butter'],
+    ['omelette|omelet|egg omelette|egg omelet|omlet|omlette', 'egg, ?butter'],
     ['frittata|egg bites|egg bake|egg muffin cups|egg cups|egg white bites', 'egg, cheese, ?onion, ?bell pepper', 'variableVegetables'],
     ['egg salad|egg mayo|deviled eggs|devilled eggs', 'egg, mayonnaise, mustard', 'may:celery'],
     ['eggs Benedict|benedict', 'egg, English muffin, ham, hollandaise'],
@@ -75,7 +76,6 @@ export const DAIRY: CatalogueSection[] = [
     ['century egg', 'egg', 'undercooked'],
     ['soft scrambled eggs|soft egg|onsen egg|ramen egg|coddled egg', 'egg, ?butter, ?soy sauce', 'undercooked'],
     ['eggs Florentine', 'poached egg, spinach, English muffin, hollandaise'],
-    ['eggs royale', 'poached egg, smoked salmon, English muffin, hollandaise'],
     ['Denver omelette|denver omelet|western omelet|western omelette', 'omelette, ham, bell pepper, onion, cheese'],
     ['Scotch egg', 'egg, sausage, breadcrumbs', 'deepFried'],
   ] },

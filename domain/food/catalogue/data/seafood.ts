@@ -3,7 +3,7 @@ import type { CatalogueSection } from '../food.type';
 // prettier-ignore
 export const SEAFOOD: CatalogueSection[] = [
   { portion: 'one fillet (140 g)', swaps: 'white fish, salmon, chicken, egg, tofu', tags: ['fish'], ingredients: [
-    ['white fish|fish|machli|machhi|pescado|orange roughy|john dory|skate|shark|sablefish|lingcod|wahoo|ono|marlin|milkfish|bangus|smelt|bluefish|sturgeon|pompano|surmai|bombay duck|dogfish'],
+    ['white fish|fish|machli|machhi|pescado|orange roughy|milkfish|bombay duck'],
     ['cod|black cod'],
     ['haddock'],
     ['pollock|coley'],
@@ -29,14 +29,13 @@ export const SEAFOOD: CatalogueSection[] = [
     ['herring|kipper'],
     ['anchovies'],
     ['eel|unagi', 'fatty'],
-    ['ahi|ahi tuna|seared tuna|yellowtail|hamachi', 'rawFish', 'may:sesame', 'may:soy'],
+    ['ahi|ahi tuna|seared tuna|yellowtail|hamachi|yellowfin', 'rawFish', 'may:sesame', 'may:soy'],
     ['fish roe|caviar|roe|tobiko|masago|ikura|uni|sea urchin|mentaiko', 'rawFish'],
   ], dishes: [
     ['smoked salmon|lox|gravlax', 'salmon', 'undercooked'],
     ['fish fingers|fish sticks', 'white fish, breadcrumbs, batter', 'fatty'],
-    ['fish cake|fish ball|gefilte fish|kamaboko|narutomaki|eomuk|fish patty', 'white fish, potato, ~flour, ?egg, ?~milk', 'may:crustacean', 'variableSeasonings'],
+    ['fish cake|fish ball|gefilte fish|fish patty', 'white fish, potato, ~flour, ?egg, ?~milk', 'may:crustacean', 'variableSeasonings'],
     ['salmon cake|salmon patty|salmon croquette|tuna patty|tuna cake', 'salmon, breadcrumbs, egg, ?onion'],
-    ['taramasalata', 'fish roe, white bread, oil', 'fatty'],
     ['seafood boil|crawfish boil|shrimp boil|crab boil|low country boil', 'shellfish, sausage, sweetcorn, potato, butter, garlic, chilli powder'],
     ['imitation crab|crab sticks|surimi|krab', 'pollock, ~flour, egg, ?crab'],
     ['tuna salad|tuna mayo', 'tuna, mayonnaise, ?celery, ?raw:onion'],
@@ -48,10 +47,10 @@ export const SEAFOOD: CatalogueSection[] = [
     ['lobster|lobster tail', 'crustacean'],
     ['crayfish|crawfish|langoustine', 'crustacean'],
     ['mussels', 'mollusc', 'chewy'],
-    ['clams|cockles|razor clams|littleneck clams|geoduck|steamers', 'mollusc', 'chewy'],
+    ['clams|cockles', 'mollusc', 'chewy'],
     ['scallops|sea scallops|bay scallops', 'mollusc'],
     ['oysters|oysters on the half shell', 'mollusc', 'rawAnimal'],
-    ['squid|cuttlefish|jellyfish|sea cucumber|squid ink', 'mollusc', 'chewy'],
+    ['squid|cuttlefish|jellyfish|sea cucumber', 'mollusc', 'chewy'],
     ['octopus|pulpo', 'mollusc', 'chewy'],
     ['snails|escargot|whelks|abalone|conch', 'mollusc', 'chewy'],
   ], dishes: [

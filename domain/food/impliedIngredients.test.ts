@@ -1,0 +1,68 @@
+import { createFoodContext } from '../../test/support/foodContext';
+import { estimateFood } from '.';
+
+function expectRating(query, overrides, expectedRating) {
+  expect(estimateFood(query, createFoodContext(overrides)).rating).toBe(expectedRating);
+}
+
+test.each([
+  ['thai chicken', { allergies: ['peanuts'] }, 'caution'],
+  ['keto pancakes', { allergies: ['almonds'] }, 'caution'],
+  ['crab salad', { allergies: ['egg'] }, 'caution'],
+  ['sauteed mushrooms', { allergies: ['milk'] }, 'caution'],
+  ['sauteed mushrooms', { allergies: ['peanuts'] }, 'safe'],
+  ['planters honey roasted', { allergies: ['peanuts'] }, 'avoid'],
+  ['coffee with 2%', { allergies: ['milk'] }, 'avoid'],
+  ['creamed corn', { allergies: ['milk'] }, 'avoid'],
+  ['bbq chicken', { dietType: 'lowFodmap' }, 'caution'],
+  ['popeyes chicken sandwich', { flareStatus: 'flare' }, 'avoid'],
+  ['oat clusters', { gutFactors: ['stricture'] }, 'avoid'],
+])('a description implies ingredients: "%s" for %j is %s', expectRating);
+
+test.each([
+  ['green smoothie', { allergies: ['kiwi'] }, 'caution'],
+  ['meatballs', { allergies: ['pork'] }, 'caution'],
+  ['vegetable soup', { allergies: ['mushrooms'] }, 'caution'],
+  ['chicken broth', { allergies: ['garlic'] }, 'caution'],
+  ['veal', { allergies: ['beef'] }, 'avoid'],
+  ['hummus', { allergies: ['kiwi'] }, 'safe'],
+  ['mashed potato', { allergies: ['tomato'] }, 'safe'],
+  ['lasagne', { allergies: ['chocolate'] }, 'safe'],
+])('a recipe may omit a non-major allergen: "%s" for %j is %s', expectRating);
+
+test.each([
+  ['mashed potato', 'caution'],
+  ['dairy-free yogurt', 'safe'],
+  ['bbq chicken', 'safe'],
+])('"%s" with lactose intolerance is %s', (query, expectedRating) => {
+  expectRating(query, { allergies: ['lactose'] }, expectedRating);
+});
+
+test.each([
+  ['chicken marsala', { medications: ['Flagyl'] }, 'caution'],
+  ['risotto', { medications: ['Flagyl'] }, 'caution'],
+  ['pho', { medications: ['Humira'] }, 'caution'],
+  ['pulao', { gutFactors: ['stoma'] }, 'caution'],
+  ['pesto', { dietType: 'vegetarian' }, 'caution'],
+  ['spinach meatballs', { dietType: 'vegetarian' }, 'avoid'],
+])('an unnamed ingredient keeps its warning: "%s" for %j is %s', expectRating);
+
+test.each([
+  ['steak and rice, rare', { medications: ['Humira'] }, 'avoid'],
+  ['rare grilled steak', { medications: ['Humira'] }, 'avoid'],
+  ['undercooked lemon chicken', {}, 'avoid'],
+  ['breaded and baked cod', { allergies: ['wheat'] }, 'avoid'],
+  ['not decaf latte', { flareStatus: 'flare' }, 'caution'],
+  ['cherry jello', { dietType: 'lowResidue' }, 'safe'],
+])('a preparation applies to the right food: "%s" for %j is %s', expectRating);
+
+test.each([
+  ['grapefruit', 'prednisone Rinvoq', 'avoid'],
+  ['brie', 'mycophenolate', 'avoid'],
+  ['brie', 'Zorblax', 'caution'],
+  ['multivitamin', 'Cipro', 'caution'],
+  ['vitamin D', 'Pentasa', 'safe'],
+  ['ashwagandha', 'Pentasa', 'caution'],
+])('"%s" with the medicine entry "%s" is %s', (query, medication, expectedRating) => {
+  expectRating(query, { medications: [medication] }, expectedRating);
+});
