@@ -31,7 +31,7 @@ export const FILLERS = `
   eat|ate|eating|have|had|having|can i drink|to drink|drank|drinking|got|made|served|ordered|just|only|very|really|more|less|too
   today|tonight|yesterday|now|morning|afternoon|evening|night|breakfast|brunch|lunch|dinner|supper|snack|meal|for dessert
   one|two|three|four|five|six|seven|eight|nine|ten|twelve|dozen|half|quarter|third|couple|few|several|lot|little|bit|x|approx
-  g|gm|gram|kg|mg|ml|l|litre|liter|oz|ounce|fl|lb|pound|inch|c|tsp|tbsp|tbs|teaspoon|tablespoon|spoon|spoonful|percent|cal|calorie
+  g|gm|gram|kg|mg|mcg|iu|ml|l|litre|liter|oz|ounce|fl|lb|pound|inch|c|tsp|tbsp|tbs|teaspoon|tablespoon|spoon|spoonful|percent|cal|calorie
   cup|mug|glass|bottle|carton|jar|tin|tub|pot|pack|packet|package|pouch|bag|box|bowl|plate|platter|dish|container
   slice|piece|pc|serving|portion|helping|handful|bite|sip|scoop|splash|dash|pinch|drizzle|dollop|square|cube|chunk|stick|strip
   side|on the side|on top|bunch|head|stalk|spear|floret|leaf|leaves|halves|segment|flake|sheet

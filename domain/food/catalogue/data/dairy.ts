@@ -19,7 +19,7 @@ export const DAIRY: CatalogueSection[] = [
     ['cheddar|cheddar cheese|red leicester|colby|colby jack|monterey jack|jack cheese', 'cheese'],
     ['parmesan|parmesan cheese|parm|parmigiano|pecorino|romano|asiago|grana padano|parmigiano reggiano', 'cheese', 'tyramine', 'animalRennet'],
     ['Swiss cheese|swiss|emmental|gruyere|jarlsberg|comte', 'cheese', 'tyramine'],
-    ['gouda|gouda cheese|edam|havarti|muenster|babybel|manchego|fontina', 'cheese'],
+    ['gouda|gouda cheese|edam|havarti|muenster|babybel|manchego|fontina|baby bell', 'cheese'],
     ['provolone|provolone cheese', 'cheese'],
     ['mozzarella|mozzarella cheese|string cheese|cheese stick|burrata|buffalo mozzarella|bocconcini|mozz', 'cheese'],
     ['feta|feta cheese|cotija', 'cheese'],

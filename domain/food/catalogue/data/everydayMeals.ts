@@ -22,7 +22,7 @@ export const EVERYDAY_MEALS: CatalogueSection[] = [
     ['fish burger|filet o fish|salmon burger', 'bread roll, fish fingers, tartar sauce, ?cheese'],
     ['veggie burger|bean burger|black bean burger|garden burger|vegan burger|vegetarian burger|vege burger|veg burger|vegetable burger|lentil burger|tofu burger|chickpea burger|quinoa burger|boca burger|beet burger', 'bread roll, black beans, onion, ?soya mince, ?egg, ?walnuts, ?~mushroom, ?~oats, ?~lentils, ?~chickpeas', 'variableVegetables', 'may:milk', 'may:sesame', 'may:peanut', 'may:celery'],
     ['plant-based burger|beyond burger|impossible burger|impossible whopper', 'bread roll, soya mince, pea protein', 'fatty'],
-    ['portobello burger|portobello mushroom burger|portabella burger', 'bread roll, mushroom, ?cheese, ?onion, ?mayonnaise'],
+    ['portobello burger|portabella burger', 'bread roll, mushroom, ?cheese, ?onion, ?mayonnaise'],
     ['halloumi burger|paneer burger', 'bread roll, halloumi, ?lettuce, ?onion, ?mayonnaise', 'fatty'],
     ['hot dog|chili dog', 'bread roll, frankfurter, ?mustard, ?onion'],
     ['corn dog', 'frankfurter, cornmeal, batter', 'deepFried'],

@@ -4,7 +4,7 @@ import type { CatalogueSection } from '../food.type';
 export const GRAINS: CatalogueSection[] = [
   { portion: 'a cup, cooked (150 g)', swaps: 'white rice, rice noodles, polenta, pasta, potato', ingredients: [
     ['white rice|rice|basmati|basmati rice|jasmine rice|sticky rice|sushi rice|glutinous rice|chawal|rice flour|rice paper'],
-    ['brown rice|red rice|black rice|purple rice|brown rice pasta|brown rice noodles|brown basmati|brown basmati rice|brown jasmine rice|brown rice flour|forbidden rice', 'wholegrain'],
+    ['brown rice|red rice|black rice|purple rice|brown rice pasta|brown rice noodles|brown basmati|brown basmati rice|brown rice flour|forbidden rice', 'wholegrain'],
     ['wild rice', 'wholegrain'],
     ['quinoa|quinoa pasta|quinoa flour', 'wholegrain'],
     ['buckwheat|kasha|kuttu|buckwheat flour', 'wholegrain'],
@@ -26,7 +26,7 @@ export const GRAINS: CatalogueSection[] = [
     ['gluten-free oats|gluten-free oatmeal|gluten-free porridge', 'softFibre'],
     ['pasta|spaghetti|penne|macaroni|fusilli|linguine|fettuccine|tagliatelle|rigatoni|orzo|farfalle|rotini|angel hair|ziti|pappardelle|bucatini|pasta shells|elbow macaroni|bow tie pasta|orecchiette|cavatappi|gemelli|ditalini|capellini|conchiglie|cavatelli|pastina|campanelle|bowties|spag', 'wheat', 'fructans', 'highFodmap', 'low:half a cup', 'may:egg'],
     ['noodles|wheat noodles|udon noodles|somen', 'wheat', 'fructans', 'may:egg'],
-    ['glass noodles|cellophane noodles|sweet potato noodles|bean thread noodles'],
+    ['glass noodles|cellophane noodles|sweet potato noodles'],
     ['shirataki|konjac|shirataki noodles', 'chewy'],
   ], dishes: [
     ['rice noodles|rice vermicelli|rice sticks', 'white rice'],

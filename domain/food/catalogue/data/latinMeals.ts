@@ -9,7 +9,7 @@ export const LATIN_MEALS: CatalogueSection[] = [
     ['bean and cheese burrito|bean burrito', 'flour tortilla, refried beans, cheese'],
     ['breakfast burrito|breakfast taco', 'flour tortilla, egg, cheese, potato, ?bacon, ?salsa', 'fatty'],
     ['California burrito', 'flour tortilla, carne asada, fries, cheese, guacamole'],
-    ['burrito bowl|chipotle bowl|taco bowl|taco salad|chipotle chicken bowl|chipotle steak bowl|chipotle burrito bowl|fajita bowl', '*chicken, white rice, black beans, salsa, lettuce, cheese, ?sweetcorn, ?~avocado'],
+    ['burrito bowl|chipotle bowl|taco bowl|taco salad|chipotle chicken bowl|chipotle steak bowl|fajita bowl', '*chicken, white rice, black beans, salsa, lettuce, cheese, ?sweetcorn, ?~avocado'],
     ['quesadilla', 'flour tortilla, cheese', 'fatty'],
     ['enchilada', 'corn tortilla, *chicken, cheese, marinara, chilli powder, ?~flour', 'may:peanut'],
     ['cheese enchilada', 'corn tortilla, cheese, marinara, chilli powder, ?~flour'],

@@ -49,7 +49,7 @@ export const SAUCES: CatalogueSection[] = [
     ['beurre blanc|lemon butter sauce|butter sauce', 'butter, lemon, ?shallot, ?~white wine', 'fatty'],
     ['peppercorn sauce|au poivre|diane sauce', 'cream, black pepper, beef broth, ?~brandy'],
     ['blue cheese dressing|blue cheese dip|bleu cheese dressing', 'blue cheese, mayonnaise, sour cream'],
-    ['green goddess|green goddess dressing', 'mayonnaise, sour cream, herbs, anchovies, garlic'],
+    ['green goddess|green goddess dressing', 'mayonnaise, sour cream, herbs, anchovies, garlic, ?avocado'],
     ['sesame dressing|goma dressing|ginger dressing|asian dressing|miso dressing|goddess dressing', 'tahini, soy sauce, ginger, ?garlic, ?mayonnaise', 'may:peanut'],
     ['yum yum sauce|chick fil a sauce|special sauce|animal style|marie rose|russian dressing|canes sauce', 'Thousand Island, ?Worcestershire sauce'],
     ['onion dip|french onion dip', 'sour cream, onion, ?mayonnaise, ?~beef', 'fatty', 'may:wheat'],

@@ -4,7 +4,7 @@ import type { CatalogueSection } from '../food.type';
 export const VEGETABLES: CatalogueSection[] = [
   { portion: 'three heaped tablespoons, cooked (80 g)', swaps: 'cooked carrots, pumpkin, mashed potato, parsnip, potato', tags: ['vegetable'], ingredients: [
     ['potato|aloo|alu|spud|russet|russet potato|tater|batata|tatties|potato starch|potato flour'],
-    ['sweet potato|shakarkandi|kumara|ube|garnet yam|japanese sweet potato|korean sweet potato|japanese yam|camote|sw potato|swt potato', 'mannitol', 'low:75 g'],
+    ['sweet potato|shakarkandi|kumara|ube|garnet yam|japanese sweet potato|japanese yam|camote|sw potato|swt potato', 'mannitol', 'low:75 g'],
     ['yam|suran', 'softFibre'],
     ['cassava|yuca|mogo|cassava flour|yucca', 'gos', 'low:75 g'],
     ['taro|arbi', 'softFibre', 'gos', 'low:75 g'],
@@ -27,7 +27,7 @@ export const VEGETABLES: CatalogueSection[] = [
     ['shallot', 'fructans'],
     ['leek', 'fibrous', 'fructans'],
     ['spring onion|scallion|green onion|wild garlic', 'tenderFibre', 'fructans', 'low:the green tops only'],
-    ['broccoli|broccolini|tenderstem|broccoli rabe|brocc|broc|rapini|purple sprouting broccoli', 'fibrous', 'oftenRaw'],
+    ['broccoli|broccolini|tenderstem|broccoli rabe|brocc|broc|rapini', 'fibrous', 'oftenRaw'],
     ['cauliflower|gobi|gobhi|cauliflower rice|riced cauliflower|romanesco|cauliflower steak|cauli|cauli rice|cauliflour', 'fibrous', 'oftenRaw', 'mannitol'],
     ['cabbage|patta gobi|napa cabbage|savoy cabbage|chinese cabbage|chinese leaf|napa|hispi|savoy', 'fibrous', 'oftenRaw'],
     ['Brussels sprouts|brussels|roasted sprouts|roast sprouts', 'fibrous', 'fructans', 'low:2 sprouts'],
@@ -64,14 +64,14 @@ export const VEGETABLES: CatalogueSection[] = [
     ['seaweed|nori|wakame|kelp|kombu|laver', 'chewy'],
     ['bell pepper|capsicum|sweet pepper|red pepper|green pepper|yellow pepper|orange pepper|peppers|shimla mirch|pimento|mini peppers', 'skin', 'oftenRaw'],
     ['poblano|poblano pepper|shishito|shishito pepper|banana pepper|pepperoncini', 'skin', 'mildSpice'],
-    ['bean sprouts|mung bean sprouts|moong sprouts|sprouted moong|sprouted lentils|lentil sprouts|sprouted mung beans', 'stringy', 'undercooked'],
+    ['bean sprouts|mung bean sprouts|moong sprouts|sprouted moong|sprouted lentils|lentil sprouts', 'stringy', 'undercooked'],
   ], dishes: [
     ['cooked carrots', 'cooked:carrot'],
     ['mixed vegetables|vegetables|veggies|veg|mixed veg|vegetable medley|vege|vegie', 'carrot, broccoli, ?peas, ?sweetcorn, ?onion, ?bell pepper, ?celery', 'variableVegetables'],
     ['root vegetables|root veg|root veggies', 'carrot, parsnip, swede', 'variableVegetables'],
   ] },
   { portion: 'a small bowl (80 g)', swaps: 'cooked carrots, pumpkin, carrot soup, parsnip', ingredients: [
-    ['lettuce|romaine|iceberg|romaine lettuce|iceberg lettuce|butter lettuce|little gem|salad leaves|mixed greens|spring mix|salad greens|lettuce wrap|lambs lettuce|butterhead lettuce|field greens|frisee|cos lettuce|salad mix|lettuce cup|lettuce bun', 'raw'],
+    ['lettuce|romaine|iceberg|romaine lettuce|iceberg lettuce|butter lettuce|little gem|lettuce wrap|lambs lettuce|butterhead lettuce|frisee|cos lettuce|lettuce cup|lettuce bun', 'raw'],
     ['rocket|arugula', 'raw'],
     ['watercress|cress|microgreens|pea shoots', 'raw'],
     ['endive|radicchio|chicory|escarole', 'raw'],
@@ -85,6 +85,7 @@ export const VEGETABLES: CatalogueSection[] = [
     ['alfalfa sprouts|sprouts|alfalfa|broccoli sprouts|clover sprouts|radish sprouts|sunflower sprouts', 'raw', 'listeria'],
   ], dishes: [
     ['salad|green salad|garden salad|side salad|house salad|tossed salad|insalata|ensalada|salad bar', 'lettuce, tomato, cucumber', 'variableVegetables'],
+    ['mixed greens|spring mix|salad leaves|salad greens|field greens|salad mix', 'lettuce', 'variableVegetables'],
     ['carrot sticks|baby carrots|grated carrot|shredded carrot', 'raw:carrot'],
     ['crudités|veggie sticks|veggie tray|veggie platter|vegetable tray|vegetable platter', 'raw:carrot, celery, raw:bell pepper', 'variableVegetables'],
     ['pickle|gherkin|dill pickle|cornichon', 'cucumber, vinegar, ?garlic', 'may:mustard', 'variableSeasonings'],
