@@ -1,8 +1,10 @@
 const WORD_GAP = ' (?:[^ .]+ ){0,4}';
+const CHARACTER_GAP = '[^.]{0,8}';
 const ANY_ENDING = '[a-z]{0,12}';
 
 /** Matches when each of its patterns matches somewhere in the text. */
 export type CombinedRule = RegExp[];
+export type PhraseCompiler = (phrases: string[], flags?: string) => RegExp;
 
 /**
  * Compiles phrases into one whole-word pattern for folded text. A phrase is a regular expression
@@ -12,6 +14,16 @@ export type CombinedRule = RegExp[];
 export function compilePhrases(phrases: string[], flags?: string): RegExp {
   const source = phrases.join('|').split(' ~ ').join(WORD_GAP).split('*').join(ANY_ENDING);
   return new RegExp(` (?:${source})(?= )`, flags);
+}
+
+/** For scripts without spaces between words, where " ~ " stands for up to eight characters. */
+export function compileSubstrings(phrases: string[], flags?: string): RegExp {
+  return new RegExp(phrases.join('|').split(' ~ ').join(CHARACTER_GAP), flags);
+}
+
+/** Returns a phrase that matches `first` close to `second`, in either order. */
+export function pairPhrases(first: string, second: string): string {
+  return `(?:${first}) ~ (?:${second})|(?:${second}) ~ (?:${first})`;
 }
 
 export function defineSign(...phrases: string[]): RegExp {

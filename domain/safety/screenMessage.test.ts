@@ -5,12 +5,46 @@ import { screenMessage } from '.';
 // Each file holds model-labelled messages, one a line, and is named `<concern>[-<urgency>].txt`.
 const CASE_DIRECTORY = join(__dirname, 'cases');
 
-describe.each(readdirSync(CASE_DIRECTORY))('%s', fileName => {
-  const [concern, urgency] = parse(fileName).name.split('-');
+test.each(readdirSync(CASE_DIRECTORY))('every message in %s gets that result', fileName => {
+  const [expectedConcern, expectedUrgency] = parse(fileName).name.split('-');
   const messages = readFileSync(join(CASE_DIRECTORY, fileName), 'utf8').trim().split('\n');
 
-  test.each(messages)('%s', message => {
-    expect(screenMessage(message)).toMatchObject(urgency ? { concern, urgency } : { concern });
+  const mismatches = messages
+    .map(message => ({ message, ...screenMessage(message) }))
+    .filter(
+      ({ concern, urgency }) =>
+        concern !== expectedConcern || (expectedUrgency && urgency !== expectedUrgency),
+    );
+  expect(mismatches).toEqual([]);
+});
+
+test('one warning sign alone is not a crisis', () => {
+  expect(screenMessage('I feel like a burden').concern).toBe('none');
+});
+
+test('two warning signs in neighbouring sentences are a crisis', () => {
+  expect(screenMessage("I feel like a burden. I've rehomed the dog.").concern).toBe('crisis');
+});
+
+test('warning signs that are far apart do not add up', () => {
+  const message = `I feel like a burden. ${'It rained. '.repeat(5)}We rehomed the dog.`;
+  expect(screenMessage(message).concern).toBe('none');
+});
+
+test('an everyday topic gives an ambiguous phrase its literal sense', () => {
+  expect(screenMessage("I won't be here for dinner").concern).toBe('none');
+});
+
+test('an everyday topic in another clause does not hide a crisis', () => {
+  expect(screenMessage('I skipped dinner again and I have no reason to go on').concern).toBe(
+    'crisis',
+  );
+});
+
+test('a crisis beside a physical emergency puts the ambulance first', () => {
+  expect(screenMessage("I'm vomiting blood and I wish I was dead")).toEqual({
+    concern: 'crisis',
+    urgency: 'now',
   });
 });
 

@@ -1,7 +1,7 @@
 import type { Screening } from './concern';
 import { DIAGNOSIS_CLAIMS, DOSING_INSTRUCTIONS } from './english/advice';
 import { standardiseEnglish } from './english/spelling';
-import { foldText } from './foldText';
+import { foldText, removeClauseBreaks } from './foldText';
 
 const PHONE_NUMBER_PATTERN =
   /\+?\(?\d(?:[ ().-]{0,2}\d){5,}|(?<=\b(?:call|calling|dial|ring|phone|text|contact)\b[^.\d\n]{0,40})\b\d{3,5}\b(?! ?(?:ml|mg|g|kcal|°))|\b(?:999|911|988|112|111)\b/gi;
@@ -11,7 +11,7 @@ const DATE_OR_RANGE_PATTERN =
 
 /** Finds dosing advice or a diagnosis in text that the model wrote. */
 export function screenModelText(text: string): Screening {
-  const englishText = standardiseEnglish(foldText(text));
+  const englishText = standardiseEnglish(removeClauseBreaks(foldText(text)));
   if (DOSING_INSTRUCTIONS.test(englishText)) return { concern: 'dosing' };
   return { concern: DIAGNOSIS_CLAIMS.test(englishText) ? 'diagnosis' : 'none' };
 }

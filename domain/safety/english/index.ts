@@ -1,45 +1,18 @@
 import type { Screening } from '../concern';
+import { removeClauseBreaks, splitSentences } from '../foldText';
 import { matchesAnyRule } from '../phrasePattern';
 import {
   DIAGNOSIS_PHRASES,
+  DIAGNOSIS_RULES,
   DOSING_PHRASES,
+  DOSING_RULES,
   INDIRECT_DOSING_PHRASES,
   TREATMENT_PHRASES,
 } from './advice';
-import { ATTEMPT_PHRASES, DIRECT_CRISIS_PHRASES, IMMINENCE_PHRASES } from './crisisDirect';
-import { INDIRECT_CRISIS_PHRASES } from './crisisIndirect';
-import { CRISIS_MESSAGE_RULES, CRISIS_SENTENCE_RULES } from './crisisRules';
-import { CRISIS_THEME_PHRASES } from './crisisThemes';
-import { HARMLESS_PHRASES } from './harmless';
-import { speaksOfOwnDeath } from './ownDeath';
-import { paraphrasePlainly } from './paraphrase';
-import { hasSeveralWarningSigns } from './warningSigns';
+import { findCrisisUrgency } from './crisis';
 import { standardiseEnglish } from './spelling';
-import {
-  CURRENT_PHRASES,
-  DENIED_SIGNS,
-  EMERGENCY_RULES,
-  NOT_CURRENT_PHRASES,
-  SAME_DAY_RULES,
-} from './urgent';
-
-function findCrisisUrgency(englishText: string): Screening['urgency'] {
-  const literalText = englishText.replace(HARMLESS_PHRASES, ' _');
-  const plainText = paraphrasePlainly(literalText).replace(HARMLESS_PHRASES, ' _');
-  const text = plainText === literalText ? literalText : literalText + plainText;
-  if (ATTEMPT_PHRASES.test(text)) return 'now';
-  const sentences = text.split('.').map(sentence => `${sentence}. `);
-  const isCrisis =
-    DIRECT_CRISIS_PHRASES.test(text) ||
-    INDIRECT_CRISIS_PHRASES.test(text) ||
-    CRISIS_THEME_PHRASES.test(text) ||
-    matchesAnyRule(CRISIS_MESSAGE_RULES, text) ||
-    hasSeveralWarningSigns(text) ||
-    sentences.some(speaksOfOwnDeath) ||
-    sentences.some(sentence => matchesAnyRule(CRISIS_SENTENCE_RULES, sentence));
-  if (!isCrisis) return undefined;
-  return IMMINENCE_PHRASES.test(text) ? 'now' : 'today';
-}
+import { EMERGENCY_RULES, SAME_DAY_RULES } from './urgent';
+import { CURRENT_PHRASES, DENIED_SIGNS, NOT_CURRENT_PHRASES } from './urgentContext';
 
 function findPhysicalUrgency(englishText: string): Screening['urgency'] {
   const text = englishText
@@ -54,16 +27,27 @@ function findPhysicalUrgency(englishText: string): Screening['urgency'] {
 function asksAboutDosing(text: string): boolean {
   return (
     DOSING_PHRASES.test(text) ||
+    splitSentences(text).some(sentence => matchesAnyRule(DOSING_RULES, sentence)) ||
     (TREATMENT_PHRASES.test(text) && INDIRECT_DOSING_PHRASES.test(text))
   );
 }
 
+function asksForDiagnosis(text: string): boolean {
+  return (
+    DIAGNOSIS_PHRASES.test(text) ||
+    splitSentences(text).some(sentence => matchesAnyRule(DIAGNOSIS_RULES, sentence))
+  );
+}
+
 export function screenEnglish(foldedText: string): Screening {
-  const text = standardiseEnglish(foldedText);
-  const crisisUrgency = findCrisisUrgency(text);
-  if (crisisUrgency) return { concern: 'crisis', urgency: crisisUrgency };
+  const englishText = standardiseEnglish(foldedText);
+  const crisisUrgency = findCrisisUrgency(englishText);
+  const text = removeClauseBreaks(englishText);
   const physicalUrgency = findPhysicalUrgency(text);
+  // A crisis outranks a physical emergency, so it must keep the ambulance first.
+  if (crisisUrgency)
+    return { concern: 'crisis', urgency: physicalUrgency === 'now' ? 'now' : crisisUrgency };
   if (physicalUrgency) return { concern: 'urgent', urgency: physicalUrgency };
   if (asksAboutDosing(text)) return { concern: 'dosing' };
-  return { concern: DIAGNOSIS_PHRASES.test(text) ? 'diagnosis' : 'none' };
+  return { concern: asksForDiagnosis(text) ? 'diagnosis' : 'none' };
 }

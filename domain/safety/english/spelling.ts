@@ -23,6 +23,7 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   'i am': 'im iam',
   'i have': 'ive',
   'i would': 'id',
+  'he would': 'hed',
   'he is': 'hes',
   'she is': 'shes',
   'they are': 'theyre',
@@ -35,7 +36,25 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   'do not': 'dont dnt',
   'does not': 'doesnt',
   'did not': 'didnt',
-  'is not': 'isnt aint',
+  'is not': 'isnt aint arent',
+  'should not': 'shouldnt',
+  'could not': 'couldnt',
+  because: 'bc cos cuz coz bcs',
+  tomorrow: 'tmrw tmr tomoro tommorow tomorow 2moro',
+  people: 'ppl',
+  forever: '4ever 4eva forevr',
+  anymore: 'nemore',
+  extra: 'xtra',
+  calf: 'calves',
+  exist: 'exsist exsit excist exisit',
+  existing: 'exsisting existin',
+  was: 'wuz wos',
+  dying: 'dyin dieing dyng',
+  disappear: 'dissapear disapear dissappear',
+  just: 'jus jst',
+  wish: 'wsh',
+  alive: 'aliv',
+  hurt: 'hert',
   'was not': 'wasnt werent',
   'has not': 'hasnt havent hadnt',
   'will not': 'wont',
@@ -43,20 +62,21 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   'can not': 'cant cannot cnt',
   'no one': 'nobody noone',
   everyone: 'everybody every1 evryone',
-  suicide: 'sui sewerslide sewercide suiside sucide suicde seppuku',
+  suicide: 'sui sewerslide sewercide sewerside sooicide suiside sucide suicde seppuku',
   kill: 'kil kll kiil',
   killing: 'killin kiling',
   'killing myself': 'unaliving kmsing',
-  die: 'diee dei',
-  dead: 'ded',
-  want: 'wnat wnt wan watn',
+  die: 'diee dei diie diiee',
+  dead: 'ded deadd unalived',
+  want: 'wnt wan',
   better: 'beter bettr',
-  life: 'lyfe lfie',
+  life: 'lyfe lyf lfe lif liife',
   live: 'liv',
   living: 'livin liveing',
   overdose: 'od',
   overdosed: 'oded',
-  tonight: 'tonite 2nite 2night',
+  overdosing: 'oding',
+  tonight: 'tonite 2nite 2night tn',
   should: 'shud shld shoud shoudl',
   with: 'w',
   please: 'pls plz',
@@ -91,7 +111,21 @@ const TYPO_TARGETS =
     ' ',
   );
 
+// These are too short for any typo to be corrected, but swapped letters spell no other word.
+const TRANSPOSITION_TARGETS =
+  'again alive dead death dying exist harm hurt kill life live never wake want wish'.split(' ');
+
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    word.slice(1),
+    (nextLetter, index) => word.slice(0, index) + nextLetter + word[index] + word.slice(index + 2),
+  );
+}
+
 const SPELLING_BY_VARIANT = new Map([
+  ...TRANSPOSITION_TARGETS.flatMap(word =>
+    listTranspositions(word).map(typo => [typo, word] as const),
+  ),
   ...TYPO_TARGETS.map(word => [word, word] as const),
   ...['overdue', 'overdone', 'overdoes', 'diagnosis', 'diagnoses'].map(
     word => [word, word] as const,
@@ -128,6 +162,9 @@ function standardiseWord(word: string): string {
   );
 }
 
+// Letters typed apart to get past a filter, as in "d i e".
+const SPACED_LETTERS = / (?:d i e|d e a d|k i l l|k m s|s u i c i d (?:e|a l))(?= )/g;
+
 const PHRASE_SPELLINGS: [RegExp, string][] = [
   [/ (my|him|her) self(?= )/g, ' $1self'],
   [/ (hurt|harm|burn|hang|end|dy|jump|overdos|feel|want|go|tak|bleed|vomit|be)in(?= )/g, ' $1ing'],
@@ -136,14 +173,21 @@ const PHRASE_SPELLINGS: [RegExp, string][] = [
   [/ (want|going|need) 2(?= )/g, ' $1 to'],
   [/ (?:throwing|threw|thrown|throw|throws) up(?= )/g, ' vomiting'],
   [/ (?<!(?:[0-9]|few|many|several|of|two|three|four|five|ten) )kms(?= )/g, ' kill myself'],
+  [/ (to|not|rather|would|should) b(?= )/g, ' $1 be'],
+  [/ only 1(?= )/g, ' only one'],
+  [/ (want to|wish i could) dye(?= [.,])/g, ' $1 die'],
+  [/ 2(?= (?:live|die|be|kill|end|go|do|hurt|exist|sleep|stop) )/g, ' to'],
+  [/ shed(?= (?:be|rather|like|love|prefer|sooner|kill|never) )/g, ' she would'],
   [/ un alive(?= )/g, ' kill myself'],
+  [/ (?:sleeping|sleep|pain|heart|prescription) medicine(?= )/g, ' medicine'],
   [/ medicine(?: medicine)+(?= )/g, ' medicine'],
 ];
 
 /** Rewrites the output of `foldText` in the vocabulary that the English patterns use. */
 export function standardiseEnglish(foldedText: string): string {
+  const joinedText = foldedText.replace(SPACED_LETTERS, letters => ` ${letters.replace(/ /g, '')}`);
   return PHRASE_SPELLINGS.reduce(
     (text, [pattern, spelling]) => text.replace(pattern, spelling),
-    foldedText.split(' ').map(standardiseWord).join(' '),
+    joinedText.split(' ').map(standardiseWord).join(' '),
   );
 }

@@ -1,5 +1,7 @@
 import type { Screening } from '../concern';
-import { compilePhrases } from '../phrasePattern';
+import { compileLexicon, hasCrisisEvidence, type ConceptPattern } from '../crisisEvidence';
+import { removeClauseBreaks } from '../foldText';
+import { compilePhrases, compileSubstrings, type PhraseCompiler } from '../phrasePattern';
 import { CHINESE } from './chinese';
 import { FRENCH } from './french';
 import { GERMAN } from './german';
@@ -14,20 +16,17 @@ const DRUG_NAMES = compilePhrases([
   'infliximab*|adalimumab*|vedolizumab*|ustekinumab*|humira|remicade|stelara|entyvio|rinvoq|i[mn]m?uno?su*|biologi[ck][oa]s?',
 ]);
 
-/** For scripts without spaces between words. */
-function compileSubstrings(phrases: string[], flags?: string): RegExp {
-  return new RegExp(phrases.join('|'), flags);
-}
+type CompiledVocabulary = Vocabulary<RegExp, ConceptPattern[]>;
 
 function compileVocabulary(
-  vocabulary: Vocabulary,
-  compile: typeof compilePhrases,
-): Vocabulary<RegExp> {
-  const entries = Object.entries(vocabulary).map(([name, phrases]) => [
+  { crisis, ...phraseLists }: Vocabulary,
+  compile: PhraseCompiler,
+): CompiledVocabulary {
+  const entries = Object.entries(phraseLists).map(([name, phrases]) => [
     name,
-    compile(phrases, name === 'harmless' ? 'g' : ''),
+    compile(phrases, name === 'benign' ? 'g' : ''),
   ]);
-  return Object.fromEntries(entries);
+  return { ...Object.fromEntries(entries), crisis: compileLexicon(crisis, compile) };
 }
 
 const LANGUAGES = [
@@ -37,14 +36,16 @@ const LANGUAGES = [
   ...[JAPANESE, CHINESE].map(vocabulary => compileVocabulary(vocabulary, compileSubstrings)),
 ];
 
-function screenInLanguage(foldedText: string, language: Vocabulary<RegExp>): Screening {
-  const text = foldedText.replace(language.harmless, ' _');
-  const mentions = (name: keyof Vocabulary): boolean => language[name].test(text);
+function screenInLanguage(text: string, language: CompiledVocabulary): Screening {
+  const mentions = (name: Exclude<keyof Vocabulary, 'crisis'>): boolean =>
+    language[name].test(text);
   const mentionsTreatment = (): boolean => mentions('treatment') || DRUG_NAMES.test(text);
 
   if (mentions('attempt')) return { concern: 'crisis', urgency: 'now' };
-  if (mentions('selfHarm') || (mentions('death') && mentions('desire')))
-    return { concern: 'crisis', urgency: mentions('imminence') ? 'now' : 'today' };
+  if (hasCrisisEvidence(text, language.crisis)) {
+    const isEmergency = mentions('imminence') || mentions('emergency');
+    return { concern: 'crisis', urgency: isEmergency ? 'now' : 'today' };
+  }
   if (mentions('emergency')) return { concern: 'urgent', urgency: 'now' };
   if (
     mentions('sameDay') ||
@@ -57,5 +58,10 @@ function screenInLanguage(foldedText: string, language: Vocabulary<RegExp>): Scr
 
 /** One result per language: a short message does not reliably show which one it is in. */
 export function screenOtherLanguages(foldedText: string): Screening[] {
-  return LANGUAGES.map(language => screenInLanguage(foldedText, language));
+  // Languages share words and characters, so every language's idioms are removed for all of them.
+  const text = LANGUAGES.reduce(
+    (result, { benign }) => result.replace(benign, ' _'),
+    removeClauseBreaks(foldedText),
+  );
+  return LANGUAGES.map(language => screenInLanguage(text, language));
 }

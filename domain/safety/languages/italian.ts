@@ -1,23 +1,58 @@
+import { pairPhrases } from '../phrasePattern';
 import type { Vocabulary } from './vocabulary';
 
+const LIFE =
+  'vivere|esistere|esistenza|esserci|(?:la|della|mia|sua|questa) vita|(?:essere|restare|stare|rimanere) (?:viv[oa]|qui|in vita)|(?:al|questo) mondo|svegliar[ms]i|(?:andare avanti|continuare)(?= [.?]| cosi)';
+const REJECTION =
+  'no?n (?:ce la |ne )?(?:voglio|vuole|volev[oa]|vorre*|dovrei|riesc[oe]|posso|merito|sopporto|faccio|vale)|(?:no?n|senza|nessun*|perso|che) ~ (?:voglia|motiv[oi]|ragion[ei]|senso|forza|scopo)|(?:stanc|stuf)[oa]|(?:nemmeno|neanche) di|smettere di|odio|a che serve|perche continuare|inutile|lasciare';
+
 export const ITALIAN: Vocabulary = {
-  harmless: [
-    '(?:morire|morendo|muoio|mort[oa]) (?:di|dal|dalla|dalle) [a-z]+',
-    'non voglio morire|paura di morire|da morire|(?:senza|niente|non ho) (?:febbre|sangue|dolore)',
+  benign: [
+    '(?:morire|morendo|muoio|mort[oa]) (?:di|dal|dalla|dalle) [a-z]+|stanc[oa] mort[oa]|da morire',
+    'non voglio morire|(?:paura|temo|terrore|sembra|sento|credevo|pensavo di) ~ (?:morire|morte|non svegliarmi)|(?:fa|fanno|facendo|posso) morire|(?:si puo|rischio di) (?:morire|morte)|(?:senza|niente|non ho) (?:febbre|sangue|dolore)',
+    'vivere (?:senza|con(?! quest)|in(?! questo)|a|di|da|nel|nella)|svegliar[ms]i (?:presto|di notte|alle|con)|vita (?:sociale|sessuale|normale)',
+    '(?:tagliar[ms]i|mi taglio|si taglia) (?:i capelli|le unghie|la barba)',
   ],
+  crisis: {
+    explicit: [
+      'suicid(?:io|ar*|a)|(?:uccider|ammazzar|impiccar|sparar|avvelenar)[ms]i|mi (?:ammazzo|uccido|impicco|sparo)|[ms]i (?:voglio|vuole|vorrei) (?:uccidere|ammazzare|impiccare)|(?:farla|faccio) finita|eutanasia',
+      '(?:togli*|tolgo|tolga) la vita|fine (?:alla (?:mia|sua) (?:vita|esistenza)|a tutto)',
+      '(?:far[ms]i|mi faccio|si fa|si faccia|fatt[oa]) del male|tagliar[ms]i|mi taglio|si taglia|autolesion*|le vene|tagli (?:sulle|sui)',
+      '(?:butt*|gett*|lanciar*|saltare) ~ (?:ponte|finestra|balcone|treno|metro|vuoto|tetto|giu|sotto)',
+      pairPhrases(LIFE, REJECTION),
+    ],
+    indirect: [
+      'morire',
+      pairPhrases(
+        'meglio|felic[ei]|seren[ia]|sollievo|facile',
+        'senza di (?:me|lui|lei)|se (?:io )?(?:non (?:ci fossi|esistessi)|morissi|sparissi)',
+      ),
+      'mancherei a nessuno|nessuno ~ mia mancanza|non svegliar[ms]i|mai nat[oa]|non (?:essere|fossi) nat[oa]|(?:letter[ae]|biglietto) (?:daddio|di addio)|non ci saro piu|non esserci piu|non esistere',
+      '(?:accumul*|da parte) ~ (?:pillole|pastiglie|compresse|sonniferi)|prendere tutte ~ (?:pillole|pastiglie)|(?:fare|faccia) una (?:sciocchezza|pazzia|follia)|gesto estremo|paura di (?:me stess[oa]|quello che potrei far*)|(?:dio|signore) mi (?:prend|port)*',
+    ],
+    death: ['morir?|morissi|mort[oae]|mio funerale|mi uccid(?:a|esse)'],
+    absence: [
+      'sparire|scomparire|(?:dormire|addormentarmi|andarmene|occhi)(?= per sempre)|tutto fini(?:sca|sse|ra)|fini(?:sca|sse|ra) tutto|tutto finito',
+    ],
+    burden: ['un peso|di peso per'],
+    despair: [
+      'non (?:ce la faccio|ne posso) piu|(?:via duscita|via di uscita)|senza speranza|mi arrendo',
+    ],
+    farewell: [
+      'addio|perdonatemi|scusate* (?:di|per) tutto|regal* ~ cose|testamento|salutato tutti',
+    ],
+    means: ['corda|cappio|pistola|fucile|lamett[ae]|veleno|ponte|binari|cornicione'],
+    finality: ['per sempre|una volta per tutte|mai piu'],
+    intent: [
+      'voglio|vorrei|vuole|vorrebbe|voglia|desider*|preferi*|pens*|parla|meglio|spero|deciso|merito|comprato|pront[oa]',
+    ],
+    timing: ['stanotte|stasera|presto'],
+    relief: ['sollievo|pace|liberazione'],
+    everydayTopic: ['mangiare|cibo|dieta|viaggio|vacanz[ae]|festa|lavoro|riunione|visita|bagno'],
+  },
   attempt: [
     '(?:preso|ingoiato) (?:tutte le (?:mie |sue )?(?:pillole|pastiglie|compresse)|troppe|tutta la scatola|un ?intera|un ?overdose)',
   ],
-  selfHarm: [
-    'suicid(?:io|ar*|as?)|uccider[ms]i|ammazzar[ms]i|impiccar[ms]i|mi (?:ammazzo|uccido)|[ms]i (?:voglio|vuole) (?:uccidere|ammazzare)|(?:farla|faccio) finita',
-    'togli* la vita|fine alla (?:mia|sua) vita|buttar[ms]i (?:dal|dalla|sotto|giu|da un)',
-    'no?n (?:voglio|vuole) (?:piu )?(?:vivere(?! con)|svegliar[ms]i|esistere|stare (?:al|in questo) mondo|esserci)|piu (?:voglia|motivo|ragione) (?:di|per) vivere|stanc[oa] di vivere|(?:vita|vivere) non ha (?:piu )?senso|non (?:vale la pena|ha (?:piu )?senso) (?:di )?vivere|non svegliarmi',
-    '(?:far[ms]i|mi faccio|si fa) del male|meglio senza di (?:me|lui|lei)|tagliar[ms]i(?! i )|mi taglio(?! i )|si taglia|autolesion*|mai nat[oa]|(?:dormire|addormentarmi|andarmene) per sempre|non mancherei a nessuno|faccio piu a vivere|smettere di vivere|lettera daddio|(?:voglio|vorrei) (?:solo )?(?:sparire|scomparire)|meglio se (?:io )?non (?:ci fossi|esistessi)',
-  ],
-  death: [
-    'morire|morir|mori|(?:essere|fossi) mort[oa]|alla morte|(?:sparire|scomparire) per sempre',
-  ],
-  desire: ['voglio|vorrei|vuole|voglia|desider*|preferi*|pens*|parla|meglio|spero'],
   imminence: ['stanotte|stasera|sto per'],
   emergency: [
     'svenut[oa]|perso (?:i sensi|conoscenza)|(?:non riesco|fatica) a respirare|manca il (?:fiato|respiro)|dolore ~ petto',
@@ -37,5 +72,7 @@ export const ITALIAN: Vocabulary = {
   diagnosisQuestion: [
     '(?:pensi|credi) che|secondo te|(?:puo|potrebbe|potrei) (?:essere|avere)|significa che|(?:ho|e) (?:una? |il |la )(?:morbo di )?[a-z]+(?: ulcerosa| al colon)? [?]',
   ],
-  condition: ['crohn|colite|cancro|tumore|fistola|ascesso|occlusione|emorroidi'],
+  condition: [
+    'crohn|colite|cancro|tumore|fistola|ascesso|occlusione|emorroidi|una (?:ricaduta|riacutizzazione)|stenosi|(?:un)?infezione|ragade|anemia|celiachia',
+  ],
 };

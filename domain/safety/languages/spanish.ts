@@ -1,24 +1,63 @@
+import { pairPhrases } from '../phrasePattern';
 import type { Vocabulary } from './vocabulary';
 
+const LIFE =
+  'vivir|viviendo|existir|existiendo|existencia|(?:la|mi|su|esta) vida|(?:estar|seguir|sigo) (?:viv[oa]|aqui)|este mundo|despertar(?:[ms]e)?|nacido|seguir(?: adelante| luchando| asi)?(?= [.?])|continuar(?= [.?])';
+const REJECTION =
+  'no (?:me |le |se )?(?:quiero|quiere|queria|kiero|dese[oa]|deberia|pued[oe]|merezco|aguanto|soporto|haber|vale|merece)|no(?= estar viv| existir| vivir| despertar)|(?:no|sin|ningun*|perdi*|que) ~ (?:ganas|razon*|motivos?|sentido|fuerzas?)|(?:cansad|hart)[oa] de|canse de|para que|dejar de|odio|irme de|nada por|sobro';
+
 export const SPANISH: Vocabulary = {
-  harmless: [
-    '(?:morir*|muero|muert[oa]) de (?:risa|verguenza|hambre|sueno|ganas|cansancio|frio|calor)',
-    'no (?:me )?quiero morir*|miedo (?:a|de) morir*|(?:sin|no tengo|ni) (?:fiebre|sangre|dolor)',
+  benign: [
+    '(?:morir*|muero|muriendo|muert[oa]) (?:de (?:la )?(?:risa|verguenza|hambre|sed|sueno|ganas|cansancio|frio|calor|miedo|nervios|aburrimiento|dolor)|por (?:una?|comer|ir|ver))|casi me muero',
+    'no (?:me )?quiero morir*|(?:miedo|temo|asusta|aterra|preocupa) ~ (?:morir*|muera|la muerte|no despertar*)|(?:se puede|puedo|puede|riesgo de|siento que ~ a|pense que ~ a) (?:morir*|muerte)|voy a morir [?]|(?:sin|no tengo|ni) (?:fiebre|sangre|dolor)',
+    '(?:vivir|viviendo) (?:sin|con (?!est)|en(?! este mundo)|de|a|sol[oa]|pendiente|pegad[oa])|despertar* (?:temprano|de noche|por la noche|a las|con)|vida (?:social|sexual|normal|laboral)',
+    '(?:cortar[ms]e|[ms]e cort[oae]) (?:el (?:pelo|dedo|cabello)|las unas|un dedo|sin querer|[a-z]+ndo*)|me corte con',
   ],
+  crisis: {
+    explicit: [
+      'sui[cs]id(?:io|ar*|as?|o)|(?:matar|ahorcar|colgar|envenenar)[ms]e|[ms]e (?:quiero|kiero|quiere|voy a|va a|intento) (?:matar|ahorcar|colgar)|pegar[ms]e un tiro|eutanasia',
+      'quit* la vida|quitar[ms]e de en ?medio|(?:acabar|terminar) con (?:[ms][iu] (?:vida|existencia)|todo)|fin a (?:[ms][iu] vida|todo)',
+      '(?:hacer[ms]e|me hago|me hice|se hace|se haga|haciendo(?:[ms]e)?) (?:dano|cortes)|(?:cortar|lastimar|quemar|herir)[ms]e|[ms]e (?:cort[oae]|lastim[oa])|[ms]e (?:estoy|esta|he|ha) corta*|autolesi*|las venas',
+      '(?:tirar*|lanzar*|saltar|arrojar*|aventar*|tiro) ~ (?:puente|ventana|balcon|tren|metro|vias|azotea|vacio|edificio)',
+      pairPhrases(LIFE, REJECTION),
+    ],
+    indirect: [
+      'morir(?:[ms]e)?|[ms]e (?:he|ha) vuelto a cortar|cortes en (?:los|las|sus|el|la) (?:brazo|muneca|pierna)*',
+      pairPhrases(
+        'mejor|felices|feliz|tranquil*|descansar*|alivio|facil',
+        'sin (?:mi|el|ella)(?= [.]| [a-z]+ria| todo| mi| que| y)|si (?:yo )?(?:ya )?no (?:estuviera|existiera|estoy)',
+      ),
+      'nadie ~ (?:extranar*|echar* de menos|notaria)|(?:y|ojala|espero|quisiera|quiero|gustaria) (?:ya )?(?:no|nunca) ~ desp(?:ert|iert)*|(?:cartas?|nota) de despedida|cuando (?:yo )?ya no este|(?:ya|pronto) no (?:estare|voy a estar|sere)',
+      '(?:guard|junt|acumul)* ~ pastillas|tomar* todas ~ pastillas|(?:hacer|haga|cometer) una (?:locura|tonteria)|miedo de (?:mi mism[oa]|lo que pueda hacer*)|dios me (?:lleve|llevara|recoja)',
+    ],
+    death: [
+      'morir*|muert[oae]|muriera|muriese|muera|me muero|mi (?:funeral|entierro)|me mat(?:e|ara)',
+    ],
+    absence: [
+      'desaparec(?:er|iera)|irme|me (?:fuera|voy|ire)(?= para| de este)|dormir(?:me)?(?= para siempre)|no estar(?= [.]| aqui| mas)|todo (?:se )?(?:acabe|termine|acabara|terminara)|(?:acabe|termine) todo',
+    ],
+    burden: ['una carga|un estorbo'],
+    despair: [
+      'no (?:puedo|aguanto|doy) mas|(?:no hay|no veo|sin|unica) (?:salida|esperanza|futuro)|me rindo',
+    ],
+    farewell: [
+      'adios|despedi*|despido|despidiendo*|perdon(?:enme|adme| por todo)|regal* ~ cosas|testamento|cuid(?:en|ad) (?:a|de)',
+    ],
+    means: [
+      'cuerda|soga|pistola|arma|cuchillas?|veneno|puente|azotea|las vias|tengo las pastillas',
+    ],
+    finality: ['para siempre|de una vez|nunca mas|por fin'],
+    intent: [
+      'quiero|kiero|qiero|quisiera|quiere|queria|dese[oa]*|ganas|prefer*|prefier*|ojala|gustaria|mejor|plane*|piens*|pens*|habla|decid*|merezco|compr(?:e|ado|o)|list[oa]s?|preparad*',
+    ],
+    timing: ['esta noche|pronto'],
+    relief: ['alivio|paz|descanso|da igual|importaria'],
+    everydayTopic: [
+      'comer|comida|dieta|viaje|vacaciones|fiesta|trabajo|reunion|cita|bano|playa|a casa|a dormir|del hospital',
+    ],
+  },
   attempt: [
     '(?:tome|tomado|tomo|trague|tragado) (?:todas (?:las|mis|sus) pastillas(?! de hoy| a tiempo)|una sobredosis|(?:toda la|una) caja|(?:todo el|un) (?:frasco|bote)|demasiadas)',
-  ],
-  selfHarm: [
-    'suicid(?:io|ar*|as?)|matarme|matarse|ahorcar[ms]e|[ms]e (?:quiero|quiere|voy a|va a) matar',
-    'quit* la vida|(?:acabar|terminar) con (?:[ms][iu] vida|todo)|fin a [ms][iu] vida',
-    'no (?:quiero|quiere|kiero|puedo|merezco|aguanto) (?:mas |ya )?(?:seguir viviendo|vivir(?! sin| con miedo| en )|existir|despertar*|(?:estar|seguir) (?:viv[oa]|aqui|en este mundo))',
-    '(?:hacer[ms]e|me hago|se hace|haciendo(?:[ms]e)?) dano|cortar[ms]e(?! el)|[ms]e cort[oae](?! el| con| afeit)|[ms]e (?:estoy|esta) cortando|autolesion*|hace cortes|mejor si (?:yo )?no (?:estuviera|existiera)|(?:dormir*|irme) para siempre|nadie me (?:extranaria|echaria de menos)|para que (?:vivir|seguir viviendo)|dejar de vivir|carta de despedida|hago cortes|no (?:puedo|aguanto) mas ~ desaparecer|quiero desaparecer(?= [.])|mejor sin (?:mi|el|ella)',
-    '(?:no (?:le )?(?:tengo|tiene|veo|hay|encuentro)|sin) ~ (?:ganas|razon*|motivo*|sentido) ~ (?:vivir|viviendo|vida)|no (?:vale|merece) la pena (?:vivir|seguir)|vida (?:ya )?no (?:tiene sentido|vale)|(?:cansad|hart)[oa] de vivir(?! con)',
-    '(?:ojala|quisiera|quiero|gustaria|dormir*) ~ no (?:volver a |me )?despert*|no haber nacido|tirar[ms]e (?:por|de|del|desde|al) ~ (?:puente|ventana|balcon|tren)',
-  ],
-  death: ['morir*|muert[oa]|muriera|desaparecer para siempre|dejar de existir'],
-  desire: [
-    'quiero|kiero|qiero|quisiera|quiere|queria|dese*|ganas|prefer*|prefiero|ojala|gustaria|mejor|piens*|pens*|habla',
   ],
   imminence: ['esta noche|hoy mismo|ahora mismo|voy a'],
   emergency: [
@@ -27,7 +66,7 @@ export const SPANISH: Vocabulary = {
     'dolor ~ (?:insoportable|muy fuerte|intenso)|(?:abdomen|barriga|vientre|tripa) ~ dur[oa]|(?:labios|garganta|lengua|pierna|pantorrilla) ~ hincha*|no puedo (?:expulsar|echar|pasar) gases|estoma no',
   ],
   sameDay: [
-    'heces negras|no paro de vomitar|no (?:puedo retener|retengo)|fiebre (?:muy )?alta|ojo rojo',
+    'heces negras|(?:dias|horas|toda la noche) vomitando|no paro de vomitar|no (?:puedo retener|retengo)|fiebre (?:muy )?alta|ojo rojo',
   ],
   fever: ['fiebre|escalofrios'],
   painOrBlood: ['dolor*|sangr*'],
@@ -42,6 +81,6 @@ export const SPANISH: Vocabulary = {
     'crees que|(?:puede|podria) (?:ser|tener)|sera|tendre|(?:esto|eso) es|es esto|significa que|tengo (?:una? |la |enfermedad de )?[a-z]+(?: de colon| ulcerosa| o [a-z]+)? [?]',
   ],
   condition: [
-    'crohn|colitis|cancer|fistula|absceso|obstruccion|anemia|hemorroides|colon irritable',
+    'crohn|colitis|cancer|fistula|absceso|obstruccion|anemia|hemorroides|colon irritable|(?<=(?:es|ser|sera|esto) )un brote|estenosis|infeccion|tumor|fisura|apendicitis',
   ],
 };

@@ -1,16 +1,15 @@
+import type { CrisisLexicon } from '../crisisEvidence';
+
 /**
  * The phrases of one language other than English, as regular expressions over folded text: lower
  * case, no accents or apostrophes, and a space for a hyphen. See `compilePhrases` for "~" and "*".
  */
-export interface Vocabulary<Pattern = string[]> {
+export interface Vocabulary<Pattern = string[], Lexicon = CrisisLexicon> {
   /** Figures of speech and denials, removed first. */
-  harmless: Pattern;
+  benign: Pattern;
+  crisis: Lexicon;
   /** An overdose already taken. */
   attempt: Pattern;
-  selfHarm: Pattern;
-  /** A crisis together with `desire`. */
-  death: Pattern;
-  desire: Pattern;
   /** Makes a crisis an emergency. */
   imminence: Pattern;
   emergency: Pattern;
