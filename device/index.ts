@@ -11,8 +11,10 @@ import { createFirebaseClients } from './firebase';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { keyValueStore } from './keyValueStore';
+import { locator } from './locator';
 import { notifier } from './notifier';
 import { secretStore } from './secretStore';
+import { textReader } from './textReader';
 
 export function createDevicePorts(): Ports {
   return {
@@ -28,7 +30,9 @@ export function createDevicePorts(): Ports {
     keepAwake,
     keyValueStore,
     locale: { getCountry, getTimeZone },
+    locator,
     notifier,
     secretStore,
+    textReader,
   };
 }

@@ -11,8 +11,10 @@ import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStore } from './keyValueStore';
 import type { Locale } from './locale';
+import type { Locator } from './locator';
 import type { Notifier } from './notifier';
 import type { SecretStore } from './secretStore';
+import type { TextReader } from './textReader';
 
 /** Everything platform-specific that an entry point passes to `App`. */
 export interface Ports {
@@ -29,6 +31,8 @@ export interface Ports {
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   locale: Locale;
+  locator: Locator;
   notifier: Notifier;
   secretStore: SecretStore;
+  textReader: TextReader;
 }

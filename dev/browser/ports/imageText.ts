@@ -1,9 +1,20 @@
 import languageUrl from '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz?url';
-import { OEM, createWorker, type ImageLike } from 'tesseract.js';
+import { OEM, PSM, createWorker, type ImageLike, type Page, type Worker } from 'tesseract.js';
 import coreUrl from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 import workerUrl from 'tesseract.js/dist/worker.min.js?url';
 import type { TextFragment } from '../../../domain/ocr/textFragment';
 import { UnreadableFileError } from '../../../domain/ocr/unreadableFileError';
+
+const MIN_CONFIDENCE_PERCENT = 70;
+
+/** The default mode fails on ruled tables, and the sparse mode drops single digits. */
+async function recognizePage(worker: Worker, image: ImageLike): Promise<Page> {
+  const { data: page } = await worker.recognize(image, {}, { blocks: true });
+  if (page.confidence >= MIN_CONFIDENCE_PERCENT) return page;
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT });
+  const { data: sparsePage } = await worker.recognize(image, {}, { blocks: true });
+  return sparsePage.confidence > page.confidence ? sparsePage : page;
+}
 
 export async function recognizeWords(image: ImageLike): Promise<TextFragment[]> {
   // Explicit paths keep tesseract.js from downloading these files from a CDN.
@@ -15,8 +26,8 @@ export async function recognizeWords(image: ImageLike): Promise<TextFragment[]> 
     errorHandler: () => {},
   });
   try {
-    const { data } = await worker.recognize(image, {}, { blocks: true });
-    const lines = (data.blocks ?? [])
+    const { blocks } = await recognizePage(worker, image);
+    const lines = (blocks ?? [])
       .flatMap(block => block.paragraphs)
       .flatMap(paragraph => paragraph.lines);
     return lines

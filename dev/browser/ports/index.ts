@@ -7,8 +7,10 @@ import { filePicker } from './filePicker';
 import { firebase } from './firebase';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
+import { locator } from './locator';
 import { notifier } from './notifier';
 import { fileStore, keyValueStore, secretStore } from './storage';
+import { textReader } from './textReader';
 
 export const browserPorts = {
   clock,
@@ -26,6 +28,8 @@ export const browserPorts = {
     getCountry: (): string => new Intl.Locale(navigator.language).maximize().region ?? 'GB',
     getTimeZone: (): string => Intl.DateTimeFormat().resolvedOptions().timeZone,
   },
+  locator,
   notifier,
   secretStore,
+  textReader,
 } satisfies Ports;
