@@ -303,23 +303,26 @@ service cloud.firestore {
     function isValidMealPlan(data) {
       return data.keys().hasOnly(['at', 'likedFoods', 'days', 'content'])
         && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
-        && isList(data.likedFoods, 0, 40) && data.likedFoods.join('').size() <= 6400
+        && isList(data.likedFoods, 1, 40) && data.likedFoods.join('').size() <= 6400
         && isInteger(data.days, 1, 7)
         && isList(data.content, 0, 7);
     }
 
     function isValidReport(data) {
-      return data.keys().hasOnly(['at', 'fileKey', 'mimeType', 'sizeBytes', 'extractedText', 'explanation', 'status'])
+      return data.keys().hasOnly(['at', 'title', 'fileKey', 'mimeType', 'sizeBytes', 'extractedText', 'explanation', 'status', 'failure'])
         && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && isString(data.title, 1, 160)
         && isString(data.fileKey, 1, 400)
         && data.mimeType in ['application/pdf', 'image/jpeg', 'image/png']
         && isInteger(data.sizeBytes, 0, 15728640)
         && isString(data.extractedText, 0, 100000)
-        && (!('explanation' in data) || (data.explanation.keys().hasOnly(['tested', 'outOfRange', 'questions'])
-        && isList(data.explanation.tested, 0, 30) && data.explanation.tested.join('').size() <= 60000
-        && isList(data.explanation.outOfRange, 0, 30) && data.explanation.outOfRange.join('').size() <= 60000
-        && isList(data.explanation.questions, 0, 30) && data.explanation.questions.join('').size() <= 60000))
-        && data.status in ['uploading', 'reading', 'explaining', 'ready', 'failed'];
+        && (!('explanation' in data) || (data.explanation.keys().hasOnly(['tested', 'meanings', 'findings', 'questions'])
+        && isList(data.explanation.tested, 0, 30) && data.explanation.tested.join('').size() <= 36000
+        && isList(data.explanation.meanings, 0, 60)
+        && isList(data.explanation.findings, 0, 30) && data.explanation.findings.join('').size() <= 36000
+        && isList(data.explanation.questions, 0, 30) && data.explanation.questions.join('').size() <= 36000))
+        && data.status in ['reading', 'review', 'explaining', 'ready', 'failed']
+        && (!('failure' in data) || (isString(data.failure, 0, 600)));
     }
 
     function isValidTravelGuide(data) {
@@ -329,10 +332,10 @@ service cloud.firestore {
         && data.startDate.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
         && data.endDate.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
         && data.content.keys().hasOnly(['bathroomAccess', 'foodRisks', 'medicationCarrying', 'insuranceChecklist'])
-        && isList(data.content.bathroomAccess, 0, 30) && data.content.bathroomAccess.join('').size() <= 60000
-        && isList(data.content.foodRisks, 0, 30) && data.content.foodRisks.join('').size() <= 60000
-        && isList(data.content.medicationCarrying, 0, 30) && data.content.medicationCarrying.join('').size() <= 60000
-        && isList(data.content.insuranceChecklist, 0, 30) && data.content.insuranceChecklist.join('').size() <= 60000;
+        && isList(data.content.bathroomAccess, 0, 30) && data.content.bathroomAccess.join('').size() <= 36000
+        && isList(data.content.foodRisks, 0, 30) && data.content.foodRisks.join('').size() <= 36000
+        && isList(data.content.medicationCarrying, 0, 30) && data.content.medicationCarrying.join('').size() <= 36000
+        && isList(data.content.insuranceChecklist, 0, 30) && data.content.insuranceChecklist.join('').size() <= 36000;
     }
 
     function isValidRestaurant(data) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { defineList, defineRequiredText } from '../records/fields';
+import { defineList, defineRequiredText, localDateSchema } from '../records/fields';
+import { dailyCareKinds } from '../records/kinds/dailyCare';
 import {
   chatModeSchema,
   chatTurnSchema,
@@ -12,6 +13,7 @@ import { healthContextSchema } from './food';
 
 export const MAX_HISTORY_TURN_COUNT = 12;
 export const MAX_SUGGESTION_COUNT = 3;
+export const SYMPTOM_CONTEXT_DAY_COUNT = 14;
 
 /** What every chat mode sends. */
 export const chatRequestSchema = z.object({
@@ -25,11 +27,22 @@ const chatReplySchema = z.object({ text: chatTurnSchema.shape.text, screening: s
 export type ChatRequest = z.infer<typeof chatRequestSchema>;
 export type ChatReply = z.infer<typeof chatReplySchema>;
 
+const dailyTotalSchema = dailyCareKinds.symptom.schema
+  .pick({ pain: true, blood: true, urgency: true, fatigue: true })
+  .extend({ date: localDateSchema, stoolCount: z.int().min(0) });
+
 export const assistantContract = {
   name: 'assistant',
   request: chatRequestSchema.extend({
     mode: chatModeSchema,
     context: healthContextSchema.optional(),
+    /** Notes are left out, because they can name people. */
+    symptoms: z
+      .object({
+        today: localDateSchema,
+        dailyTotals: defineList(dailyTotalSchema, SYMPTOM_CONTEXT_DAY_COUNT),
+      })
+      .optional(),
   }),
   response: chatReplySchema,
 } satisfies Contract;
