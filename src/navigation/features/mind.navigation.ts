@@ -30,7 +30,7 @@ export type MindParamList = {
   ThoughtJournal: undefined;
   ReframingChat: { threadId: string } | undefined;
   /** `chatRoute` is the screen that opens a thread of `mode`. */
-  ChatHistory: { mode: ChatMode; chatRoute: 'ReframingChat' };
+  ChatHistory: { mode: ChatMode; chatRoute: 'ReframingChat' | 'Assistant' };
 };
 
 export const mindNavigation: FeatureNavigation = {

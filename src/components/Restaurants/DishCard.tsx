@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import type { MenuDish } from '../../../domain/contracts/aiModules';
+import { estimateDish, type FoodContext } from '../../../domain/food';
+import AppText from '../AppText';
+import BulletList from '../BulletList';
+import Card from '../Card';
+import RatingBadge from '../RatingBadge';
+
+export default function DishCard({
+  dish,
+  context,
+}: {
+  dish: MenuDish;
+  context: FoodContext;
+}): ReactElement {
+  const { rating, reasons, tip } = estimateDish(dish, context);
+  return (
+    <Card title={dish.name} accessory={<RatingBadge rating={rating} />} gap="sm" testID="dish">
+      {rating === 'unknown' ? (
+        <AppText color="muted">We don't know this dish. Ask the staff what is in it.</AppText>
+      ) : (
+        <>
+          <BulletList items={reasons} />
+          <AppText variant="caption" color="muted">
+            {tip}
+          </AppText>
+        </>
+      )}
+    </Card>
+  );
+}

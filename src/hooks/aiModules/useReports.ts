@@ -1,0 +1,106 @@
+import { explainReportContract } from '../../../domain/contracts/aiModules';
+import { reportReviewSchema, type ReportReview } from '../../../domain/records/kinds/aiModules';
+import { useAccount, useProfile } from '../../context/AccountContext';
+import { useConfirm } from '../../context/ConfirmContext';
+import { usePorts } from '../../context/RuntimeContext';
+import type { Account } from '../../services/account.service';
+import { ReportService, type ReportJob } from '../../services/reports.service';
+import type { StoredRecord } from '../../types/record.type';
+import { useAction, useToastOnError, type Action } from '../useAction';
+import { useAi } from '../useAi';
+import { useDraft } from '../useDraft';
+import { useDraftForm, type DraftForm } from '../useDraftForm';
+import { useObservable } from '../useObservable';
+
+type ReportSource = 'camera' | 'library' | 'files';
+
+// One service per account, so that a job outlives the screen that started it.
+const servicesByAccount = new WeakMap<Account, ReportService>();
+
+function useReportService(): ReportService {
+  const account = useAccount();
+  const ports = usePorts();
+  const service =
+    servicesByAccount.get(account) ?? new ReportService(ports, account.store, account.identity.uid);
+  servicesByAccount.set(account, service);
+  return service;
+}
+
+function getDraftKey(report: StoredRecord<'report'>): string {
+  return `report/${report.id}`;
+}
+
+/** Defined while this phone is reading or explaining the report. */
+export function useReportJob(id: string): ReportJob | undefined {
+  return useObservable(useReportService().jobs)[id];
+}
+
+export function useReadReport(): (report: StoredRecord<'report'>) => Promise<void> {
+  const service = useReportService();
+  const profile = useProfile().data;
+  return useToastOnError(report => service.readReport(report, profile));
+}
+
+export function useAddReport(onAdded: (id: string) => void): Action<[ReportSource]> {
+  const service = useReportService();
+  const readReport = useReadReport();
+  const { filePicker } = usePorts();
+  return useAction(async source => {
+    const file = await (source === 'files'
+      ? filePicker.pickDocument('pdfOrImage')
+      : filePicker.pickPhoto(source));
+    if (!file) return;
+    try {
+      const report = await service.addReport(
+        file,
+        source === 'files' ? file.name : 'Photo of a report',
+      );
+      // Not awaited: the report's own screen shows the progress.
+      readReport(report);
+      onAdded(report.id);
+    } finally {
+      await file.release();
+    }
+  });
+}
+
+export function useReportReviewForm(
+  report: StoredRecord<'report'>,
+  onExplained: () => void,
+): DraftForm<ReportReview> {
+  const service = useReportService();
+  const callAi = useAi();
+  const { diagnosis } = useProfile().data;
+  const { title, extractedText } = report.data;
+  const job = useReportJob(report.id);
+  const form = useDraftForm({
+    draftKey: getDraftKey(report),
+    schema: reportReviewSchema,
+    defaultValues: { title, extractedText },
+    async onSubmit(review) {
+      await service.explainReport(report, review, text =>
+        callAi(explainReportContract, { text, diagnosis }),
+      );
+      onExplained();
+    },
+  });
+  return { ...form, isSubmitting: form.isSubmitting || job !== undefined };
+}
+
+/** Asks first instead of offering an undo, because the file cannot be restored. */
+export function useDeleteReport(report: StoredRecord<'report'>): () => Promise<void> {
+  const service = useReportService();
+  const confirm = useConfirm();
+  const draft = useDraft(getDraftKey(report));
+  return useToastOnError(async () => {
+    const isConfirmed = await confirm({
+      title: 'Delete this report?',
+      message: "Its file, text and explanation will be removed. This can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await service.deleteReport(report);
+    draft.setValue(undefined);
+  });
+}

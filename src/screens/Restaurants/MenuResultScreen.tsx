@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import Banner from '../../components/Banner';
+import Disclaimer from '../../components/Disclaimer';
+import QueryView from '../../components/QueryView';
+import DishCard from '../../components/Restaurants/DishCard';
+import Screen from '../../components/Screen/Screen';
+import { useFoodContext } from '../../hooks/food/useFoodContext';
+import type { ScreenProps } from '../../navigation/navigation.type';
+
+export default function MenuResultScreen({ route }: ScreenProps<'MenuResult'>): ReactElement {
+  return (
+    <Screen title="Menu ratings">
+      <Banner message="Recipes vary, so always tell the staff about an allergy. A dish that isn't listed here hasn't been checked." />
+      <QueryView query={useFoodContext()}>
+        {context =>
+          route.params.dishes.map((dish, index) => (
+            <DishCard key={index} dish={dish} context={context} />
+          ))
+        }
+      </QueryView>
+      <Disclaimer />
+    </Screen>
+  );
+}
