@@ -256,7 +256,7 @@ service cloud.firestore {
     }
 
     function isValidMedication(data) {
-      return data.keys().hasOnly(['name', 'registryId', 'dose', 'times', 'schedule', 'doseSteps', 'active', 'startDate', 'endDate', 'history'])
+      return data.keys().hasOnly(['name', 'registryId', 'dose', 'times', 'schedule', 'doseSteps', 'active', 'startDate', 'endDate', 'trackedFrom', 'history'])
         && isString(data.name, 1, 240)
         && (!('registryId' in data) || (isString(data.registryId, 0, 120)))
         && isString(data.dose, 0, 160)
@@ -270,15 +270,17 @@ service cloud.firestore {
         && data.active is bool
         && data.startDate.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')
         && (!('endDate' in data) || (data.endDate.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$')))
+        && (!('trackedFrom' in data) || (data.trackedFrom.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')))
         && isList(data.history, 0, 500);
     }
 
     function isValidDoseLog(data) {
-      return data.keys().hasOnly(['at', 'medicationId', 'status', 'loggedAt'])
+      return data.keys().hasOnly(['at', 'medicationId', 'status', 'loggedAt', 'dose'])
         && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
         && isString(data.medicationId, 1, 400)
         && data.status in ['taken', 'skipped']
-        && data.loggedAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$');
+        && data.loggedAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && (!('dose' in data) || (isString(data.dose, 0, 160)));
     }
 
     function isValidInfusion(data) {

@@ -27,11 +27,24 @@ export function getDoseOnDate(
   return startedSteps[0]?.dose ?? regimen.dose;
 }
 
+/** True for a course that is running or has yet to start. */
+export function isOngoing(
+  { active, endDate }: Pick<Medication, 'active' | 'endDate'>,
+  today: LocalDate,
+): boolean {
+  return active && (endDate === undefined || endDate >= today);
+}
+
+/** Equal for all the names of one drug. */
+export function getDrugKey(drug: string): string {
+  return identifyMedicine(drug)?.id ?? drug.toLowerCase();
+}
+
 /** The latest appointment for a drug decides whether that drug is stopped. */
 export function getLatestInfusionPerDrug<Item extends InfusionDrug>(infusions: Item[]): Item[] {
   const latestByDrug = new Map<string, Item>();
   for (const infusion of infusions.filter(({ drug }) => drug !== '')) {
-    const drugKey = identifyMedicine(infusion.drug)?.id ?? infusion.drug.toLowerCase();
+    const drugKey = getDrugKey(infusion.drug);
     const latest = latestByDrug.get(drugKey);
     if (!latest || infusion.at > latest.at) latestByDrug.set(drugKey, infusion);
   }
@@ -47,14 +60,13 @@ export function listCurrentMedicines(
   const earliestEndDate = addLocalDays(today, -lookbackDays);
   const hasEndedRecently = (endDate?: LocalDate): boolean =>
     lookbackDays > 0 && endDate !== undefined && endDate >= earliestEndDate;
-  const isOngoing = ({ active, endDate }: MedicationCourse): boolean =>
-    active && (endDate === undefined || endDate >= today);
 
   return [
     ...medications
       .filter(
         course =>
-          course.startDate <= today && (isOngoing(course) || hasEndedRecently(course.endDate)),
+          course.startDate <= today &&
+          (isOngoing(course, today) || hasEndedRecently(course.endDate)),
       )
       .map(course => ({ name: course.name, dose: getDoseOnDate(course, today) })),
     ...getLatestInfusionPerDrug(infusions)

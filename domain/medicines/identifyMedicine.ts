@@ -3,6 +3,7 @@ import { MEDICINES, type Medicine, type MedicineClass } from './catalogue';
 
 const MIN_FUZZY_WORD_LENGTH = 6;
 const MAX_FUZZY_LENGTH_DIFFERENCE = 2;
+const MAX_MATCH_COUNT = 4;
 
 const IMMUNOSUPPRESSANT_CLASSES: MedicineClass[] = [
   'systemicSteroid',
@@ -14,6 +15,12 @@ const IMMUNOSUPPRESSANT_CLASSES: MedicineClass[] = [
   's1pModulator',
 ];
 
+export interface MedicineMatch {
+  /** The generic or brand name that matched. */
+  name: string;
+  medicine: Medicine;
+}
+
 function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[a-z]+|[0-9]+/g) ?? [];
 }
@@ -21,6 +28,7 @@ function splitWords(text: string): string[] {
 const nameEntries = MEDICINES.flatMap(medicine =>
   [medicine.name, ...medicine.otherNames].map(name => ({
     name: splitWords(name).join(' '),
+    displayName: name,
     medicine,
   })),
 );
@@ -52,6 +60,30 @@ export function identifyMedicine(text: string): Medicine | undefined {
     resultCache.set(text, findByExactName(words) ?? findByMisspeltName(words));
   }
   return resultCache.get(text);
+}
+
+/** Like `identifyMedicine`, but never corrects a spelling, so it cannot name a look-alike drug. */
+export function identifyExactMedicine(text: string): Medicine | undefined {
+  return findByExactName(splitWords(text));
+}
+
+/** Autocomplete: names with a word that starts with `query`, or else close spellings. */
+export function searchMedicines(query: string): MedicineMatch[] {
+  const prefix = splitWords(query).join(' ');
+  if (prefix === '') return [];
+  let entries = nameEntries.filter(({ name }) => ` ${name}`.includes(` ${prefix}`));
+  if (
+    entries.length === 0 &&
+    prefix.length >= MIN_FUZZY_WORD_LENGTH &&
+    !identifyExactMedicine(query)
+  ) {
+    entries = fuzzyIndex.search(prefix).map(({ item }) => item);
+  }
+  const matches = entries.map(({ displayName, medicine }) => ({ name: displayName, medicine }));
+  return [
+    ...matches.filter(({ name, medicine }) => name === medicine.name),
+    ...matches.filter(({ name, medicine }) => name !== medicine.name),
+  ].slice(0, MAX_MATCH_COUNT);
 }
 
 export function isImmunosuppressant(medicine: Medicine): boolean {

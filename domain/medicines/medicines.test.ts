@@ -1,6 +1,6 @@
 import { MEDICINES } from './catalogue';
 import { listCurrentMedicines } from './currentMedicines';
-import { identifyMedicine } from './identifyMedicine';
+import { identifyMedicine, searchMedicines } from './identifyMedicine';
 
 const TODAY = '2026-06-10';
 const COURSE = {
@@ -62,4 +62,16 @@ test('a drug marked stopped on its latest infusion is not current under any of i
     { at: '2026-05-01T10:00:00', drug: 'infliximab', drugStoppedOn: '2026-05-20' },
   ];
   expect(listCurrentMedicines({ medications: [], infusions }, TODAY)).toEqual([]);
+});
+
+test.each([
+  ['aza', 'Azathioprine'],
+  ['HUM', 'Humira'],
+  ['b12', 'Vitamin B12'],
+  ['infliksimab', 'Infliximab'],
+  ['Humira 40 mg', undefined],
+  ['sertraline', undefined],
+  ['', undefined],
+])('the first suggestion for "%s" is %s', (query, expectedName) => {
+  expect(searchMedicines(query)[0]?.name).toBe(expectedName);
 });

@@ -1,6 +1,6 @@
 import { compareStrings } from '../collections';
 import type { Symptom } from '../records/kinds/dailyCare';
-import { getDatePart, type LocalDate } from '../time/localTime';
+import { addLocalDays, getDatePart, type LocalDate } from '../time/localTime';
 
 const BLOODY_STOOL_THRESHOLD = 6;
 const SEVERE_PAIN_THRESHOLD = 8;
@@ -12,6 +12,11 @@ export type WarningSign = 'bloodyStools' | 'severePain';
 export interface DailyTotal extends Record<SymptomMeasure, number> {
   date: LocalDate;
   blood: boolean;
+}
+
+export interface SymptomWarning {
+  total: DailyTotal;
+  signs: WarningSign[];
 }
 
 /** Returns one total per logged day, oldest first. A day without entries has no total. */
@@ -37,9 +42,22 @@ export function computeDailyMean(totals: DailyTotal[], measure: SymptomMeasure):
   return totals.reduce((sum, total) => sum + total[measure], 0) / totals.length;
 }
 
-export function listWarningSigns(total: DailyTotal): WarningSign[] {
+function listWarningSigns(total: DailyTotal): WarningSign[] {
   const signs: WarningSign[] = [];
   if (total.blood && total.stoolCount >= BLOODY_STOOL_THRESHOLD) signs.push('bloodyStools');
   if (total.pain >= SEVERE_PAIN_THRESHOLD) signs.push('severePain');
   return signs;
+}
+
+/** Covers yesterday too, because people log the morning after and a night spans two dates. */
+export function findSymptomWarning(
+  totals: DailyTotal[],
+  today: LocalDate,
+): SymptomWarning | undefined {
+  const yesterday = addLocalDays(today, -1);
+  return totals
+    .filter(({ date }) => date >= yesterday)
+    .map(total => ({ total, signs: listWarningSigns(total) }))
+    .filter(({ signs }) => signs.length > 0)
+    .pop();
 }

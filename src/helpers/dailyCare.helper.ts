@@ -1,8 +1,7 @@
+import { splitInterval } from '../../domain/doses/regimen';
 import type { Medication, Symptom } from '../../domain/records/kinds/dailyCare';
 import { WEEKDAY_OPTIONS } from '../constants/dailyCareOptions';
 import { formatCount } from './format.helper';
-
-const DAYS_PER_WEEK = 7;
 
 /** Describes an entry or a daily total: "3 stools, type 6, blood, pain 4/10, urgency 2/10, ...". */
 export function describeSymptoms(symptoms: Omit<Symptom, 'at' | 'note'>): string {
@@ -19,9 +18,7 @@ export function describeSymptoms(symptoms: Omit<Symptom, 'at' | 'note'>): string
 }
 
 function describeInterval(intervalDays: number): string {
-  const isWholeWeeks = intervalDays % DAYS_PER_WEEK === 0;
-  const count = isWholeWeeks ? intervalDays / DAYS_PER_WEEK : intervalDays;
-  const unit = isWholeWeeks ? 'week' : 'day';
+  const { intervalCount: count, intervalUnit: unit } = splitInterval(intervalDays);
   return count === 1 ? `Every ${unit}` : `Every ${formatCount(count, unit)}`;
 }
 
@@ -39,4 +36,8 @@ export function describeSchedule({
     interval: describeInterval(schedule.intervalDays ?? 1),
   };
   return `${dayTextByType[schedule.type]} at ${times.join(', ')}`;
+}
+
+export function describeDose({ name, dose }: Pick<Medication, 'name' | 'dose'>): string {
+  return dose ? `${name} ${dose}` : name;
 }

@@ -33,6 +33,13 @@ test('a past reminder is never scheduled', async () => {
   expect(notifier.scheduled.size).toBe(0);
 });
 
+test('a planned reminder that the system has not delivered on time is kept', async () => {
+  const { notifier } = await createReconciled([createReminder(1)]);
+  const laterReconciler = new ReminderReconciler(notifier, { now: () => createReminder(1.1).at });
+  await laterReconciler.reconcile(async () => [createReminder(1)]);
+  expect([...notifier.scheduled.keys()]).toEqual(['in-1h']);
+});
+
 test('an unchanged reminder is not scheduled again', async () => {
   const { reconciler, scheduleSpy } = await createReconciled([createReminder(1)]);
   await reconciler.reconcile(async () => [createReminder(1)]);

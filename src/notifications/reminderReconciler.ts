@@ -52,8 +52,12 @@ export class ReminderReconciler {
   /** `planReminders` runs inside the lock, so an older plan never overwrites a newer one. */
   reconcile(planReminders: () => Promise<Reminder[]>): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const expected = selectReminders(await planReminders(), this.clock.now());
-      const expectedIds = new Set(expected.map(({ id }) => id));
+      const planned = await planReminders();
+      const now = this.clock.now();
+      const expected = selectReminders(planned, now);
+      // Android may deliver an alarm late, so a planned trigger is kept after its time.
+      const overdue = planned.filter(({ at }) => at <= now);
+      const expectedIds = new Set([...expected, ...overdue].map(({ id }) => id));
       const scheduledIds = await this.notifier.listScheduledIds();
 
       for (const id of scheduledIds.filter(scheduledId => !expectedIds.has(scheduledId))) {

@@ -11,9 +11,14 @@ import {
 } from '../fields';
 import type { KindDefinitions } from '../kindDefinition';
 
-const symptomSchema = z.object({
+export const MAX_STOOL_COUNT = 40;
+export const MAX_TIME_COUNT = 12;
+export const MAX_DOSE_STEP_COUNT = 40;
+export const MAX_HISTORY_COUNT = 500;
+
+export const symptomSchema = z.object({
   at: localDateTimeSchema,
-  stoolCount: defineInteger(0, 40),
+  stoolCount: defineInteger(0, MAX_STOOL_COUNT),
   bristol: defineInteger(1, 7).optional(),
   pain: defineInteger(0, 10),
   blood: z.boolean(),
@@ -31,23 +36,28 @@ const scheduleSchema = z.object({
   anchorDate: localDateSchema.optional(),
 });
 
-const regimenShape = {
+const regimenSchema = z.object({
   dose: defineText(80),
-  times: defineList(timeOfDaySchema, 12),
+  times: defineList(timeOfDaySchema, MAX_TIME_COUNT),
   schedule: scheduleSchema,
-  doseSteps: defineList(z.object({ from: localDateSchema, dose: defineRequiredText(80) }), 40),
+  doseSteps: defineList(
+    z.object({ from: localDateSchema, dose: defineRequiredText(80) }),
+    MAX_DOSE_STEP_COUNT,
+  ),
   active: z.boolean(),
-};
-
-const medicationSchema = z.object({
-  name: defineRequiredText(120, 'Enter the name of the medicine.'),
-  registryId: defineText(60).optional(),
-  ...regimenShape,
   startDate: localDateSchema,
   /** Last day of the course. Deactivating a medication sets it. */
   endDate: localDateSchema.optional(),
+});
+
+export const medicationSchema = z.object({
+  name: defineRequiredText(120, 'Enter the name of the medicine.'),
+  registryId: defineText(60).optional(),
+  ...regimenSchema.shape,
+  /** A dose that would already have been missed at this time is not listed. */
+  trackedFrom: localDateTimeSchema.optional(),
   /** Superseded regimens, oldest first, so that an edit never changes past doses. */
-  history: defineList(z.object({ ...regimenShape, until: localDateTimeSchema }), 500),
+  history: defineList(regimenSchema.extend({ until: localDateTimeSchema }), MAX_HISTORY_COUNT),
 });
 
 const doseLogSchema = z.object({
@@ -56,9 +66,11 @@ const doseLogSchema = z.object({
   medicationId: recordIdSchema,
   status: z.enum(['taken', 'skipped']),
   loggedAt: localDateTimeSchema,
+  /** The amount that was shown when the dose was logged. */
+  dose: defineText(80).optional(),
 });
 
-const infusionSchema = z.object({
+export const infusionSchema = z.object({
   at: localDateTimeSchema,
   site: defineText(120),
   note: defineText(2000),
@@ -67,7 +79,7 @@ const infusionSchema = z.object({
   reminderSet: z.boolean(),
 });
 
-const eimSchema = z.object({
+export const eimSchema = z.object({
   at: localDateTimeSchema,
   area: z.enum(['joints', 'skin', 'eyes', 'mouth', 'liver', 'other'], 'Choose an area.'),
   severity: defineInteger(0, 10),
@@ -80,9 +92,13 @@ export const dailyCareKinds = {
   medication: { schema: medicationSchema, caregiverAccess: 'shareMeds', isEssential: true },
   doseLog: { schema: doseLogSchema },
   infusion: { schema: infusionSchema, caregiverAccess: 'shareMeds', isEssential: true },
-  eim: { schema: eimSchema },
+  eim: { schema: eimSchema, partitionField: 'area' },
 } satisfies KindDefinitions;
 
 export type Medication = z.infer<typeof medicationSchema>;
 export type Infusion = z.infer<typeof infusionSchema>;
 export type Symptom = z.infer<typeof symptomSchema>;
+export type Regimen = z.infer<typeof regimenSchema>;
+export type Schedule = z.infer<typeof scheduleSchema>;
+export type DoseLog = z.infer<typeof doseLogSchema>;
+export type Eim = z.infer<typeof eimSchema>;

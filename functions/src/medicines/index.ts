@@ -1,1 +1,4 @@
-export {};
+import { defineAiCallable } from '../ai/aiCallable';
+import { suggestMedicinesTask } from './suggestMedicinesTask';
+
+export const suggestMedicines = defineAiCallable(suggestMedicinesTask);

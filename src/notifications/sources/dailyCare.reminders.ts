@@ -1,3 +1,8 @@
 import type { ReminderSource } from '../reminder.type';
+import { doseReminderSource } from './dose.reminders';
+import { infusionReminderSource } from './infusion.reminders';
 
-export const dailyCareReminderSources: ReminderSource[] = [];
+export const dailyCareReminderSources: ReminderSource[] = [
+  doseReminderSource,
+  infusionReminderSource,
+];

@@ -1,0 +1,18 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** Adds a global `setTimeZone`. A test cannot set `TZ` itself, because Jest copies `process.env`. */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = timeZone => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  async teardown() {
+    process.env.TZ = this.originalTimeZone;
+    await super.teardown();
+  }
+};
