@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   getDatePart,
   toLocalDate,
@@ -21,6 +21,8 @@ interface Props extends FieldProps<string>, FieldLabelProps {
   mode: Mode;
   minDate?: LocalDate;
   maxDate?: LocalDate;
+  /** Shown after the picker buttons, such as a button that clears the value. */
+  trailing?: ReactNode;
 }
 
 // A date with no daylight-saving change in any zone, so every time of day exists on it.
@@ -42,6 +44,7 @@ export default function DateTimeField({
   mode,
   minDate,
   maxDate,
+  trailing,
   value,
   onChange,
   ...frameProps
@@ -76,6 +79,7 @@ export default function DateTimeField({
             onPress={() => setOpenPicker('time')}
           />
         )}
+        {trailing}
       </Stack>
       {openPicker && (
         <DateTimePicker

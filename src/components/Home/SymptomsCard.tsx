@@ -1,25 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatCount, formatRelativeDateTime } from '../../helpers/format.helper';
+import type { DailyTotal } from '../../../domain/symptoms';
+import { SYMPTOM_MEASURE_OPTIONS } from '../../constants/dailyCareOptions';
+import { RADII, SPACING } from '../../constants/theme';
+import { describeSymptoms } from '../../helpers/dailyCare.helper';
+import { formatRelativeDate } from '../../helpers/format.helper';
+import { useLatestTotal } from '../../hooks/dailyCare/useSymptoms';
 import { useToday } from '../../hooks/useClock';
-import { useRecords } from '../../hooks/useRecords';
+import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
+import Badge from '../Badge';
+import Button from '../Button';
 import Card from '../Card';
 import QueryView from '../QueryView';
+import Stack from '../Stack';
+import Touchable from '../Touchable';
+
+function DailyFigures({ total }: { total: DailyTotal }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      aria-label={describeSymptoms(total)}
+      accessibilityHint="Opens the symptom log"
+      onPress={() => navigation.navigate('Symptoms')}
+      style={styles.figures}
+    >
+      <Stack row wrap gap="xs">
+        {SYMPTOM_MEASURE_OPTIONS.map(({ value: measure, label }) => (
+          <Stack key={measure} gap="none" align="center" style={styles.figure}>
+            <AppText variant="heading">
+              {total[measure]}
+              {measure !== 'stoolCount' && (
+                <AppText variant="caption" color="muted">
+                  /10
+                </AppText>
+              )}
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {label}
+            </AppText>
+          </Stack>
+        ))}
+      </Stack>
+      {total.blood && <Badge label="Blood logged" tone="danger" icon="water" />}
+    </Touchable>
+  );
+}
 
 export default function SymptomsCard(): ReactElement {
+  const navigation = useNavigation();
   const today = useToday();
-  const query = useRecords('symptom', { limit: 1 });
+  const query = useLatestTotal();
   return (
-    <Card title="Symptoms" icon="notebook-outline">
-      <QueryView query={query}>
-        {([latest]) => (
-          <AppText color="muted">
-            {latest
-              ? `${formatRelativeDateTime(latest.data.at, today)}: ${formatCount(latest.data.stoolCount, 'stool')}, pain ${latest.data.pain} of 10`
-              : 'No entries yet — log your first day.'}
+    <Card
+      title="Symptoms"
+      icon="notebook-outline"
+      accessory={
+        query.data && (
+          <AppText variant="caption" color="muted">
+            {formatRelativeDate(query.data.date, today)}
           </AppText>
-        )}
+        )
+      }
+    >
+      <QueryView query={query}>
+        {total =>
+          total ? (
+            <DailyFigures total={total} />
+          ) : (
+            <AppText color="muted">No entries yet — log your first day.</AppText>
+          )
+        }
       </QueryView>
+      <Button
+        label="Log symptoms"
+        icon="plus"
+        onPress={() => navigation.navigate('SymptomEntry')}
+      />
     </Card>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  figures: { gap: SPACING.sm },
+  figure: {
+    flexGrow: 1,
+    minWidth: '22%',
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+    backgroundColor: colors.raised,
+  },
+}));

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { EIM_AREA_OPTIONS } from '../../constants/dailyCareOptions';
+import { formatRelativeDateTime } from '../../helpers/format.helper';
+import { getOptionLabel } from '../../helpers/option.helper';
+import { useDeleteEim } from '../../hooks/dailyCare/useEim';
+import { useToday } from '../../hooks/useClock';
+import type { StoredRecord } from '../../types/record.type';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import EntryRow from '../EntryRow';
+import { EYE_CARE_TEXT } from './EyeCareBanner';
+
+export default function EimRow({ record }: { record: StoredRecord<'eim'> }): ReactElement {
+  const navigation = useNavigation();
+  const deleteEntry = useDeleteEim();
+  const { at, area, severity, photoKey } = record.data;
+  return (
+    <EntryRow
+      record={record}
+      icon={EIM_AREA_OPTIONS.find(({ value }) => value === area)?.icon}
+      title={`${getOptionLabel(EIM_AREA_OPTIONS, area)} · ${severity}/10`}
+      subtitle={formatRelativeDateTime(at, useToday())}
+      onPress={() => navigation.navigate('EimEntry', { id: record.id })}
+      onDelete={() => deleteEntry(record)}
+    >
+      {area === 'eyes' && (
+        <AppText variant="captionBold" color="caution">
+          {EYE_CARE_TEXT}
+        </AppText>
+      )}
+      {photoKey !== undefined && <Badge label="Photo" icon="image-outline" />}
+    </EntryRow>
+  );
+}

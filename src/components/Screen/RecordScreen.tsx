@@ -1,0 +1,43 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import type { RecordKind } from '../../../domain/records';
+import { useRecord } from '../../hooks/useRecords';
+import type { StoredRecord } from '../../types/record.type';
+import EmptyState from '../EmptyState';
+import QueryView from '../QueryView';
+import Screen from './Screen';
+
+interface Props<Kind extends RecordKind> {
+  title: string;
+  kind: Kind;
+  /** Undefined for a new record. */
+  id: string | undefined;
+  /** Renders the whole form screen. */
+  children(editedRecord?: StoredRecord<Kind>): ReactElement;
+}
+
+function SavedRecord<Kind extends RecordKind>({
+  title,
+  kind,
+  id,
+  children,
+}: Props<Kind>): ReactElement {
+  const query = useRecord(kind, id);
+  // `store.update` needs the version that the user saw, so later changes are not passed on.
+  const [snapshot, setSnapshot] = useState<StoredRecord<Kind>>();
+  if (snapshot) return children(snapshot);
+  if (query.data) setSnapshot(query.data);
+  return (
+    <Screen title={title}>
+      <QueryView query={query}>
+        {() => <EmptyState icon="trash-can-outline" title="This entry has been deleted" />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** Loads the record that a form edits. */
+export default function RecordScreen<Kind extends RecordKind>(props: Props<Kind>): ReactElement {
+  return (
+    <Fragment key={props.id}>{props.id ? <SavedRecord {...props} /> : props.children()}</Fragment>
+  );
+}
