@@ -86,6 +86,22 @@ test('stopping a medicine cancels its reminders, and Undo restores them', async 
   await expect.poll(() => listNotificationTexts(app, 'scheduled')).toHaveLength(48);
 });
 
+test("an edit changes today's dose and leaves yesterday's", async ({ app, page }) => {
+  await app.signIn({
+    records: [createMedicationRecord({ times: ['16:00'], endDate: '2026-06-01' })],
+  });
+  await app.setClock('2026-06-01T12:00:00');
+  await app.tap('Medications');
+  await app.tap(/^Azathioprine/);
+  await app.pickDateTime('Time 1', '17:50');
+  await app.tap('Clear last day');
+  await app.tap('Save');
+  await expect(page.getByTestId('dose-row')).toContainText('17:50');
+  await expect(page.getByTestId('medication-row')).not.toContainText('Last day');
+  await app.tap('Previous day');
+  await expect(page.getByTestId('dose-row')).toContainText('16:00');
+});
+
 test('a late injection offers to move the later dates', async ({ app }) => {
   await app.signIn({
     records: [createMedicationRecord({ name: 'Humira', schedule: FORTNIGHTLY })],
@@ -94,7 +110,7 @@ test('a late injection offers to move the later dates', async ({ app }) => {
   await app.tap('Medications');
   await app.tap(/^Taken late: Humira/);
   await app.tap('Move dates');
-  await expect(app.getText('Coming up on 17 Jun 2026')).toBeVisible();
+  await expect(app.getText('Dose day: 17 Jun 2026')).toBeVisible();
 });
 
 test('daily methotrexate is not saved until the prescription is checked', async ({ app }) => {

@@ -49,7 +49,7 @@ function DoseSummary({ records }: { records: DoseRecords }): ReactElement {
             <AppText color="onSummaryMuted">
               {hasMedications
                 ? 'Nothing is scheduled.'
-                : 'Add what you take for reminders and a complete SOS card.'}
+                : 'Add your medicines to get reminders and complete your SOS card.'}
             </AppText>
           </Stack>
         )}

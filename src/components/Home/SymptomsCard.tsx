@@ -26,7 +26,7 @@ function DailyFigures({ total }: { total: DailyTotal }): ReactElement {
       onPress={() => navigation.navigate('Symptoms')}
       style={styles.figures}
     >
-      <Stack row wrap gap="xs">
+      <Stack row wrap gap="xs" justify="space-between">
         {SYMPTOM_MEASURE_OPTIONS.map(({ value: measure, label }) => (
           <Stack key={measure} gap="none" align="center" style={styles.figure}>
             <AppText variant="heading">
@@ -85,8 +85,7 @@ export default function SymptomsCard(): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   figures: { gap: SPACING.sm },
   figure: {
-    flexGrow: 1,
-    minWidth: '22%',
+    minWidth: '23.5%',
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     backgroundColor: colors.raised,

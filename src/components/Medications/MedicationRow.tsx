@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { findNextDoseDate } from '../../../domain/doses/regimen';
 import { getDoseOnDate, isOngoing } from '../../../domain/medicines/currentMedicines';
 import type { Medication } from '../../../domain/records/kinds/dailyCare';
-import { addLocalDays, type LocalDate } from '../../../domain/time/localTime';
+import type { LocalDate } from '../../../domain/time/localTime';
 import { describeSchedule } from '../../helpers/dailyCare.helper';
-import { formatDate } from '../../helpers/format.helper';
+import { formatDate, formatRelativeDate } from '../../helpers/format.helper';
 import { useToday } from '../../hooks/useClock';
 import type { StoredRecord } from '../../types/record.type';
 import Card from '../Card';
@@ -16,12 +16,11 @@ function describeCourse(medication: Medication, today: LocalDate): string {
   const { startDate, endDate, doseSteps, schedule } = medication;
   if (!isOngoing(medication, today)) return endDate ? `Ended ${formatDate(endDate)}` : 'Ended';
   const nextStep = doseSteps.find(({ from }) => from > today);
-  const nextDate =
-    schedule.type === 'interval' && findNextDoseDate(medication, addLocalDays(today, 1));
+  const nextDate = schedule.type === 'interval' && findNextDoseDate(medication, today);
   return [
     [getDoseOnDate(medication, today), describeSchedule(medication)].filter(Boolean).join(' · '),
     startDate > today && `Starts ${formatDate(startDate)}`,
-    nextDate && `Coming up on ${formatDate(nextDate)}`,
+    nextDate && `Dose day: ${formatRelativeDate(nextDate, today)}`,
     nextStep && `${nextStep.dose} from ${formatDate(nextStep.from)}`,
     endDate && `Last day ${formatDate(endDate)}`,
   ]

@@ -24,7 +24,15 @@ export default function BristolField({
   const selected = BRISTOL_OPTIONS.find(option => option.value === value);
   return (
     <FieldFrame label={LABEL} error={error}>
-      <Stack row wrap gap="xs" align="stretch" role="radiogroup" aria-label={LABEL}>
+      <Stack
+        row
+        wrap
+        gap="xs"
+        align="stretch"
+        justify="space-between"
+        role="radiogroup"
+        aria-label={LABEL}
+      >
         {OPTIONS.map(({ value: type, label, description }) => (
           <Touchable
             key={label}
@@ -58,8 +66,7 @@ export default function BristolField({
 
 const useStyles = createThemedStyles(colors => ({
   option: {
-    flexGrow: 1,
-    minWidth: '23%',
+    minWidth: '23.5%',
     alignItems: 'center',
     paddingVertical: SPACING.xs,
     borderWidth: 2,

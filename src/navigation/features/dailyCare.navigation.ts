@@ -47,7 +47,7 @@ export const dailyCareNavigation: FeatureNavigation = {
     {
       route: 'Eim',
       title: 'Beyond the gut',
-      description: 'Joints, skin, eyes (EIMs)',
+      description: 'Joints, skin, eyes',
       icon: 'human',
     },
   ],
