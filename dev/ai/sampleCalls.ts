@@ -10,6 +10,7 @@ import { suggestRestaurantsTask } from '../../functions/src/aiModules/suggestRes
 import { assistantTask } from '../../functions/src/assistant/assistantTask';
 import { suggestReframesTask } from '../../functions/src/assistant/suggestReframesTask';
 import { rateFoodTask } from '../../functions/src/food/rateFoodTask';
+import { suggestMedicinesTask } from '../../functions/src/medicines/suggestMedicinesTask';
 
 export interface SampleCall {
   contract: Contract;
@@ -96,5 +97,8 @@ export const SAMPLE_CALLS = [
     analyseMenuTask,
     { text: 'Chicken satay £7\nGrilled salmon - with rice £16\nLemon sorbet £5' },
     ({ dishes }) => dishes.length === 3,
+  ),
+  defineSampleCall(suggestMedicinesTask, { query: 'ondans' }, ({ suggestions }) =>
+    suggestions.some(({ name }) => /ondansetron/i.test(name)),
   ),
 ];

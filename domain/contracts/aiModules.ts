@@ -62,6 +62,8 @@ export const suggestRestaurantsContract = {
 const menuDishSchema = z.object({
   name: defineRequiredText(200),
   ingredients: defineList(defineText(120), 500),
+  /** The words of the printed description that the food catalogue does not know. */
+  unknownText: defineText(2 * MAX_MENU_LENGTH),
 });
 
 export type MenuDish = z.infer<typeof menuDishSchema>;

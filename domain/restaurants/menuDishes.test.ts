@@ -1,6 +1,5 @@
 import { createFoodContext } from '../../test/support/foodContext';
-import { estimateDish } from '../food';
-import { verifyMenuDishes } from './menuDishes';
+import { rateMenuDish, verifyMenuDishes } from './menuDishes';
 
 /** Rates `menuText` for a peanut allergy, with a model that lists only `names`. */
 function rateMenu(menuText, names) {
@@ -9,7 +8,7 @@ function rateMenu(menuText, names) {
     menuText,
     names.map(name => ({ name, ingredients: [] })),
   );
-  return dishes.map(dish => [dish.name, estimateDish(dish, context).rating]);
+  return dishes.map(dish => [dish.name, rateMenuDish(dish, context).rating]);
 }
 
 test.each([
@@ -21,6 +20,12 @@ test.each([
   expect(rateMenu(menuText, ['Steamed rice', 'Grilled chicken'])).toEqual([
     ['Grilled chicken', 'avoid'],
     ['Steamed rice', 'safe'],
+  ]);
+});
+
+test('an unknown printed ingredient is a caution', () => {
+  expect(rateMenu('Steamed rice with zorblax', ['Steamed rice'])).toEqual([
+    ['Steamed rice', 'caution'],
   ]);
 });
 

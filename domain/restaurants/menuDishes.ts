@@ -1,4 +1,5 @@
 import type { MenuDish } from '../contracts/aiModules';
+import { estimateDish, type FoodContext, type FoodEstimate } from '../food';
 import { getItemLabel } from '../food/parser/mealItem';
 import { parseMeal } from '../food/parser/parseMeal';
 
@@ -53,9 +54,23 @@ export function verifyMenuDishes(menuText: string, dishes: MenuDish[]): MenuDish
   const located = locateDishes(menu, dishes);
   return located.map(({ dish, endIndex }, index) => {
     const description = menu.slice(endIndex, located[index + 1]?.startIndex);
-    const printedFoods = description
-      .split('\n')
-      .flatMap(line => parseMeal(line).items.map(getItemLabel));
-    return { name: dish.name, ingredients: [...new Set([...printedFoods, ...dish.ingredients])] };
+    const lines = description.split('\n').map(parseMeal);
+    const printedFoods = lines.flatMap(({ items }) => items.map(getItemLabel));
+    return {
+      name: dish.name,
+      ingredients: [...new Set([...printedFoods, ...dish.ingredients])],
+      unknownText: lines.flatMap(({ unrecognised }) => unrecognised).join(', '),
+    };
   });
+}
+
+/** Unknown printed words count as part of the name, so with a food allergy they rule out safe. */
+export function rateMenuDish(
+  { name, ingredients, unknownText }: MenuDish,
+  context: FoodContext,
+): FoodEstimate {
+  return estimateDish(
+    { name: unknownText ? `${name}, ${unknownText}` : name, ingredients },
+    context,
+  );
 }

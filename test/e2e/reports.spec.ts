@@ -13,6 +13,10 @@ const BLOOD_TEST_MARKUP = `<div style="rotate: 1.5deg">
     <tr><td>CRP<td>24<td>mg/L<td>&lt;5
   </table></div>`;
 
+const RULED_TABLE_MARKUP = `<table border="1" width="100%" style="font: inherit; border-collapse: collapse">
+  <tr><td>Ferritin<td>12<td>ug/L<td>15 - 150${'<tr><td>Albumin<td>42<td>g/L<td>35 - 50'.repeat(8)}
+</table>`;
+
 // The smallest PDF that asks for a password: no password matches these placeholder hashes.
 const ENCRYPTED_PDF = `%PDF-1.4
 1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
@@ -97,12 +101,12 @@ test('a report interrupted by a restart can be read again', async ({ app, page }
     window.evengut.ports.textReader.readImage = () => new Promise(() => {});
   });
   await app.tap('Reports');
-  await pickFile(app, 'Photos', await createPhoto(app, 'Ferritin 9 ug/L 15 - 150'));
+  await pickFile(app, 'Photos', await createPhoto(app, RULED_TABLE_MARKUP));
   await expect(app.getText('Reading the text on your phone')).toBeVisible();
 
   await app.launch();
   await app.tap('Reports');
   await app.tap(/Not finished/);
   await app.tap('Try again');
-  await expect(app.getField('Report text')).toHaveValue(/^Ferritin 9/);
+  await expect(app.getField('Report text')).toHaveValue(/^Ferritin +12 /);
 });

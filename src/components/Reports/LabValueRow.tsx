@@ -29,7 +29,7 @@ export default function LabValueRow({
           <AppText variant="label">{isParsed ? name : line}</AppText>
           {isParsed && (
             <AppText color="muted">
-              {`${reading.value} ${reading.unit}`.trim()}
+              {`${reading.value} ${reading.unit.replace(/^x? ?10/i, '× 10')}`.trim()}
               {reading.range !== undefined && ` (range ${reading.range})`}
             </AppText>
           )}

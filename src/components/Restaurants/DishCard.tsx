@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { MenuDish } from '../../../domain/contracts/aiModules';
-import { estimateDish, type FoodContext } from '../../../domain/food';
+import type { FoodContext } from '../../../domain/food';
+import { rateMenuDish } from '../../../domain/restaurants/menuDishes';
 import AppText from '../AppText';
 import BulletList from '../BulletList';
 import Card from '../Card';
@@ -13,7 +14,7 @@ export default function DishCard({
   dish: MenuDish;
   context: FoodContext;
 }): ReactElement {
-  const { rating, reasons, tip } = estimateDish(dish, context);
+  const { rating, reasons, tip } = rateMenuDish(dish, context);
   return (
     <Card title={dish.name} accessory={<RatingBadge rating={rating} />} gap="sm" testID="dish">
       {rating === 'unknown' ? (

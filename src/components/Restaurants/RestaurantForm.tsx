@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { restaurantSchema } from '../../../domain/records/kinds/aiModules';
 import { useStore } from '../../context/AccountContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -17,21 +17,19 @@ export default function RestaurantForm({
 }): ReactElement {
   const navigation = useNavigation();
   const store = useStore();
-  // `update` compares with the version that filled the form, so another phone's edits survive.
-  const [snapshot] = useState(place);
   const form = useDraftForm({
-    draftKey: `restaurant/${snapshot?.id ?? 'new'}`,
+    draftKey: `restaurant/${place?.id ?? 'new'}`,
     schema: restaurantSchema,
-    defaultValues: snapshot?.data ?? { name: '', city: '', note: '' },
+    defaultValues: place?.data ?? { name: '', city: '', note: '' },
     async onSubmit(values) {
-      await (snapshot
-        ? store.update(snapshot, { rating: undefined, ...values })
+      await (place
+        ? store.update(place, { rating: undefined, ...values })
         : store.create('restaurant', values));
       navigation.goBack();
     },
   });
   return (
-    <Screen title={snapshot ? 'Saved place' : 'Add a place'} footer={<SubmitBar form={form} />}>
+    <Screen title={place ? 'Saved place' : 'Add a place'} footer={<SubmitBar form={form} />}>
       <Card gap="lg">
         <TextField label="Name" autoCapitalize="words" {...form.getFieldProps('name')} />
         <TextField label="City" autoCapitalize="words" {...form.getFieldProps('city')} />

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import LiveRecordScreen from '../../components/AiModules/LiveRecordScreen';
 import RestaurantForm from '../../components/Restaurants/RestaurantForm';
+import RecordScreen from '../../components/Screen/RecordScreen';
 import type { ScreenProps } from '../../navigation/navigation.type';
 
 export default function EditRestaurantScreen({
   route,
 }: ScreenProps<'EditRestaurant'>): ReactElement {
-  if (!route.params) return <RestaurantForm />;
   return (
-    <LiveRecordScreen title="Saved place" kind="restaurant" id={route.params.id}>
+    <RecordScreen title="Saved place" kind="restaurant" id={route.params?.id}>
       {place => <RestaurantForm place={place} />}
-    </LiveRecordScreen>
+    </RecordScreen>
   );
 }
