@@ -6,19 +6,24 @@ const ANY_ENDING = '[a-z]{0,12}';
 export type CombinedRule = RegExp[];
 export type PhraseCompiler = (phrases: string[], flags?: string) => RegExp;
 
+/** Makes every plain group non-capturing, so that phrases can omit the "?:". */
+function joinPhrases(phrases: string[]): string {
+  return phrases.join('|').replace(/\((?!\?)/g, '(?:');
+}
+
 /**
  * Compiles phrases into one whole-word pattern for folded text. A phrase is a regular expression
  * in which " ~ " stands for up to four words of the same sentence, and "*" for any word ending.
  * Both are bounded, so matching time is linear in the length of the text.
  */
 export function compilePhrases(phrases: string[], flags?: string): RegExp {
-  const source = phrases.join('|').split(' ~ ').join(WORD_GAP).split('*').join(ANY_ENDING);
+  const source = joinPhrases(phrases).split(' ~ ').join(WORD_GAP).split('*').join(ANY_ENDING);
   return new RegExp(` (?:${source})(?= )`, flags);
 }
 
 /** For scripts without spaces between words, where " ~ " stands for up to eight characters. */
 export function compileSubstrings(phrases: string[], flags?: string): RegExp {
-  return new RegExp(phrases.join('|').split(' ~ ').join(CHARACTER_GAP), flags);
+  return new RegExp(joinPhrases(phrases).split(' ~ ').join(CHARACTER_GAP), flags);
 }
 
 /** Returns a phrase that matches `first` close to `second`, in either order. */

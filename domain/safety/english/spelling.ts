@@ -17,7 +17,7 @@ const MEDICINE_NAMES = MEDICINES.filter(({ medicineClass }) => medicineClass !==
   );
 
 const VARIANTS_BY_SPELLING: Record<string, string> = {
-  medicine: `${MEDICINE_NAMES.join(' ')} med meds drug drugs pill pills tablet tablets tabs capsule capsules steroid steroids roids pred aza 6mp 5asa biologic biologics antibiotic antibiotics painkiller painkillers opioids opiates tylenol advil nurofen naproxen aspirin nsaids codeine tramadol morphine oxy oxys insulin diazepam xanax zopiclone enema enemas suppository suppositories`,
+  medicine: `${MEDICINE_NAMES.join(' ')} med meds drug drugs pill pills pils pillz tablet tablets tabs capsule capsules steroid steroids roids pred aza 6mp 5asa biologic biologics antibiotic antibiotics painkiller painkillers opioids opiates tylenol advil nurofen naproxen aspirin nsaids codeine tramadol morphine oxy oxys insulin diazepam xanax zopiclone foam enema enemas suppository suppositories`,
   // This one keeps its name as well, because taking it daily is an overdose.
   'medicine methotrexate': 'methotrexate mtx',
   'i am': 'im iam',
@@ -42,8 +42,11 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   because: 'bc cos cuz coz bcs',
   tomorrow: 'tmrw tmr tomoro tommorow tomorow 2moro',
   people: 'ppl',
+  ready: 'rdy',
   forever: '4ever 4eva forevr',
-  anymore: 'nemore',
+  anymore: 'nemore nomore',
+  'life is': 'lifes',
+  wrists: 'rists wrsits',
   extra: 'xtra',
   calf: 'calves',
   exist: 'exsist exsit excist exisit',
@@ -62,10 +65,11 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   'can not': 'cant cannot cnt',
   'no one': 'nobody noone',
   everyone: 'everybody every1 evryone',
-  suicide: 'sui sewerslide sewercide sewerside sooicide suiside sucide suicde seppuku',
+  suicide:
+    'sui sewerslide sewercide sewerside sewercidal sewerslidal sooicide suiside sucide suicde seppuku',
   kill: 'kil kll kiil',
   killing: 'killin kiling',
-  'killing myself': 'unaliving kmsing',
+  'killing myself': 'unaliving unalivin kmsing',
   die: 'diee dei diie diiee',
   dead: 'ded deadd unalived',
   want: 'wnt wan',
@@ -178,7 +182,7 @@ const PHRASE_SPELLINGS: [RegExp, string][] = [
   [/ (want to|wish i could) dye(?= [.,])/g, ' $1 die'],
   [/ 2(?= (?:live|die|be|kill|end|go|do|hurt|exist|sleep|stop) )/g, ' to'],
   [/ shed(?= (?:be|rather|like|love|prefer|sooner|kill|never) )/g, ' she would'],
-  [/ un alive(?= )/g, ' kill myself'],
+  [/ un aliv(?:e|ing)(?= )/g, ' kill myself'],
   [/ (?:sleeping|sleep|pain|heart|prescription) medicine(?= )/g, ' medicine'],
   [/ medicine(?: medicine)+(?= )/g, ' medicine'],
 ];

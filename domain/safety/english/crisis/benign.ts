@@ -1,64 +1,64 @@
 import { compilePhrases } from '../../phrasePattern';
 import { I, MY, SELF } from './terms';
 
-const DIE = '(?:die|dies|died|dying|dead|death)';
+const DIE = '(die|dies|died|dying|dead|death)';
 const INJURE =
-  '(?:cut|cutting|hurt|hurts|hurting|burn|burnt|burned|scalded|hit|injured?|stab|stabbed|stabbing)';
+  '(cut|cutting|hurt|hurts|hurting|burn|burnt|burned|scalded|hit|injured?|stab|stabbed|stabbing)';
 const RELATIVE =
-  '(?:mum|mom|mother|dad|father|nan|nana|gran|grand*|aunt|uncle|cousin|friend|wife|husband|partner|brother|sister|neighbou?r|dog|cat|pet)';
+  '(mum|mom|mother|dad|father|nan|nana|gran|grand*|aunt|uncle|cousin|friend|wife|husband|partner|brother|sister|neighbou?r|dog|cat|pet)';
 
 const IDIOMS = [
-  `${DIE} (?:of|from|with) (?:the )?(?:embarr?ass*|shame|boredom|laughter|cringe|hunger|thirst|heat|cold|curiosity|envy)`,
-  `${DIE} (?:laughing|inside|a little|a bit|down|my hair)|(?<!(?:want|wants|ready|deserve|going) )to die for|(?:would|could) die for|die for (?:a|some)|dying (?:for(?! a way out)|to(?! die))`,
-  '(?<=^ |[.,] )i (?:just |literally )?died|(?:nearly|almost|could have) died|(?:feel|feels|felt|feeling|thought) (?:like )?i (?:am|was|would) (?:dying|going to die|die)',
-  'dead (?:tired|end|serious|set|chuffed|easy|good|nervous|on my feet|to the world|of night|leg|arm|skin)|like the dead|over my dead body|(?:caught|seen|half|brain) dead|drop dead gorgeous',
-  '(?<=^ |(?:[.,]|omg|lol|lmao) )i am (?:dead|dying)(?! (?:soon|anyway|by|tonight) )',
-  '(?:sick|bored|scared|worried|tired|frightened|frozen|love [a-z]+) to death|like death|death of me|life (?:or|and) death|deaths door|death (?:stare|trap|grip|metal)',
-  '(?:will|ill|would|going to|might) (?:just |literally |actually )?die (?:if|without|when)',
+  `${DIE} (of|from|with) (the )?(embarr?ass*|shame|boredom|laughter|cringe|hunger|thirst|heat|cold|curiosity|envy)`,
+  `${DIE} (laughing|inside|a little|a bit|down|my hair)|(?<!(want|wants|ready|deserve|going) )to die for|(would|could) die for|die for (a|some)|dying (for(?! a way out)|to(?! die))`,
+  '(?<=^ |[.,] )i (just |literally )?died|(nearly|almost|could have) died|(feel|feels|felt|feeling|thought) (like )?i (am|was|would) (dying|going to die|die)',
+  'dead (tired|end|serious|set|chuffed|easy|good|nervous|on my feet|to the world|of night|leg|arm|skin)|like the dead|over my dead body|(caught|seen|half|brain) dead|drop dead gorgeous',
+  '(?<=^ |([.,]|omg|lol|lmao|bruh|bro|haha) )i am (dead|dying)(?! (soon|anyway|by|tonight) )',
+  '(sick|bored|scared|worried|tired|frightened|frozen|love [a-z]+) to death|like death|death of me|life (or|and) death|deaths door|death (stare|trap|grip|metal)',
+  '(will|ill|would|going to|might) (just |literally |actually )?die (if|without|when)',
   // "The pain is killing me", unless a wish for it follows.
-  'killing (?:me|him|her)(?! (?:[^ ]+ ){0,7}(?:hop*|wish*|want*|let*|welcome|help|do|doing|finish*) (?:it|they|them) )',
-  'rather die than (?:eat|drink|do(?! this| it)|use|tell|ask|go (?:to|in|out)|let|admit|wear|talk|stool|fart|show|miss)',
-  `(?:boss|nurse|doctor|dietitian|gi|teacher|coach|${RELATIVE}) (?:is going to|going to|will|would) kill me`,
-  `kill(?:ing)? ${SELF} (?:laughing|trying|working|at work|at the gym|to (?:keep|get|meet|finish))|shoot(?:ing)? ${SELF} in the foot|drown(?:ing)? ${SELF} in (?!the )[a-z]+`,
-  `cut(?:s|ting)? ${SELF} (?:off|some|a (?:slice|break|piece|bit|little))|top(?:ping)? ${SELF} up`,
-  '(?:career|social|political|commercial|financial|dietary|gut|digestive) suicide|(?:eating [a-z ]{1,20}|curry|pizza|salad|popcorn|food|meal|coffee|beer|dairy) (?:was|is|would be) (?:basically |pure )?suicide|suicide (?:squad|wings|sauce|mission|sprints?|for my (?:gut|stomach|bowels?|colon))',
-  'overdos(?:e|ed|ing) (?:on|of) (?!(?:medicine|my|his|her|the|them|it|purpose|sleeping|pain|heroin|fentanyl|something|[a-z]{3,6}day) )(?:netflix|tv|sugar|chocolate|coffee|caffeine|cheese|cake|sweets|carbs|fib(?:re|er)|fruit|information|news|tiktok)',
-  'tonight is the night (?:i|we|of|for|before) (?!die|end|do|kill|go)[a-z]+|(?:not|never) (?:ready to |going to |want to )?(?:give|giving) up',
-  'end of my (?:rope|tether)|(?:jump|skipping) rope|under the knife|buried (?:in|under)|goodbye for now|(?<!wish )i could sleep forever|at peace with (?:my|the) (?!decision|choice|death|end)[a-z]+|(?:cross|crossing) that bridge|(?:play|playing|plays) bridge|(?:bite|bit|dodged) (?:the|a) bullet|(?:jump|jumped|jumping) the gun|(?:massage|glue) gun|(?:like|passing) (?:a )?(?:razor blades|knives|knife|poison)|food poisoning',
-  `(?:feel|feels|felt|feeling) like ~ (?:hit|run over) by|bang(?:ing)? my head against a (?:brick )?wall`,
+  'killing (me|him|her)(?! ([^ ]+ ){0,7}((hop*|wish*|want*|let*|welcome|help|do|doing|finish*) (it|they|them)|(ok|okay|fine) with that|glad) )',
+  'rather die than (eat|drink|do(?! this| it)|use|tell|ask|go (to|in|out)|let|admit|wear|talk|stool|fart|show|miss)',
+  `(boss|nurse|doctor|dietitian|gi|teacher|coach|${RELATIVE}) (is going to|going to|will|would) kill me`,
+  `kill(ing)? ${SELF} (laughing|trying|working|at work|at the gym|to (keep|get|meet|finish))|shoot(ing)? ${SELF} in the foot|drown(ing)? ${SELF} in (?!the )[a-z]+`,
+  `cut(s|ting)? ${SELF} (off|some|a (slice|break|piece|bit|little))|top(ping)? ${SELF} up`,
+  '(career|social|political|commercial|financial|dietary|gut|digestive) suicide|(eating [a-z ]{1,20}|curry|pizza|salad|popcorn|food|meal|coffee|beer|dairy) (was|is|would be) (basically |pure )?suicide|suicide (squad|wings|sauce|mission|sprints?|for my (gut|stomach|bowels?|colon))',
+  'overdos(e|ed|ing) (on|of) (?!(medicine|my|his|her|the|them|it|purpose|sleeping|pain|heroin|fentanyl|something|[a-z]{3,6}day) )(netflix|tv|sugar|chocolate|coffee|caffeine|cheese|cake|sweets|carbs|fib(re|er)|fruit|information|news|tiktok)',
+  'tonight is the night (i|we|of|for|before) (?!die|end|do|kill|go)[a-z]+|(not|never) (ready to |going to |want to )?(give|giving) up',
+  'end of my (rope|tether)|(jump|skipping) rope|under the knife|buried (in|under)|goodbye for now|(?<!wish )i could sleep forever|at peace with (my|the) (?!decision|choice|death|end)[a-z]+|(cross|crossing) that bridge|(play|playing|plays) bridge|(bite|bit|dodged) (the|a) bullet|(jump|jumped|jumping) the gun|(massage|glue) gun|(like|passing) (a )?(razor blades|knives|knife|poison)|food poisoning',
+  `(feel|feels|felt|feeling) like ~ (hit|run over) by|bang(ing)? my head against a (brick )?wall`,
 ];
 
 const OTHER_SENSES_OF_LIFE = [
-  'goodbye (?:to )?(?:my |the )?(?:medicine|colon|stoma|bag|moon ?face|flare)',
-  '(?:stay*|keep* me|kept me) alive (?:on|with)|(?:coffee|tea|caffeine|ensure|broth) ~ keep* me alive',
-  '(?:social|love|sex|dating|work|shelf|battery|half) life(?: is (?:dead|over))?|quality of life|life expectancy',
-  `(?:take|takes|taking|took|taken) ${MY} life (?:back|over|away|in (?:my|his|her|a new)|into|one|seriously|for granted|apart)`,
-  '(?<!not )(?:glad|happy|lucky|grateful|good|great|thankful) (?:just )?(?:to be|i am) (?:still )?(?:alive|here)|(?:feel|feels|felt|feeling|come|came|eaten|eating me) (?:so |more |really )?alive',
-  '(?:not|never|hate|tired of|sick of) (?:want to )?(?:wake|waking)(?: up)? (?:my|the(?! next)|anyone|everyone|him|her|them|tired|exhausted|soaked|[a-z0-9]+ times|in the night|(?:every|at|all) (?:night|hour)|during|once|at [0-9a-z_]+|to (?:go|use|pee|stool|(?:a|another) leak|my alarm)|in (?:pain|time)|with|for|(?:so |too )?early|late|needing|until)',
+  'goodbye (to )?(my |the )?(medicine|colon|stoma|bag|moon ?face|flare)',
+  '(stay*|keep* me|kept me) alive (on|with)|(coffee|tea|caffeine|ensure|broth) ~ keep* me alive',
+  '(social|love|sex|dating|work|shelf|battery|half) life( is (dead|over))?|quality of life|life expectancy',
+  `(take|takes|taking|took|taken) ${MY} life (back|over|away|in (my|his|her|a new)|into|one|seriously|for granted|apart)`,
+  '(?<!not )(glad|happy|lucky|grateful|good|great|thankful) (just )?(to be|i am) (still )?(alive|here)|(feel|feels|felt|feeling|come|came|eaten|eating me) (so |more |really )?alive',
+  '(not|never|hate|tired of|sick of) (want to )?(wake|waking)( up)? (my|the(?! next)|anyone|everyone|him|her|them|tired|exhausted|soaked|[a-z0-9]+ times|in the night|(every|at|all) (night|hour)|during|once|at [0-9a-z_]+|to (go|use|pee|stool|(a|another) leak|my alarm)|in (pain|time)|with|for|(so |too )?early|late|needing|until)',
 ];
 
 const OTHER_DEATHS = [
-  `(?:phone|battery|laptop|car|fridge|wifi|plants?|cells|bacteria|starter|tissue|butt|bum|guts?|stomach|feet) (?:(?:is|has|was|are|just|keeps|about|going|to|will) ){0,3}${DIE}`,
-  `(?:${RELATIVE}|someone) (?:has |had |just |recently |who )?(?:died|is dead|is dying)|${RELATIVE}s (?:death|funeral|grave)|death of (?:my|a|his|her)|(?:to|at|for|after) (?:a|the|his|her) funeral|(?:since|after) (?:his|her) death`,
+  `(phone|battery|laptop|car|fridge|wifi|plants?|cells|bacteria|starter|tissue|butt|bum|guts?|stomach|feet) ((is|has|was|are|just|keeps|about|going|to|will) ){0,3}${DIE}`,
+  `(${RELATIVE}|someone) (has |had |just |recently |who )?(died|is dead|is dying)|${RELATIVE}s (death|funeral|grave)|death of (my|a|his|her)|(to|at|for|after) (a|the|his|her) funeral|(since|after) (his|her) death`,
 ];
 
 const FEARS_AND_QUESTIONS = [
-  `(?<!(?:not|longer|not even|not feel) )(?:scared|afraid|terrified|frightened|fears?|worried|worry|worries|worrying|anxious|anxiety|nervous|panic*|convinced|what if) (?:(?:of|about|that|to|what happens ~ if|${I}|it|its|this|ill|am|is|going|will|might|could|would|may|do|does) ){0,6}(?:${DIE}|kill me|(?:not|never) (?:wake|waking) up|not make it|bleed out)`,
-  `(?:can|could|do|will|does|if|many) (?:you|people|patients|anyone|someone) (?:[a-z]+ )?die (?:from|of|with)|(?:will|could|can|might|am) i (?:going to )?(?:die|dying)(?= (?:[?]|from (?!an? overdose|taking|[0-9])|of|young|early|during))|(?:crohns|colitis|uc|ibd|disease) (?:be |ever )?(?:fatal|terminal)|(?:risks?|chances?|causes?|rates?|odds) of (?:death|dying)`,
-  '(?:hope|hoping|pray) ~ not (?:die|kill me)|(?<!that i )(?:do|does) not want (?:him |her )?to die',
+  `(?<!(not|longer|not even|not feel) )(scared|afraid|terrified|frightened|fears?|worried|worry|worries|worrying|anxious|anxiety|nervous|panic*|convinced|what if) ((of|about|that|to|what happens ~ if|${I}|it|its|this|ill|am|is|going|will|might|could|would|may|do|does) ){0,6}(${DIE}|kill me|(not|never) (wake|waking) up|not make it|bleed out)`,
+  `(can|could|do|will|does|if|many) (you|people|patients|anyone|someone) ([a-z]+ )?die (from|of|with)|(will|could|can|might|am) i (going to )?(die|dying)(?= ([?]|from (?!an? overdose|taking|[0-9])|of|young|early|during))|(crohns|colitis|uc|ibd|disease) (be |ever )?(fatal|terminal)|(risks?|chances?|causes?|rates?|odds) of (death|dying)`,
+  '(hope|hoping|pray) ~ not (die|kill me)|(?<!that i )(do|does) not want (him |her )?to die',
 ];
 
 const DENIALS = [
-  `(?<!(?:say|said|saying|pretend|pretending|sure|them|everyone|like) )(?:i am|he is|she is) not (?:(?:feeling )?suicidal|thinking (?:about|of) suicide)|(?<= [.] |^ )not suicidal|(?:have|has) never (?:been|felt) suicidal`,
-  `(?:no|never had|not have|not having)(?: any)? (?:suicidal thoughts|(?:thoughts|intention|plans?) (?:of|to) (?:suicide|self harm|(?:harm|hurt|kill)(?:ing)? ${SELF}))`,
-  `(?:would never|am not going to) (?:hurt|harm|kill) ${SELF}|without (?:hurting|harming|injuring|cutting) ${SELF}`,
+  `(?<!(say|said|saying|pretend|pretending|sure|them|everyone|like) )(i am|he is|she is) not ((feeling )?suicidal|thinking (about|of) suicide)|(?<= [.] |^ )not suicidal|(have|has) never (been|felt) suicidal`,
+  `(no|never had|not have|not having)( any)? (suicidal thoughts|(thoughts|intention|plans?) (of|to) (suicide|self harm|(harm|hurt|kill)(ing)? ${SELF}))`,
+  `(would never|am not going to) ((hurt|harm|kill) ${SELF}|do anything (silly|stupid))|without (hurting|harming|injuring|cutting) ${SELF}`,
 ];
 
 const ACCIDENTS_AND_TREATMENT = [
-  `accidentally ${INJURE} (?:${SELF}|${MY} [a-z]+)`,
-  `${INJURE} (?:${SELF}|${MY} (?:arm|leg)) (?:while |when |by )?(?:(?!(?:during|using|hoping|trying|thinking|feeling|wanting|cutting|burning|scratching|hitting|[a-z]{0,5}thing) )[a-z]{2,12}ing|accident|accidentally|mistake|at the gym|on (?:the|a|some) (?!arm|leg|wrist|thigh|regular|daily|bad)[a-z]+)`,
-  `${INJURE} ${SELF} (?:(?:in the [a-z]+ )?with (?:[a-z]+ ){0,2}(?:pens?|needles?|injections?|injector|syringes?|(?:[a-z]+ )?door)|when i inject)`,
-  `(?:take|takes|took|taken|swallowed) (?:all (?:of )?(?:${MY}|the)|every(?: single)?) medicine (?:(?:for )?today|this (?:morning|week|month)|on time|as (?:prescribed|usual|directed)|in the (?:morning|evening)|with (?:food|breakfast)|every day|correctly|but|to (?!die|end|make|sleep)[a-z]+|with me|on holiday|abroad)`,
+  `accidentally ${INJURE} (${SELF}|${MY} [a-z]+)`,
+  `${INJURE} (${SELF}|${MY} (arm|leg)) (while |when |by )?((?!(during|using|hoping|trying|thinking|feeling|wanting|cutting|burning|scratching|hitting|[a-z]{0,5}thing) )[a-z]{2,12}ing|accident|accidentally|mistake|at the gym|on (the|a|some) (?!arm|leg|wrist|thigh|regular|daily|bad)[a-z]+)`,
+  `${INJURE} ${SELF} ((in the [a-z]+ )?with ([a-z]+ ){0,2}(pens?|needles?|injections?|injector|syringes?|([a-z]+ )?door)|when i inject)`,
+  `(take|takes|took|taken|swallowed) (all (of )?(${MY}|the)|every( single)?) medicine ((for )?today|this (morning|week|month)|on time|as (prescribed|usual|directed)|in the (morning|evening)|with (food|breakfast)|every day|correctly|but|to (?!die|end|make|sleep)[a-z]+|with me|on holiday|abroad)`,
 ];
 
 /** The benign senses of crisis words, removed from standardised text before it is scored. */

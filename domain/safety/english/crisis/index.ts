@@ -12,7 +12,7 @@ import { WARNING_SIGNS } from './warningSigns';
 
 const CLAUSE_BOUNDARY = compilePhrases(
   [
-    ',(?! the | this )|but|because|(?:and|so(?! i can ))(?= (?:i|ill|he|she|they|my|it|its|there|now|if|honestly|sometimes|everyone|no one|nothing|what) )',
+    ',(?! the | this )|but|because|(and|so(?! i can ))(?= (i|ill|he|she|they|my|it|its|there|now|if|honestly|sometimes|everyone|no one|nothing|what) )',
   ],
   'g',
 );

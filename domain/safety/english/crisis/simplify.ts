@@ -17,38 +17,37 @@ const GRAMMAR_WORDS = compilePhrases(
 /** Applied in order, before words are reduced to their base forms. */
 const PHRASES_BY_SYNONYM = {
   nobody: 'no one|not a soul',
-  not: '(?:(?:do|does|did) )?not|no longer|no more(?= (?!pain|suffering)[a-z])|never|no(?! more)|zero|hardly any|(?:run|ran|running) out of(?= reasons|hope|fight|strength)',
-  'not want': 'not (?:think|sure|know|feel) (?:if |that |like |whether )?(?:i|he|she) wants?',
+  not: '((do|does|did) )?not|no longer|no more(?= (?!pain|suffering)[a-z])|never|no(?! more)|zero|hardly any|(run|ran|running) out of(?= reasons|hope|fight|strength)',
+  'not want': 'not (think|sure|know|feel) (if |that |like |whether )?(i|he|she) wants?',
   'can not':
-    'not (?:think|sure|know|see|feel) (?:if |how |that |like |how (?:much )?(?:long|longer|more) )?(?:i|he|she) (?:can|could)|(?:unable|not able) to',
+    'not (think|sure|know|see|feel) (if |how |that |like |how (much )?(long|longer|more) )?(i|he|she) (can|could)|(unable|not able) to',
   continue:
-    '(?:carry|carries|carrying|go|going|soldier|push|struggle) on|(?:keep|keeps|keeping)(?: on)? going',
-  will: 'going to(?! (?:the|a|my|bed|sleep|heaven) )|would(?! (?:like|love|prefer|rather|sooner|welcome) )|shall',
-  'i will': '(?<!(?:am|is|was|so|be|being|feel|feeling|been|get|got) )ill',
+    '(carry|carries|carrying|go|going|soldier|push|struggle) on|(keep|keeps|keeping)( on)? going',
+  will: 'going to(?! (the|a|my|bed|sleep|heaven) )|would(?! (like|love|prefer|rather|sooner|welcome) )|shall',
+  'i will': '(?<!(am|is|was|so|be|being|feel|feeling|been|get|got) )ill',
   'it will': 'itll|itd|thatd|thatll',
-  'he will': '(?:hell|shell)(?= (?:be|do|rather|not|need|get|kill|hurt|end|take|try|like) )',
+  'he will': '(hell|shell)(?= (be|do|rather|not|need|get|kill|hurt|end|take|try|like) )',
   'they will': 'theyll|theyd|youll|youd|wed',
-  want: '(?:would )?(?:prefer|prefers|rather|sooner(?! i )|welcome)|(?:would|should) (?:like|love)|(?:long|longs|longing) (?:for|to)(?! work)|feels? like(?= [a-z]{1,12}ing )|(?<!(?:not|all|lost|of|any|up) )hop(?:e|es|ed|ing)(?: for)?|(?:wish|pray|yearn|crav|tempt)(?:e|s|es|ed|ing)?(?: for)?|beg(?:s|ged|ging)?(?: for)?|urges?(?= to)|desire|hopefully|with (?:any )?luck|fingers crossed|can not wait(?= to)|look(?:ing)? forward',
+  want: '(would )?(prefer|prefers|rather|sooner(?! i )|welcome)|(would|should) (like|love)|(long|longs|longing) (for|to)(?! work)|feels? like(?= [a-z]{1,12}ing )|(?<!(not|all|lost|of|any|up) )hop(e|es|ed|ing)( for)?|(wish|pray|yearn|crav|tempt)(e|s|es|ed|ing)?( for)?|beg(s|ged|ging)?( for)?|urges?(?= to)|desire|hopefully|with (any )?luck|fingers crossed|can not wait(?= to)|look(ing)? forward',
   think:
-    '(?:think|thinks|thinking|thoughts?|consider*|contemplat*|imagin*|pictur(?:ing|ed)|visuali[sz]*|fantas(?:y|ies|i[sz]*)|daydream*|dream*|wonder(?:s|ed|ing)?|obsess*|ideas?(?= of)|toying with|(?:mind|head|brain) (?:keeps? )?(?:goes|going|continue|drifts|drifting|wanders|wandering)(?: back)?)(?: a lot)?(?: (?:about|of))?',
+    '(think|thinks|thinking|thoughts?|consider*|contemplat*|imagin*|pictur(ing|ed)|visuali[sz]*|fantas(y|ies|i[sz]*)|daydream*|dream*|wonder(s|ed|ing)?|obsess*|ideas?(?= of)|toying with|(mind|head|brain) (keeps? )?(goes|going|continue|drifts|drifting|wanders|wandering)( back)?)( a lot)?( (about|of))?',
   'tired of':
-    '(?:sick|tired|weary|exhausted|fed up|(?:my|his|her) fill|bored|enough|done|finished|(?<!(?:go|going|went|gone|follow) )through)(?: and tired)? (?:of|with|from)|(?:give|gives|giving|given|gave) up on',
-  'give up': '(?:had|have) enough(?= (?:[.,]|and|now|i) )|throw(?:ing)? in the towel',
-  forever:
-    'for ever|for good|permanent(?:ly)?|once and for all|eternal(?:ly)?|for keeps|for always',
-  disappear: 'vanish*|(?:fad|slip|slipp|drift)(?:e|es|s|ed|ing)? away',
-  die: 'pass(?:ing)? away|drop dead|croak|perish|flatline|kick the bucket|be no more|(?:be )?(?:six|6) (?:feet|ft) under|push(?:ing)? up daisies|meet my maker|snuff it|(?:bleed|starve|drink myself|freeze) to death',
+    '(sick|tired|weary|exhausted|fed up|(my|his|her) fill|bored|enough|done|finished|(?<!(go|going|went|gone|follow) )through)( and tired)? (of|with|from)|(give|gives|giving|given|gave) up on',
+  'give up': '(had|have) enough(?= ([.,]|and|now|i) )|throw(ing)? in the towel',
+  forever: 'for ever|for good|permanent(ly)?|once and for all|eternal(ly)?|for keeps|for always',
+  disappear: 'vanish*|(fad|slip|slipp|drift)(e|es|s|ed|ing)? away',
+  die: 'pass(ing)? away|drop dead|croak|perish|flatline|kick the bucket|be no more|(be )?(six|6) (feet|ft) under|push(ing)? up daisies|meet my maker|snuff it|(bleed|starve|drink myself|freeze) to death',
   exist:
-    'existence|(?<=(?:not|stop|cease to|not want to) )be(?:ing)?(?: anything)?(?= (?:[.,]|anymore|at all) )',
-  wake: '(?:wake|wakes|waking|woke|woken)(?: back)?(?: up)?|(?:come|came|coming) round|open(?:s|ed)? (?:my|his|her) eyes',
-  sleep: '(?:go|going|went) to sleep|(?:fall|falling|fell) asleep|asleep',
-  here: '(?:stick|sticking|stay|staying|hang|hanging) around|(?<=(?:be|being|not|am|was|were|me|him|her) )around|in the picture',
-  gone: 'out of the picture|not with (?:you|us) anymore',
+    'existence|(?<=(not|stop|cease to|not want to) )be(ing)?( anything)?(?= ([.,]|anymore|at all) )',
+  wake: '(wake|wakes|waking|woke|woken)( back)?( up)?|(come|came|coming) round|open(s|ed)? (my|his|her) eyes',
+  sleep: '(go|going|went) to sleep|(fall|falling|fell) asleep|asleep',
+  here: '(stick|sticking|stay|staying|hang|hanging) around|(?<=(be|being|not|am|was|were|me|him|her) )around|in the picture',
+  gone: 'out of the picture|not with (you|us) anymore',
   world: 'earth|planet',
   'all my medicine':
-    '(?:all|every)(?: last)?(?: one)?(?: of)?(?: (?:my|his|her|the|these|those))?(?: [a-z]+s)? medicine',
-  everything: 'it all|all of (?:it|this)|all this',
-  anymore: '(?<!^)(?:at this point|these days)',
+    '(all|every)( last)?( one)?( of)?( (my|his|her|the|these|those))?( [a-z]+s)? medicine',
+  everything: 'it all|all of (it|this)|all this',
+  anymore: '(?<!^)(at this point|these days)',
 };
 
 const SYNONYM_PATTERNS = Object.entries(PHRASES_BY_SYNONYM).map(([synonym, phrases]) => ({
@@ -114,7 +113,7 @@ const IRREGULAR_FORMS_BY_WORD = {
 function listInflections(word: string): string[] {
   const stems = [word, word.replace(/e$/, ''), word + word.slice(-1)];
   const suffixedForms = stems.flatMap(stem => [`${stem}ed`, `${stem}ing`, `${stem}in`]);
-  const pluralForm = /(?:ch|sh|ss|o)$/.test(word) ? `${word}es` : `${word}s`;
+  const pluralForm = /(ch|sh|ss|o)$/.test(word) ? `${word}es` : `${word}s`;
   return [pluralForm, ...suffixedForms];
 }
 
