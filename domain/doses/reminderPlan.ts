@@ -14,7 +14,7 @@ export interface DoseReminder {
   isReserved: boolean;
 }
 
-export interface InfusionReminder {
+interface InfusionReminder {
   infusionId: string;
   infusion: Infusion;
   at: Date;

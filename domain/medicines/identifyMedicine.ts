@@ -15,7 +15,7 @@ const IMMUNOSUPPRESSANT_CLASSES: MedicineClass[] = [
   's1pModulator',
 ];
 
-export interface MedicineMatch {
+interface MedicineMatch {
   /** The generic or brand name that matched. */
   name: string;
   medicine: Medicine;

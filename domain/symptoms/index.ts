@@ -6,7 +6,7 @@ const BLOODY_STOOL_THRESHOLD = 6;
 const SEVERE_PAIN_THRESHOLD = 8;
 
 export type SymptomMeasure = 'stoolCount' | 'pain' | 'urgency' | 'fatigue';
-export type WarningSign = 'bloodyStools' | 'severePain';
+type WarningSign = 'bloodyStools' | 'severePain';
 
 /** Stools are summed. Each score is the day's highest, and `blood` is true if any entry has it. */
 export interface DailyTotal extends Record<SymptomMeasure, number> {
