@@ -18,7 +18,7 @@ service cloud.firestore {
     }
 
     function isSharedByLink(link, kind) {
-      return link.status == 'active' && (kind in ['carePlan', 'careSummary']
+      return link.status == 'active' && (kind in ['carePlan']
         || (link.shareMeds == true && kind in ['medication', 'infusion'])
         || (link.shareSymptoms == true && kind in ['symptom']));
     }
@@ -30,7 +30,7 @@ service cloud.firestore {
 
     function isValidEnvelope(record) {
       return record.keys().hasOnly(['kind', 'version', 'deleted', 'data', 'stamps', 'seq', 'at'])
-        && record.kind in ['profile', 'preferences', 'flareChange', 'foodCheck', 'myFood', 'foodFavourite', 'foodSettings', 'weight', 'weightSettings', 'chatThread', 'chatMessage', 'thoughtRecord', 'breathingSession', 'customAffirmation', 'moodCheckIn', 'safetyPlan', 'mindSettings', 'symptom', 'medication', 'doseLog', 'infusion', 'eim', 'mealPlan', 'report', 'travelGuide', 'restaurant', 'carePlan', 'careSummary', 'cycleNote']
+        && record.kind in ['profile', 'preferences', 'flareChange', 'foodCheck', 'myFood', 'foodFavourite', 'foodSettings', 'weight', 'weightSettings', 'chatThread', 'chatMessage', 'thoughtRecord', 'breathingSession', 'customAffirmation', 'moodCheckIn', 'safetyPlan', 'mindSettings', 'symptom', 'medication', 'doseLog', 'infusion', 'eim', 'mealPlan', 'report', 'travelGuide', 'restaurant', 'carePlan', 'caregiverProfile', 'cycleNote']
         && isInteger(record.version, 1, 1000)
         && record.deleted is bool
         && record.data is map
@@ -354,20 +354,16 @@ service cloud.firestore {
         && data.updatedAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$');
     }
 
-    function isValidCareSummary(data) {
-      return data.keys().hasOnly(['displayName', 'diagnosis', 'allergies', 'doctorName', 'doctorPhone', 'emergencyName', 'emergencyPhone'])
-        && isString(data.displayName, 1, 160)
-        && data.diagnosis in ['crohns', 'uc', 'unspecified']
-        && isList(data.allergies, 0, 100) && data.allergies.join('').size() <= 16000
-        && isString(data.doctorName, 0, 160)
-        && data.doctorPhone.matches('^$|^[0-9+ ().-]{2,24}[0-9]$')
-        && isString(data.emergencyName, 0, 160)
-        && data.emergencyPhone.matches('^$|^[0-9+ ().-]{2,24}[0-9]$');
+    function isValidCaregiverProfile(data) {
+      return data.keys().hasOnly(['country', 'disclaimerAcceptedAt'])
+        && data.country.matches('^[A-Z]{2}$')
+        && data.disclaimerAcceptedAt.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$');
     }
 
     function isValidCycleNote(data) {
-      return data.keys().hasOnly(['at', 'note'])
+      return data.keys().hasOnly(['at', 'phase', 'note'])
         && data.at.matches('^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$')
+        && data.phase in ['before', 'during', 'between', 'unsure']
         && isString(data.note, 1, 4000);
     }
 
@@ -399,7 +395,7 @@ service cloud.firestore {
         || (kind == 'travelGuide' && isValidTravelGuide(data))
         || (kind == 'restaurant' && isValidRestaurant(data))
         || (kind == 'carePlan' && isValidCarePlan(data))
-        || (kind == 'careSummary' && isValidCareSummary(data))
+        || (kind == 'caregiverProfile' && isValidCaregiverProfile(data))
         || (kind == 'cycleNote' && isValidCycleNote(data));
     }
 

@@ -1,3 +1,4 @@
+import type { Sharing } from '../domain/caregiving/sharing';
 import type { Profile } from '../domain/records/kinds/profile';
 import type { SampleRecord } from './sample/sampleRecord';
 import { HOST } from './servicePorts';
@@ -14,6 +15,8 @@ export interface SeedRequest {
   profile?: Partial<Profile> | null;
   historyDays?: number;
   records?: SampleRecord[];
+  /** Patients to seed, each of whom invites this account. Switches default to off. */
+  patients?: (SeedRequest & Partial<Sharing>)[];
 }
 
 export interface SeededAccount {

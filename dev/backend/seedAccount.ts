@@ -4,6 +4,12 @@ import { toRecordDocument } from '../../domain/records/envelope';
 import { createEnvelope } from '../../domain/records/mutations';
 import { validateFields } from '../../domain/records/validation';
 import { findOrCreateAccount, getHeadReference } from '../../functions/src/accounts';
+import {
+  acceptInvitations,
+  buildInvitationDocument,
+  getInvitationReference,
+  getLinkReference,
+} from '../../functions/src/caregiving/links';
 import type { SeedRequest, SeededAccount } from '../controlApi';
 import { generateHistory } from '../sample/generateHistory';
 import { SAMPLE_PROFILE } from '../sample/sampleProfile';
@@ -39,7 +45,7 @@ export async function seedAccount(
   { auth, firestore }: AdminClients,
   request: SeedRequest,
 ): Promise<SeededAccount> {
-  const { email, profile = {}, historyDays = 0, records = [] } = request;
+  const { email, profile = {}, historyDays = 0, records = [], patients = [] } = request;
   const uid = await findOrCreateAccount(firestore, email);
   const isEmpty = (await getHeadReference(firestore, uid).get()).get('seq') === 0;
   if (isEmpty && profile !== null) {
@@ -49,5 +55,14 @@ export async function seedAccount(
       ...records,
     ]);
   }
+  for (const { shareMeds = false, shareSymptoms = false, ...patientRequest } of patients) {
+    const patient = await seedAccount({ auth, firestore }, patientRequest);
+    // An existing link keeps its switches, and stays revoked if it was.
+    if ((await getLinkReference(firestore, patient.uid, uid).get()).exists) continue;
+    await getInvitationReference(firestore, patient.uid, email).set(
+      buildInvitationDocument(patient, { email, shareMeds, shareSymptoms }),
+    );
+  }
+  await acceptInvitations(firestore, uid);
   return { uid, email, customToken: await auth.createCustomToken(uid) };
 }

@@ -6,6 +6,18 @@ export function hashEmail(email: string): string {
   return createHash('sha256').update(email).digest('hex');
 }
 
+export function getUserReference(firestore: Firestore, uid: string): DocumentReference {
+  return firestore.doc(`users/${uid}`);
+}
+
+export function getRecordReference(
+  firestore: Firestore,
+  uid: string,
+  recordId: string,
+): DocumentReference {
+  return firestore.doc(`users/${uid}/records/${recordId}`);
+}
+
 export function getHeadReference(firestore: Firestore, uid: string): DocumentReference {
   return firestore.doc(`users/${uid}/sync/head`);
 }
@@ -21,7 +33,7 @@ export function findOrCreateAccount(firestore: Firestore, email: string): Promis
     if (indexEntry.exists) return indexEntry.get('uid');
     const uid = randomUUID();
     transaction.create(indexReference, { uid });
-    transaction.create(firestore.doc(`users/${uid}`), {
+    transaction.create(getUserReference(firestore, uid), {
       email,
       role: 'patient',
       createdAt: FieldValue.serverTimestamp(),

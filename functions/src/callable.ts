@@ -26,8 +26,16 @@ export function createCallableError(
   return new HttpsError(code, message, details);
 }
 
+export function createNoAccountError(): HttpsError {
+  return createCallableError(
+    'unauthenticated',
+    'The caller has no account',
+    'Please sign in again to use this.',
+  );
+}
+
 // Error messages can quote user data, so only the name and stack frames are logged.
-function logUnexpectedError(functionName: string, error: unknown): void {
+export function logUnexpectedError(functionName: string, error: unknown): void {
   const { name, stack = '' } =
     error instanceof Error ? error : new Error('A non-Error value was thrown');
   const frames = stack.split('\n').filter(line => line.startsWith('    at '));
@@ -79,11 +87,7 @@ export function defineAccountCallable<Definition extends Contract>(
   return definePublicCallable(contract, options, async (request, uid) => {
     // A deleted user's ID token stays valid for up to an hour.
     if (!uid || !(await getHeadReference(firestore, uid).get()).exists) {
-      throw createCallableError(
-        'unauthenticated',
-        'The caller has no account',
-        'Please sign in again to use this.',
-      );
+      throw createNoAccountError();
     }
     return handler(request, uid);
   });

@@ -1,26 +1,41 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { getHeadReference } from './accounts';
 import { firestore } from './admin';
-import { createCallableError } from './callable';
+import { createCallableError, createNoAccountError } from './callable';
 
 export function getUtcDate(timeMs: number): string {
   return new Date(timeMs).toISOString().slice(0, 10);
 }
 
+/** Like `consumeDailyQuota`. It writes, so call it after the transaction's other reads. */
+export async function consumeQuotaInTransaction(
+  transaction: Transaction,
+  uid: string,
+  quotaName: string,
+  limit: number,
+): Promise<void> {
+  const [quotas, head] = await transaction.getAll(
+    firestore.doc(`quotas/${uid}`),
+    getHeadReference(firestore, uid),
+  );
+  // Otherwise a call in flight during a deletion would re-create the account's documents.
+  if (!head.exists) throw createNoAccountError();
+  const date = getUtcDate(Date.now());
+  const usage: { date: string; count: number } | undefined = quotas.get(quotaName);
+  const count = usage?.date === date ? usage.count : 0;
+  if (count >= limit) {
+    throw createCallableError(
+      'resource-exhausted',
+      `Quota ${quotaName} reached its limit of ${limit}`,
+      "You've reached today's limit for this. Please try again tomorrow.",
+    );
+  }
+  transaction.set(quotas.ref, { [quotaName]: { date, count: count + 1 } }, { merge: true });
+}
+
 /** Counts one use in `quotas/{uid}`, and throws when the UTC day's `limit` is already reached. */
 export function consumeDailyQuota(uid: string, quotaName: string, limit: number): Promise<void> {
-  const reference = firestore.doc(`quotas/${uid}`);
-  const date = getUtcDate(Date.now());
-  return firestore.runTransaction(async transaction => {
-    const usage: { date: string; count: number } | undefined = (
-      await transaction.get(reference)
-    ).get(quotaName);
-    const count = usage?.date === date ? usage.count : 0;
-    if (count >= limit) {
-      throw createCallableError(
-        'resource-exhausted',
-        `Quota ${quotaName} reached its limit of ${limit}`,
-        "You've reached today's limit for this. Please try again tomorrow.",
-      );
-    }
-    transaction.set(reference, { [quotaName]: { date, count: count + 1 } }, { merge: true });
-  });
+  return firestore.runTransaction(transaction =>
+    consumeQuotaInTransaction(transaction, uid, quotaName, limit),
+  );
 }

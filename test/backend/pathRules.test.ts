@@ -27,6 +27,7 @@ const READERS_BY_PATH = {
   'emailIndex/OWNER': [],
   'quotas/OWNER': [],
   'deletionJobs/OWNER-job': [],
+  'deletionReceipts/OWNER': [],
   'unknownCollection/OWNER': [],
 };
 

@@ -4,9 +4,16 @@ import type { SeedRequest } from '../../controlApi';
 import { controlApi } from '../pageSettings';
 import { browserPorts } from '../ports';
 
+const PATIENT: SeedRequest = { email: 'patient@evengut.test', historyDays: 240 };
+
 const TEST_LOGINS: Record<string, SeedRequest> = {
-  'Patient, 8 months': { email: 'patient@evengut.test', historyDays: 240 },
+  'Patient, 8 months': PATIENT,
   'Patient, 10 years': { email: 'longterm@evengut.test', historyDays: 3650 },
+  Caregiver: {
+    email: 'caregiver@evengut.test',
+    profile: null,
+    patients: [{ ...PATIENT, shareSymptoms: true }],
+  },
 };
 
 export default function TestLogins(): ReactElement {

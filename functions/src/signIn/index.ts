@@ -9,7 +9,9 @@ import {
 import { findOrCreateAccount, hashEmail } from '../accounts';
 import { auth, firestore } from '../admin';
 import { createCallableError, definePublicCallable } from '../callable';
+import { acceptInvitations } from '../caregiving/links';
 import { SIGN_IN_CODE_KEY, SMTP_URL } from '../config';
+import { createDeliveryError } from '../mail/deliveryError';
 import { smtpMailer } from '../mail/smtpMailer';
 import {
   RATE_WINDOW_MS,
@@ -80,11 +82,7 @@ export const sendCode = definePublicCallable(
       );
     } catch {
       await applyTransition(email, state => revokeCode(state, codeHash));
-      throw createCallableError(
-        'unavailable',
-        'SMTP delivery failed',
-        "We couldn't send the email. Check the address and try again.",
-      );
+      throw createDeliveryError();
     }
     return {};
   },
@@ -96,6 +94,7 @@ export const verifyCode = definePublicCallable(
   async ({ email, code }) => {
     await applyTransition(email, state => redeemCode(state, hashCode(email, code), Date.now()));
     const uid = await findOrCreateAccount(firestore, email);
+    await acceptInvitations(firestore, uid);
     return { customToken: await auth.createCustomToken(uid) };
   },
 );
