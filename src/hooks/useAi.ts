@@ -3,11 +3,13 @@ import { CallError, OFFLINE_MESSAGE } from '../../domain/contracts/callError';
 import { useStore } from '../context/AccountContext';
 import { useConfirm, type ConfirmOptions } from '../context/ConfirmContext';
 import { useRuntime } from '../context/RuntimeContext';
+import { useToastOnError } from './useAction';
 import { useCallable, type CallServer } from './useCallable';
 
-export const AI_DISCLOSURE =
-  'To answer, Evengut sends an AI service what you type, plus what it needs of your diagnosis, status, diet, allergies, ' +
-  "medicines and recent symptoms. It never sends your profile's names, email or phone numbers.";
+const AI_DISCLOSURE =
+  'To answer, Evengut sends an AI service what you type or scan, plus what it needs of your diagnosis, status, diet, allergies, ' +
+  "medicines and recent symptoms. A caregiver's questions also use the care plan. " +
+  "It never sends your profile's names, email or phone numbers.";
 
 const CONSENT_DIALOG: ConfirmOptions = {
   title: 'Use the AI assistant?',
@@ -15,6 +17,16 @@ const CONSENT_DIALOG: ConfirmOptions = {
   confirmLabel: 'Use AI',
   cancelLabel: 'No thanks',
 };
+
+/** Turning AI on shows what is sent first; turning it off takes effect without a question. */
+export function useSetAiEnabled(): (isEnabled: boolean) => Promise<void> {
+  const store = useStore();
+  const confirm = useConfirm();
+  return useToastOnError(async (isEnabled: boolean) => {
+    if (isEnabled && !(await confirm(CONSENT_DIALOG))) return;
+    await store.upsert('preferences', { aiConsent: isEnabled ? 'granted' : 'declined' });
+  });
+}
 
 /** Like `useCallable`, but asks for consent before the first call and rejects when it was declined. */
 export function useAi(): CallServer {

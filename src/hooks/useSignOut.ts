@@ -23,8 +23,9 @@ export function useSignOut(): { signOut(): Promise<void>; signOutAndErase(): Pro
   const signOut = useToastOnError(async () => {
     const isConfirmed = await confirm({
       title: 'Sign out?',
-      message:
-        'Your records stay encrypted on this phone and your SOS card stays visible. Reminders stop until you sign in again.',
+      message: session.sosCard.get()
+        ? 'Your records stay encrypted on this phone and your SOS card stays visible. Reminders stop until you sign in again.'
+        : 'You can sign in again with your email at any time.',
       confirmLabel: 'Sign out',
     });
     if (isConfirmed) await session.signOut({ shouldErase: false });

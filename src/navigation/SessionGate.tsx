@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccountContext, ProfileContext } from '../context/AccountContext';
+import { CaregiverProfileContext } from '../context/CaregiverContext';
 import { useRuntime } from '../context/RuntimeContext';
 import { useAccountStage } from '../hooks/useAccountStage';
 import { useObservable } from '../hooks/useObservable';
@@ -11,7 +12,9 @@ function AccountGate(): ReactElement | null {
   const stage = data?.stage ?? 'unavailable';
   return (
     <ProfileContext value={data?.profile}>
-      <StageNavigator key={stage} stage={stage} />
+      <CaregiverProfileContext value={data?.caregiverProfile}>
+        <StageNavigator key={stage} stage={stage} />
+      </CaregiverProfileContext>
     </ProfileContext>
   );
 }

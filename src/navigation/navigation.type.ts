@@ -18,6 +18,8 @@ export type AppParamList = FeatureParamList & {
   Unavailable: undefined;
   Downloading: undefined;
   Onboarding: undefined;
+  CaregiverOnboarding: undefined;
+  AccountDeleted: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Sos: undefined;
 };

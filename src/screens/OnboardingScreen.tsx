@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import AppText from '../components/AppText';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
+import RoleButton from '../components/Caregiving/RoleButton';
 import Meter from '../components/Meter';
 import { ONBOARDING_QUESTIONS } from '../components/Onboarding/onboardingQuestions';
 import Screen from '../components/Screen/Screen';
@@ -56,6 +57,7 @@ export default function OnboardingScreen(): ReactElement {
       </AppText>
       <AppText color="muted">{question.explanation}</AppText>
       {question.renderInput(form)}
+      {isFirst && <RoleButton targetRole="caregiver" />}
       {isFirst && <Button label="Use a different email" variant="text" onPress={signOut} />}
     </Screen>
   );

@@ -8,6 +8,9 @@ import { RecordStore } from '../storage/recordStore';
 import { RecordTable } from '../storage/recordTable';
 import { Replica } from '../storage/replica';
 import type { SosCard } from '../types/sosCard.type';
+import { exportRecordsAsJson } from './export/recordExport.service';
+import { PatientService } from './patients.service';
+import { RoleService } from './role.service';
 import { SOS_CARD_KINDS, buildSosCard, cacheSosCard } from './sosCard.service';
 import { createFirestoreRecords } from './sync/firestoreRecords.service';
 import { SyncEngine } from './sync/syncEngine.service';
@@ -25,6 +28,9 @@ export class Account {
   readonly replica: Replica;
   readonly sync: SyncScheduler;
   readonly reminders: ReminderService;
+  readonly role: RoleService;
+  readonly patients: PatientService;
+  private readonly table: RecordTable;
   private isClosed = false;
 
   constructor(
@@ -32,12 +38,15 @@ export class Account {
     private readonly ports: Ports,
     private readonly storage: EncryptedStorage,
     private readonly sosCard: Observable<SosCard | undefined>,
+    private readonly onSyncFailure: () => Promise<unknown>,
   ) {
-    const table = new RecordTable(storage);
-    this.store = new RecordStore(table, ports.clock);
+    this.table = new RecordTable(storage);
+    this.store = new RecordStore(this.table, ports.clock);
     this.localValues = new LocalValues(storage);
-    this.replica = new Replica(table);
+    this.replica = new Replica(this.table);
     this.reminders = new ReminderService(ports, this.store);
+    this.role = new RoleService(ports.firebase, this.localValues, identity.uid);
+    this.patients = new PatientService(ports.firebase);
     this.sync = new SyncScheduler({
       engine: new SyncEngine(
         this.replica,
@@ -52,6 +61,8 @@ export class Account {
   /** Resolves from local data alone; network work continues in the background. */
   async start(): Promise<void> {
     await this.sync.loadStatus();
+    await this.role.loadCachedRole();
+    this.runAfterEachSync(() => this.checkAccount());
     this.store.subscribe(RECORD_KINDS, ({ origin }) => {
       if (origin === 'local' || origin === 'repair')
         this.runInBackground(() => this.sync.handleLocalChange());
@@ -64,6 +75,11 @@ export class Account {
   handleForeground(): void {
     this.sync.syncNow();
     this.runInBackground(() => this.reminders.rescheduleAll());
+  }
+
+  exportJson(onProgress: (fraction: number) => void): Promise<string> {
+    const header = { email: this.identity.email, exportedAt: this.ports.clock.now().toISOString() };
+    return exportRecordsAsJson(this.table, header, onProgress);
   }
 
   async close(): Promise<void> {
@@ -79,6 +95,20 @@ export class Account {
     this.store.subscribe(kinds, ({ origin }) => {
       if (origin !== 'push') this.runInBackground(derive);
     });
+  }
+
+  private runAfterEachSync(task: () => Promise<void>): void {
+    let wasSyncing = false;
+    this.sync.status.subscribe(({ isSyncing }) => {
+      if (wasSyncing && !isSyncing) this.runInBackground(task);
+      wasSyncing = isSyncing;
+    });
+  }
+
+  // The role matters only until the account has a patient profile.
+  private async checkAccount(): Promise<void> {
+    if (this.sync.status.get().failureCount > 0) await this.onSyncFailure();
+    else if (!(await this.store.get('profile'))) await this.role.refreshRole();
   }
 
   private async refreshSosCard(): Promise<void> {

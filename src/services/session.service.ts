@@ -1,4 +1,6 @@
+import { Mutex } from 'async-mutex';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { deleteAccountContract, getDeletionStatusContract } from '../../domain/contracts/account';
 import { getDisplayMessage } from '../../domain/errors';
 import { Observable } from '../helpers/observable.helper';
 import type { Ports } from '../ports';
@@ -8,6 +10,7 @@ import { clearLastSession, readLastSession, writeLastSession } from '../storage/
 import { LocalValues } from '../storage/localValues';
 import type { SosCard } from '../types/sosCard.type';
 import { Account, type AccountIdentity } from './account.service';
+import { callFunction } from './callable.service';
 import { readCachedSosCard } from './sosCard.service';
 
 const EMAIL_NAME = 'email';
@@ -15,7 +18,7 @@ const EMAIL_NAME = 'email';
 export type SessionState =
   | { status: 'loading' }
   | { status: 'unavailable'; message: string }
-  | { status: 'signedOut' }
+  | { status: 'signedOut' | 'deleted' }
   | { status: 'signedIn'; account: Account };
 
 /** Tracks which account is open. It relies on local data and never waits for Firebase Auth. */
@@ -25,6 +28,8 @@ export class Session {
   readonly sosCard = new Observable<SosCard | undefined>(undefined);
   /** Firebase Auth's uid: undefined until it has loaded, null when it has no user. */
   readonly authUid = new Observable<string | null | undefined>(undefined);
+  // A failed sync and the delete button can learn of one deletion at the same time.
+  private readonly deletionMutex = new Mutex();
 
   constructor(private readonly ports: Ports) {
     onAuthStateChanged(ports.firebase.auth, user => this.authUid.set(user?.uid ?? null));
@@ -51,6 +56,9 @@ export class Session {
       if (lastSession?.status === 'signedOut') await this.openStorage(lastSession.uid);
       if (lastSession?.status === 'erasing') await this.eraseLocalData(lastSession.uid);
       this.enterSignedOutState();
+      if (lastSession?.status === 'signedOut') {
+        this.eraseIfDeleted(lastSession.uid).catch(error => this.ports.crashReporter.report(error));
+      }
     } catch (error) {
       this.ports.crashReporter.report(error);
       this.state.set({ status: 'unavailable', message: getDisplayMessage(error) });
@@ -88,6 +96,42 @@ export class Session {
     }
   }
 
+  /** Erases this phone only once the server has confirmed the deletion. */
+  async deleteAccount(uid: string): Promise<void> {
+    try {
+      await callFunction(this.ports.firebase.functions, deleteAccountContract, { uid });
+    } catch (error) {
+      // The answer can be lost, or arrive too late, after the server has started the deletion.
+      if (!(await this.isDeletionConfirmed(uid))) throw error;
+    }
+    await this.eraseDeletedAccount(uid);
+  }
+
+  /** False for every failed request, so that no network error can erase a phone. */
+  private isDeletionConfirmed(uid: string): Promise<boolean> {
+    return callFunction(this.ports.firebase.functions, getDeletionStatusContract, { uid }).then(
+      ({ isDeleted }) => isDeleted,
+      () => false,
+    );
+  }
+
+  private async eraseIfDeleted(uid: string): Promise<void> {
+    if (await this.isDeletionConfirmed(uid)) await this.eraseDeletedAccount(uid);
+  }
+
+  private eraseDeletedAccount(uid: string): Promise<void> {
+    return this.deletionMutex.runExclusive(async () => {
+      // Another account may have signed in while the server was being asked.
+      if ((await readLastSession(this.ports.keyValueStore))?.uid !== uid) {
+        await eraseAccountStorage(this.ports, uid);
+        return;
+      }
+      if (this.getAccount()) await this.signOut({ shouldErase: true });
+      else await this.eraseLocalData(uid);
+      this.state.set({ status: 'deleted' });
+    });
+  }
+
   private async openStorage(uid: string): Promise<EncryptedStorage> {
     const storage = await openAccountStorage(this.ports, uid);
     this.sosCard.set(await readCachedSosCard(new LocalValues(storage)));
@@ -95,7 +139,9 @@ export class Session {
   }
 
   private async startAccount(identity: AccountIdentity, storage: EncryptedStorage): Promise<void> {
-    const account = new Account(identity, this.ports, storage, this.sosCard);
+    const account = new Account(identity, this.ports, storage, this.sosCard, () =>
+      this.eraseIfDeleted(identity.uid),
+    );
     await account.start();
     this.state.set({ status: 'signedIn', account });
   }

@@ -1,12 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { RADII, SPACING } from '../../constants/theme';
+import { CaregiverProfileContext } from '../../context/CaregiverContext';
 import { useRuntime } from '../../context/RuntimeContext';
-import {
-  NONE_RECORDED,
-  describeDiagnosis,
-  listContacts,
-  listSosSections,
-} from '../../helpers/sosCard.helper';
+import { NONE_RECORDED, describeDiagnosis, listSosSections } from '../../helpers/sosCard.helper';
 import { useToday } from '../../hooks/useClock';
 import { useObservable } from '../../hooks/useObservable';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -15,12 +11,15 @@ import Card from '../Card';
 import EmptyState from '../EmptyState';
 import Icon from '../Icon';
 import Stack from '../Stack';
-import ContactCard from './ContactCard';
+import CaregiverSosLinks from './CaregiverSosLinks';
+import ContactCards from './ContactCards';
 
 export default function SosCardView(): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const card = useObservable(useRuntime().session.sosCard);
+  const isCaregiver = useContext(CaregiverProfileContext) !== undefined;
+  if (isCaregiver) return <CaregiverSosLinks />;
   if (!card) {
     return (
       <EmptyState
@@ -58,9 +57,7 @@ export default function SosCardView(): ReactElement {
           </Stack>
         ))}
       </Card>
-      {listContacts(card.profile).map(contact => (
-        <ContactCard key={contact.role} contact={contact} />
-      ))}
+      <ContactCards profile={card.profile} />
     </>
   );
 }

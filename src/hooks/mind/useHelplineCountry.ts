@@ -1,5 +1,6 @@
 import { useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { AccountContext, ProfileContext } from '../../context/AccountContext';
+import { CaregiverProfileContext } from '../../context/CaregiverContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useObservable } from '../useObservable';
 
@@ -16,6 +17,7 @@ export function useHelplineCountry(): [country: string, setCountry: (country: st
   const { locale, clock } = ports;
   const localValues = useContext(AccountContext)?.localValues;
   const profile = useContext(ProfileContext)?.data;
+  const caregiverProfile = useContext(CaregiverProfileContext);
   const sosCard = useObservable(session.sosCard);
   const timeZone = useSyncExternalStore(clock.subscribe, locale.getTimeZone);
   const [travelCountry, setTravelCountry] = useState<TravelCountry>();
@@ -36,6 +38,7 @@ export function useHelplineCountry(): [country: string, setCountry: (country: st
     [localValues, timeZone],
   );
 
-  const homeCountry = (profile ?? sosCard?.profile)?.country ?? locale.getCountry();
+  const homeCountry =
+    (profile ?? caregiverProfile ?? sosCard?.profile)?.country ?? locale.getCountry();
   return [travelCountry?.timeZone === timeZone ? travelCountry.country : homeCountry, setCountry];
 }

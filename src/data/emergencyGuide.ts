@@ -1,0 +1,35 @@
+export const EMERGENCY_GUIDE = {
+  ambulance: [
+    'They faint, are confused or hard to wake, or are cold, clammy and breathing fast.',
+    'Severe belly pain, or a hard or swollen belly.',
+    'Heavy bleeding from the bottom, large clots, or vomiting blood.',
+    'Cramps and vomiting with no wind, stool or stoma output.',
+    'Sudden chest pain, breathlessness or coughing up blood, or one swollen, warm, painful leg.',
+    'Swollen lips, tongue or throat, or wheezing, after a medicine or a food.',
+    'Vomiting, marked weakness or collapse after missing or stopping steroids.',
+    "They have taken an overdose, or can't stay safe from suicide or self-harm.",
+  ],
+  sameDay: [
+    'Six or more stools with blood in a day.',
+    'Fever or chills, above all on steroids or other medicines that damp the immune system. Steroids can hide a fever.',
+    "They can't keep fluids down, are passing little urine, or their stoma output has risen sharply.",
+    'Black, tarry stools.',
+    'A painful lump or swelling near the anus.',
+    'A painful red eye, pain from light, or changed vision.',
+    'They have missed or run out of steroids.',
+    'They are getting worse quickly, or you are worried.',
+  ],
+  whileWaiting: [
+    'Stay with them, and follow what the call handler tells you.',
+    'Say that they have IBD, and mention allergies, past surgery, a stoma and any recent steroids.',
+    "Don't give ibuprofen, aspirin, laxatives or anti-diarrhoea tablets unless a clinician says so.",
+    'If they have their own emergency injection, such as an adrenaline pen, help them use it as they were taught.',
+    'Note when it started, how many stools they have had, and their temperature.',
+  ],
+  whatToBring: [
+    'Their phone and charger. SOS in their Evengut app shows their emergency card, even with no signal.',
+    'Their medicines in the boxes, and any steroid or alert card.',
+    'Recent clinic letters, ID and any insurance details.',
+    'Stoma supplies if they use them, spare underwear and clothes, wipes and barrier cream.',
+  ],
+};
