@@ -23,6 +23,14 @@ export function getHeadReference(firestore: Firestore, uid: string): DocumentRef
 }
 
 /**
+ * An empty document that proves a deletion to a phone that still knows the random uid. A missing
+ * account is no proof: a database restored from a backup would then erase phones.
+ */
+export function getReceiptReference(firestore: Firestore, uid: string): DocumentReference {
+  return firestore.doc(`deletionReceipts/${createHash('sha256').update(uid).digest('hex')}`);
+}
+
+/**
  * Returns the uid for a verified address. The mapping is held in Firestore because an Auth
  * user's email can be registered by someone who does not own it.
  */

@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { getHeadReference } from './accounts';
+import { getReceiptReference } from './accounts';
 import { firestore } from './admin';
 import { createCallableError, createNoAccountError } from './callable';
 
@@ -14,12 +14,12 @@ export async function consumeQuotaInTransaction(
   quotaName: string,
   limit: number,
 ): Promise<void> {
-  const [quotas, head] = await transaction.getAll(
+  const [quotas, deletionReceipt] = await transaction.getAll(
     firestore.doc(`quotas/${uid}`),
-    getHeadReference(firestore, uid),
+    getReceiptReference(firestore, uid),
   );
   // Otherwise a call in flight during a deletion would re-create the account's documents.
-  if (!head.exists) throw createNoAccountError();
+  if (deletionReceipt.exists) throw createNoAccountError();
   const date = getUtcDate(Date.now());
   const usage: { date: string; count: number } | undefined = quotas.get(quotaName);
   const count = usage?.date === date ? usage.count : 0;

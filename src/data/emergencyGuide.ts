@@ -11,7 +11,7 @@ export const EMERGENCY_GUIDE = {
   ],
   sameDay: [
     'Six or more stools with blood in a day.',
-    'Fever or chills, above all on steroids or other medicines that damp the immune system. Steroids can hide a fever.',
+    'Fever or chills, above all on steroids or other medicines that weaken the immune system. Steroids can hide a fever.',
     "They can't keep fluids down, are passing little urine, or their stoma output has risen sharply.",
     'Black, tarry stools.',
     'A painful lump or swelling near the anus.',

@@ -123,3 +123,23 @@ test('someone invited during patient onboarding can switch role and back', async
   await app.tap("I have Crohn's or colitis myself");
   await expect(app.getField('Your name')).toBeVisible();
 });
+
+test("a caregiver's country syncs to a second phone and sets its emergency number", async ({
+  app,
+  secondApp,
+}) => {
+  const { email } = await app.signIn({ profile: null, patients: [createPatientSeed()] });
+  await app.tap('Country: United Kingdom');
+  await app.fillField('Search countries', 'Australia');
+  await app.tap('Australia');
+  await finishCaregiverOnboarding(app);
+  await expect(app.getText('People you care for')).toBeVisible();
+  await app.syncNow();
+
+  await secondApp.signIn({ email, profile: null });
+  await expect(secondApp.getText('People you care for')).toBeVisible();
+  await secondApp.tap('SOS');
+  await secondApp.tap(/^Emergency guide for Sample Patient/);
+  await expect(secondApp.getButton('Call IBD nurse line')).toBeVisible();
+  await expect(secondApp.getButton('Call 000 (Australia)')).toBeVisible();
+});

@@ -1,24 +1,10 @@
-import { createHash } from 'node:crypto';
 import type { Auth } from 'firebase-admin/auth';
-import {
-  FieldValue,
-  Filter,
-  type DocumentReference,
-  type Firestore,
-} from 'firebase-admin/firestore';
-import { getHeadReference, getUserReference, hashEmail } from '../accounts';
+import { FieldValue, Filter, type Firestore } from 'firebase-admin/firestore';
+import { getHeadReference, getReceiptReference, getUserReference, hashEmail } from '../accounts';
 
 interface DeletionClients {
   auth: Auth;
   firestore: Firestore;
-}
-
-/**
- * An empty document that proves a deletion to a phone that still knows the random uid. A missing
- * account is no proof: a database restored from a backup would then erase phones.
- */
-export function getReceiptReference(firestore: Firestore, uid: string): DocumentReference {
-  return firestore.doc(`deletionReceipts/${createHash('sha256').update(uid).digest('hex')}`);
 }
 
 /**

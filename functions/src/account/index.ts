@@ -4,7 +4,7 @@ import {
   getDeletionStatusContract,
   requestRoleContract,
 } from '../../../domain/contracts/account';
-import { getUserReference } from '../accounts';
+import { getReceiptReference, getUserReference } from '../accounts';
 import { auth, firestore } from '../admin';
 import {
   createCallableError,
@@ -14,12 +14,7 @@ import {
   logUnexpectedError,
 } from '../callable';
 import { loadPatientList } from '../caregiving/patients';
-import {
-  finishDeletion,
-  finishQueuedDeletions,
-  getReceiptReference,
-  startDeletion,
-} from './deletion';
+import { finishDeletion, finishQueuedDeletions, startDeletion } from './deletion';
 
 export const requestRole = defineAccountCallable(requestRoleContract, {}, async ({ role }, uid) => {
   if (role === 'caregiver' && (await loadPatientList(uid)).patients.length === 0) {

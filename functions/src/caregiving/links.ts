@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import { INVITATION_LIFETIME_DAYS, type Sharing } from '../../../domain/caregiving/sharing';
 import type { Invitation } from '../../../domain/contracts/caregiving';
-import { getHeadReference, getRecordReference, getUserReference, hashEmail } from '../accounts';
+import { getReceiptReference, getRecordReference, getUserReference, hashEmail } from '../accounts';
 
 /** The document at `invitations/{patient}_{email hash}`. */
 export interface InvitationDocument extends Sharing {
@@ -60,12 +60,13 @@ export function isInvitationExpired({ deleteAfter }: InvitationDocument): boolea
 /** Turns the unexpired invitations to the verified address of `uid` into active links. */
 export function acceptInvitations(firestore: Firestore, uid: string): Promise<void> {
   return firestore.runTransaction(async transaction => {
-    const [user, head, profile] = await transaction.getAll(
+    // Reads the receipt rather than sync/head, whose lock would hold up the phone's sync.
+    const [user, deletionReceipt, profile] = await transaction.getAll(
       getUserReference(firestore, uid),
-      getHeadReference(firestore, uid),
+      getReceiptReference(firestore, uid),
       getRecordReference(firestore, uid, 'profile'),
     );
-    if (!head.exists) return;
+    if (deletionReceipt.exists) return;
     const { docs } = await transaction.get(
       firestore.collection('invitations').where('caregiverEmail', '==', user.get('email')),
     );

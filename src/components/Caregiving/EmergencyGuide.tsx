@@ -1,29 +1,55 @@
 import type { ReactElement } from 'react';
 import type { CareSummary } from '../../../domain/caregiving/sharing';
+import { TONES, type Tone } from '../../constants/tones';
 import { EMERGENCY_GUIDE } from '../../data/emergencyGuide';
 import AppText from '../AppText';
-import Badge from '../Badge';
 import BulletList from '../BulletList';
 import Card from '../Card';
 import Disclaimer from '../Disclaimer';
 import EmergencyCallButton from '../Helplines/EmergencyCallButton';
+import type { IconName } from '../Icon';
+import IconDisc from '../IconDisc';
 import Screen from '../Screen/Screen';
 import ContactCards from '../Sos/ContactCards';
+import Stack from '../Stack';
 import CareSummaryCard from './CareSummaryCard';
 import HelplinesRow from './HelplinesRow';
+
+function UrgencyHeading({
+  title,
+  tone,
+  icon,
+}: {
+  title: string;
+  tone: Tone;
+  icon: IconName;
+}): ReactElement {
+  const { foreground, background } = TONES[tone];
+  return (
+    <Stack row gap="sm">
+      <IconDisc name={icon} size={32} color={foreground} background={background} />
+      <AppText variant="subheading" color={foreground} role="heading" fill>
+        {title}
+      </AppText>
+    </Stack>
+  );
+}
 
 /** Without a `summary` it is the bundled text alone, which needs no connection. */
 export default function EmergencyGuide({ summary }: { summary?: CareSummary }): ReactElement {
   const { ambulance, sameDay, whileWaiting, whatToBring } = EMERGENCY_GUIDE;
   return (
-    <Screen title="Emergency guide" footer={<EmergencyCallButton />}>
+    <Screen
+      title={summary ? `Emergency guide for ${summary.displayName}` : 'Emergency guide'}
+      footer={<EmergencyCallButton />}
+    >
       {summary && <CareSummaryCard summary={summary} />}
       <Card>
-        <Badge label="Call an ambulance now" tone="danger" icon="ambulance" isLarge />
+        <UrgencyHeading title="Call an ambulance now" tone="danger" icon="ambulance" />
         <BulletList items={ambulance} />
       </Card>
       <Card>
-        <Badge label="Call their team today" tone="caution" icon="phone-alert-outline" isLarge />
+        <UrgencyHeading title="Call their team today" tone="caution" icon="phone-alert-outline" />
         <BulletList items={sameDay} />
         <AppText color="muted">
           If the team is closed, use an out-of-hours service. Don't wait for the morning.

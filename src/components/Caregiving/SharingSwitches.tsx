@@ -22,7 +22,7 @@ export default function SharingSwitches({
       <SwitchField
         icon="pill"
         label="Share medicines"
-        hint="Names, doses and infusions"
+        hint="Your medicine and infusion records"
         value={shareMeds}
         disabled={disabled}
         onChange={value => onChange({ shareMeds: value })}

@@ -55,7 +55,7 @@ export const scenes = [
   defineCaregiverScene(
     'guide',
     { profile: LONG_PROFILE },
-    createTapSequence(/Care plan, emergency guide/, 'SOS', /^Emergency guide for/),
+    createTapSequence(/Care plan, emergency guide/, /^Emergency guide/),
   ),
   defineCaregiverScene('chat', { profile: LONG_PROFILE }, openPatient, askFirstQuestion),
   defineCaregiverScene('settings', {}, createTapSequence('Settings')),
