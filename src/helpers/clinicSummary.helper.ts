@@ -7,6 +7,7 @@ import {
 } from '../../domain/symptoms';
 import { addLocalDays } from '../../domain/time/localTime';
 import { renderChartHtml } from '../components/Chart/chartHtml';
+import { EIM_AREA_OPTIONS } from '../constants/dailyCareOptions';
 import {
   DIET_TYPE_OPTIONS,
   FLARE_STATUS_OPTIONS,
@@ -128,7 +129,7 @@ export function buildClinicSummaryPdf(summary: ClinicSummary): PdfDocument {
   const { profile, from, today, eims, symptoms } = summary;
   const eimRows = eims.map(({ at, area, severity, note }) => [
     formatDate(at),
-    `${area}, ${severity}/10. ${note}`,
+    `${getOptionLabel(EIM_AREA_OPTIONS, area)}, ${severity}/10. ${note}`,
   ]);
   const noteRows = symptoms
     .filter(({ note }) => note !== '')

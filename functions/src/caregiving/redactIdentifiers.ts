@@ -18,7 +18,7 @@ const ROLE_WORDS = new Set([
   'hospital',
 ]);
 
-/** Removes email addresses, phone numbers and the profile's names from free text. */
+/** Stricter than the lab redactor, because a care plan names people by one word and quotes any number. */
 export function redactIdentifiers(
   text: string,
   { displayName, emergencyName, doctorName }: CareSummary,
