@@ -26,7 +26,7 @@ export const PRIVACY_SECTIONS: { title: string; icon: IconName; points: string[]
       'Nothing is sent until you turn on AI features.',
       'It gets what you type, the text of a report or menu that you ask about, and what it needs of your diagnosis, status, diet, allergies, medicines and recent symptoms.',
       'A restaurant search near you sends your rough location.',
-      "Your profile's names, email and phone numbers are not sent, and the AI service keeps no conversations.",
+      "Evengut never adds your profile's names, email or phone numbers, and the AI service keeps no conversations.",
     ],
   },
   {

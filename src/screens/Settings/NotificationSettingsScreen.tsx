@@ -7,6 +7,7 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen/Screen';
 import SectionHeading from '../../components/SectionHeading';
 import ReminderCard from '../../components/Weight/ReminderCard';
+import { SPACING } from '../../constants/theme';
 import { useWeightPreferences } from '../../hooks/weight/useWeightPreferences';
 
 export default function NotificationSettingsScreen(): ReactElement {
@@ -23,7 +24,7 @@ export default function NotificationSettingsScreen(): ReactElement {
         {preferences => <ReminderCard preferences={preferences} />}
       </QueryView>
       <SectionHeading title="Affirmations" />
-      <Card gap="sm">
+      <Card variant="rows" style={{ paddingBottom: SPACING.sm }}>
         <AffirmationReminder />
       </Card>
     </Screen>
