@@ -9,6 +9,7 @@ import { explainReportTask } from '../../functions/src/aiModules/explainReportTa
 import { suggestRestaurantsTask } from '../../functions/src/aiModules/suggestRestaurantsTask';
 import { assistantTask } from '../../functions/src/assistant/assistantTask';
 import { suggestReframesTask } from '../../functions/src/assistant/suggestReframesTask';
+import { caregiverAssistantTask } from '../../functions/src/caregiving/caregiverAssistantTask';
 import { rateFoodTask } from '../../functions/src/food/rateFoodTask';
 import { suggestMedicinesTask } from '../../functions/src/medicines/suggestMedicinesTask';
 
@@ -27,6 +28,8 @@ const CONTEXT: HealthContext = {
   gutFactors: [],
   medications: ['Azathioprine'],
 };
+
+const CAREGIVER_CHAT = { question: 'How can I help on a tiring day?', history: [] };
 
 /** `modelInput` replaces a `buildModelInput` that would read the database. */
 function defineSampleCall<Definition extends Contract, Reply>(
@@ -100,5 +103,11 @@ export const SAMPLE_CALLS = [
   ),
   defineSampleCall(suggestMedicinesTask, { query: 'ondans' }, ({ suggestions }) =>
     suggestions.some(({ name }) => /ondansetron/i.test(name)),
+  ),
+  defineSampleCall(
+    caregiverAssistantTask,
+    { ...CAREGIVER_CHAT, patientId: '00000000-0000-4000-8000-000000000000' },
+    ({ screening }) => screening.concern === 'none',
+    { ...CAREGIVER_CHAT, mode: 'caregiver', patient: { diagnosis: 'crohns' } },
   ),
 ];

@@ -3,8 +3,10 @@ import { estimateDish, type FoodContext, type FoodEstimate } from '../food';
 import { getItemLabel } from '../food/parser/mealItem';
 import { parseMeal } from '../food/parser/parseMeal';
 
+type ModelDish = Pick<MenuDish, 'name' | 'ingredients'>;
+
 interface LocatedDish {
-  dish: MenuDish;
+  dish: ModelDish;
   startIndex: number;
   endIndex: number;
 }
@@ -30,7 +32,7 @@ function isLineStart(menu: string, index: number): boolean {
 }
 
 /** Longer names are located first, so that "Chicken" is not found inside "Chicken satay". */
-function locateDishes(menu: string, dishes: MenuDish[]): LocatedDish[] {
+function locateDishes(menu: string, dishes: ModelDish[]): LocatedDish[] {
   const located: LocatedDish[] = [];
   const namedDishes = dishes.filter(({ name }) => name.trim() !== '');
   for (const dish of namedDishes.sort((left, right) => right.name.length - left.name.length)) {
@@ -49,7 +51,7 @@ function locateDishes(menu: string, dishes: MenuDish[]): LocatedDish[] {
  * Keeps the model's dishes that `menuText` contains, in menu order. Adds the foods printed after
  * each name, so that an allergen on the menu counts even when the model omits it.
  */
-export function verifyMenuDishes(menuText: string, dishes: MenuDish[]): MenuDish[] {
+export function verifyMenuDishes(menuText: string, dishes: ModelDish[]): MenuDish[] {
   const menu = normaliseText(menuText);
   const located = locateDishes(menu, dishes);
   return located.map(({ dish, endIndex }, index) => {

@@ -1,7 +1,6 @@
 import type { TextReader } from '../../../src/ports/textReader';
+// Static imports, because Vite's helper for dynamic imports breaks when Vite runs under tsx.
+import { recognizeWords } from './imageText';
+import { openPdf } from './pdfText';
 
-// The recognition libraries are large, so they load on first use.
-export const textReader: TextReader = {
-  readImage: async uri => (await import('./imageText')).recognizeWords(uri),
-  openPdf: async uri => (await import('./pdfText')).openPdf(uri),
-};
+export const textReader: TextReader = { readImage: recognizeWords, openPdf };
