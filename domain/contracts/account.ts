@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Contract } from './contract';
 
-export const roleSchema = z.enum(['patient', 'caregiver']);
+const roleSchema = z.enum(['patient', 'caregiver']);
 
 /** Decides which onboarding an account gets. Access to a patient comes only from a care link. */
 export type Role = z.infer<typeof roleSchema>;

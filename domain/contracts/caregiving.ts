@@ -6,7 +6,7 @@ import { emailSchema } from './signIn';
 
 const addressSchema = z.object({ email: emailSchema });
 
-export const invitationSchema = addressSchema.extend(sharingSchema.shape);
+const invitationSchema = addressSchema.extend(sharingSchema.shape);
 
 const caregiverSchema = invitationSchema.extend({
   status: z.enum(['invited', 'expired', 'active']),

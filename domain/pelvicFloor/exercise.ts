@@ -6,7 +6,7 @@ export interface PelvicPlan {
   repetitionCount: number;
 }
 
-export interface PelvicPhase extends TimerPhase {
+interface PelvicPhase extends TimerPhase {
   step: 'prepare' | 'contract' | 'relax';
   /** Counted from 1. */
   repetition: number;
