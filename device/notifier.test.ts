@@ -4,6 +4,7 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { notifier } from './notifier';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
@@ -57,4 +58,14 @@ test.each([
     detail: { pressAction: { id: 'taken' }, notification: { data: BODY.data } },
   });
   expect(handler.mock.calls).toEqual(expectedCalls);
+});
+
+test.each([
+  ['android', '&lt;b&gt;Iron'],
+  ['ios', '<b>Iron'],
+])('markup in a medicine name stays text on %s', async (platform, expectedBody) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  stubSettings({});
+  await notifier.schedule('id', new Date(5000), { ...BODY, text: '<b>Iron' });
+  expect(notifee.createTriggerNotification.mock.lastCall[0].body).toBe(expectedBody);
 });

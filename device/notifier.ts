@@ -9,6 +9,7 @@ import notifee, {
   type Event,
   type NotificationSettings,
 } from '@notifee/react-native';
+import escapeHtml from 'escape-html';
 import { Linking, Platform } from 'react-native';
 import type {
   NotificationBody,
@@ -36,6 +37,11 @@ function toPermissions(settings: NotificationSettings): NotificationPermissions 
   };
 }
 
+// Notifee renders notification text as HTML on Android only.
+function escapeForAndroid(text: string): string {
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
+
 function getEventType({ type, detail }: Event): NotificationEvent['type'] | undefined {
   if (type === EventType.DELIVERED) return 'delivered';
   if (type === EventType.PRESS) return 'pressed';
@@ -58,8 +64,8 @@ export const notifier: Notifier = {
     await notifee.createTriggerNotification(
       {
         id,
-        title: body.title,
-        body: body.text,
+        title: escapeForAndroid(body.title),
+        body: escapeForAndroid(body.text),
         data: body.data,
         android: {
           channelId,
