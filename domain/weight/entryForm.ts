@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { defineText, localDateTimeSchema } from '../records/fields';
+import { defineText } from '../records/fields';
+import { definePastDateTime } from '../records/pastDateTime';
 import { MAX_NOTE_LENGTH, weightUnitSchema, type WeightUnit } from '../records/kinds/weight';
 import type { LocalDateTime } from '../time/localTime';
 import {
@@ -82,17 +83,13 @@ const weightInputSchema = z
     if (message) context.addIssue({ code: 'custom', message });
   });
 
-/** `savedAt` stays valid, because travelling west can put a saved local time in the future. */
 export function createEntrySchema(
   getNow: () => LocalDateTime,
   savedAt?: LocalDateTime,
 ): z.ZodType<EntryValues, EntryValues> {
   return z.object({
     weight: weightInputSchema,
-    at: localDateTimeSchema.refine(
-      at => at === savedAt || at <= getNow(),
-      "Choose a date and time that isn't in the future.",
-    ),
+    at: definePastDateTime(getNow, savedAt),
     note: defineText(MAX_NOTE_LENGTH),
   });
 }

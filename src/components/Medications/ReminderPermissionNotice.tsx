@@ -2,24 +2,13 @@ import type { ReactElement } from 'react';
 import { useReminderPermissions } from '../../hooks/dailyCare/useReminderPermissions';
 import Banner from '../Banner';
 import Button from '../Button';
+import NotificationsBlockedNotice from '../NotificationsBlockedNotice';
 
 /** Renders nothing while the phone allows both notifications and exact alarms. */
 export default function ReminderPermissionNotice(): ReactElement | null {
-  const { canNotify, canUseExactAlarms, allowNotifications, allowExactAlarms } =
-    useReminderPermissions();
-  if (!canNotify) {
-    return (
-      <Banner
-        tone="caution"
-        icon="bell-off-outline"
-        title="Notifications are blocked"
-        message="Your phone won't show reminders until you allow notifications for Evengut."
-      >
-        <Button label="Allow notifications" onPress={allowNotifications} />
-      </Banner>
-    );
-  }
-  if (canUseExactAlarms) return null;
+  const permissions = useReminderPermissions();
+  if (!permissions.canNotify) return <NotificationsBlockedNotice permissions={permissions} />;
+  if (permissions.canUseExactAlarms) return null;
   return (
     <Banner
       tone="caution"
@@ -27,7 +16,7 @@ export default function ReminderPermissionNotice(): ReactElement | null {
       title="Reminders may arrive late"
       message="Your phone is blocking exact alarms. Allow “Alarms & reminders” for Evengut to get them on time."
     >
-      <Button label="Allow exact alarms" onPress={allowExactAlarms} />
+      <Button label="Allow exact alarms" onPress={permissions.allowExactAlarms} />
     </Banner>
   );
 }

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { useAffirmationReminder } from '../../hooks/mind/useAffirmationReminder';
+import { useMindSettings } from '../../hooks/mind/useMindSettings';
 import DateTimeField from '../Form/DateTimeField';
-import SwitchField from '../Form/SwitchField';
+import ReminderSwitch from '../Form/ReminderSwitch';
 
 const DEFAULT_TIME = '09:00';
 
 export default function AffirmationReminder(): ReactElement {
-  const [time, setTime] = useAffirmationReminder();
+  const { settings, saveSettings } = useMindSettings();
+  const time = settings.affirmationReminderTime;
+  const setTime = (affirmationReminderTime?: string): Promise<void> =>
+    saveSettings({ affirmationReminderTime });
   return (
     <>
-      <SwitchField
+      <ReminderSwitch
         label="Daily card reminder"
-        icon="bell-outline"
         value={time !== undefined}
         onChange={isEnabled => setTime(isEnabled ? DEFAULT_TIME : undefined)}
       />

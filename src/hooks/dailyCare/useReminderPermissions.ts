@@ -4,7 +4,7 @@ import { usePorts } from '../../context/RuntimeContext';
 import type { NotificationPermissions } from '../../ports/notifier';
 import { useToastOnError } from '../useAction';
 
-interface ReminderPermissions extends NotificationPermissions {
+export interface ReminderPermissions extends NotificationPermissions {
   /** Shows the system prompt, which the phone does only while the user has not answered it. */
   requestPermissions(): Promise<void>;
   allowNotifications(): Promise<void>;
