@@ -8,8 +8,10 @@ import { RecordStore } from '../storage/recordStore';
 import { RecordTable } from '../storage/recordTable';
 import { Replica } from '../storage/replica';
 import type { SosCard } from '../types/sosCard.type';
+import { ATTACHMENT_KINDS, AttachmentService } from './attachments.service';
 import { exportRecordsAsJson } from './export/recordExport.service';
 import { PatientService } from './patients.service';
+import { ReportService } from './reports.service';
 import { RoleService } from './role.service';
 import { SOS_CARD_KINDS, buildSosCard, cacheSosCard } from './sosCard.service';
 import { createFirestoreRecords } from './sync/firestoreRecords.service';
@@ -28,6 +30,8 @@ export class Account {
   readonly replica: Replica;
   readonly sync: SyncScheduler;
   readonly reminders: ReminderService;
+  readonly attachments: AttachmentService;
+  readonly reports: ReportService;
   readonly role: RoleService;
   readonly patients: PatientService;
   private readonly table: RecordTable;
@@ -45,6 +49,8 @@ export class Account {
     this.localValues = new LocalValues(storage);
     this.replica = new Replica(this.table);
     this.reminders = new ReminderService(ports, this.store);
+    this.attachments = new AttachmentService(ports.fileStore, this.store, identity.uid);
+    this.reports = new ReportService(ports, this.store, this.attachments);
     this.role = new RoleService(ports.firebase, this.localValues, identity.uid);
     this.patients = new PatientService(ports.firebase);
     this.sync = new SyncScheduler({
@@ -66,6 +72,9 @@ export class Account {
     this.store.subscribe(RECORD_KINDS, ({ origin }) => {
       if (origin === 'local' || origin === 'repair')
         this.runInBackground(() => this.sync.handleLocalChange());
+    });
+    this.store.subscribe(ATTACHMENT_KINDS, ({ origin }) => {
+      if (origin === 'pull') this.runInBackground(() => this.attachments.deleteUnusedFiles());
     });
     this.deriveFromRecords(SOS_CARD_KINDS, () => this.refreshSosCard());
     this.deriveFromRecords(this.reminders.kinds, () => this.reminders.reconcile());

@@ -1,72 +1,71 @@
+import { Mutex } from 'async-mutex';
 import { nanoid } from 'nanoid';
-import { DisplayableError } from '../../domain/errors';
+import {
+  checkAttachment,
+  type AttachmentFormat,
+  type CheckedFile,
+} from '../helpers/attachment.helper';
 import type { PickedFile } from '../ports/filePicker';
 import type { FileStore } from '../ports/fileStore';
+import type { RecordStore } from '../storage/recordStore';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
-const MAX_SIZE_MEGABYTES = 15;
-const HEADER_BYTE_COUNT = 8;
+export const ATTACHMENT_KINDS = ['report', 'eim'] as const;
 
-const FILE_FORMATS = {
-  pdf: { mimeType: 'application/pdf', signature: [0x25, 0x50, 0x44, 0x46, 0x2d] },
-  jpg: { mimeType: 'image/jpeg', signature: [0xff, 0xd8, 0xff] },
-  png: { mimeType: 'image/png', signature: [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a] },
-} as const;
-
-export type AttachmentFormat = keyof typeof FILE_FORMATS;
-
-export interface CheckedFile {
-  format: AttachmentFormat;
-  mimeType: (typeof FILE_FORMATS)[AttachmentFormat]['mimeType'];
-  sizeBytes: number;
-}
-
-export interface Attachment extends Omit<CheckedFile, 'format'> {
-  /** The `FileStore` key. */
+interface Attachment extends Omit<CheckedFile, 'format'> {
   key: string;
 }
 
-function describeFormats(formats: readonly AttachmentFormat[]): string {
-  const names = formats.map(format => format.toUpperCase());
-  return [names.slice(0, -1).join(', '), names[names.length - 1]].filter(Boolean).join(' or ');
+interface StoreRequest {
+  recordId: string;
+  /** The caller still releases it. */
+  file: PickedFile;
+  allowedFormats: readonly AttachmentFormat[];
 }
 
-/** Throws a `DisplayableError` when `file` is over 15 MB or its first bytes match no allowed format. */
-export async function checkAttachment(
-  file: Pick<PickedFile, 'sizeBytes' | 'readHeader'>,
-  allowedFormats: readonly AttachmentFormat[],
-): Promise<CheckedFile> {
-  const { sizeBytes } = file;
-  if (sizeBytes > MAX_SIZE_MEGABYTES * BYTES_PER_MEGABYTE) {
-    // Rounded up, so that the size shown is never equal to the limit.
-    const megabytes = Math.ceil((sizeBytes / BYTES_PER_MEGABYTE) * 10) / 10;
-    throw new DisplayableError(
-      `Attachment of ${sizeBytes} bytes exceeds ${MAX_SIZE_MEGABYTES} MB`,
-      `This file is ${megabytes} MB. Choose one of ${MAX_SIZE_MEGABYTES} MB or less.`,
-    );
-  }
-  const header = await file.readHeader(HEADER_BYTE_COUNT);
-  const format = allowedFormats.find(candidate =>
-    FILE_FORMATS[candidate].signature.every((byte, index) => header[index] === byte),
-  );
-  if (!format) {
-    throw new DisplayableError(
-      `Attachment signature matches none of: ${allowedFormats.join(', ')}`,
-      `This kind of file can't be added. Choose a ${describeFormats(allowedFormats)}.`,
-    );
-  }
-  return { format, mimeType: FILE_FORMATS[format].mimeType, sizeBytes };
-}
+/** One account's report files and photos. A key holds its record's id, as a tombstone has no content. */
+export class AttachmentService {
+  // Keeps the cleanup from seeing a file whose record is not saved yet.
+  private readonly mutex = new Mutex();
 
-/** Checks `file` and copies it into the account's storage. The caller still releases `file`. */
-export async function storeAttachment(
-  fileStore: Pick<FileStore, 'put'>,
-  uid: string,
-  file: PickedFile,
-  allowedFormats: readonly AttachmentFormat[],
-): Promise<Attachment> {
-  const { format, mimeType, sizeBytes } = await checkAttachment(file, allowedFormats);
-  const key = `${uid}/${nanoid()}.${format}`;
-  await fileStore.put(key, file.uri);
-  return { key, mimeType, sizeBytes };
+  constructor(
+    private readonly fileStore: FileStore,
+    private readonly store: RecordStore,
+    private readonly uid: string,
+  ) {}
+
+  /** Checks and copies the file, then calls `saveRecord`. The copy is deleted when that rejects. */
+  storeFile<Result>(
+    { recordId, file, allowedFormats }: StoreRequest,
+    saveRecord: (attachment: Attachment) => Promise<Result>,
+  ): Promise<Result> {
+    return this.mutex.runExclusive(async () => {
+      const { format, mimeType, sizeBytes } = await checkAttachment(file, allowedFormats);
+      const key = `${this.uid}/${recordId}.${nanoid(6)}.${format}`;
+      try {
+        await this.fileStore.put(key, file.uri);
+        return await saveRecord({ key, mimeType, sizeBytes });
+      } catch (error) {
+        await this.fileStore.delete(key);
+        throw error;
+      }
+    });
+  }
+
+  /** Deletes each file whose record was deleted or no longer refers to it. */
+  deleteUnusedFiles(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      for (const key of await this.fileStore.listKeys(this.uid)) {
+        if (await this.isUnused(key)) await this.fileStore.delete(key);
+      }
+    });
+  }
+
+  private async isUnused(key: string): Promise<boolean> {
+    const [recordId] = key.slice(this.uid.length + 1).split('.');
+    const report = await this.store.get('report', recordId);
+    if (report) return report.data.fileKey !== key;
+    const eimEntry = await this.store.get('eim', recordId);
+    if (eimEntry) return eimEntry.data.photoKey !== key;
+    return this.store.isDeleted(recordId);
+  }
 }

@@ -14,7 +14,7 @@ import type { Ports } from '../ports';
 import type { PickedFile } from '../ports/filePicker';
 import type { RecordStore } from '../storage/recordStore';
 import type { StoredRecord } from '../types/record.type';
-import { storeAttachment } from './attachments.service';
+import type { AttachmentService } from './attachments.service';
 import { readImageText, readPdfText, type PageProgress } from './documentText.service';
 
 type ReportRecord = StoredRecord<'report'>;
@@ -31,30 +31,26 @@ export class ReportService {
   constructor(
     private readonly ports: Pick<Ports, 'clock' | 'fileStore' | 'textReader'>,
     private readonly store: RecordStore,
-    private readonly uid: string,
+    private readonly attachments: AttachmentService,
   ) {}
 
   /** The caller still releases `file`. */
-  async addReport(file: PickedFile, title: string): Promise<ReportRecord> {
-    const { clock, fileStore } = this.ports;
-    const { key, ...attachment } = await storeAttachment(fileStore, this.uid, file, [
-      'pdf',
-      'jpg',
-      'png',
-    ]);
-    try {
-      return await this.store.create('report', {
-        ...attachment,
-        at: toLocalDateTime(clock.now()),
-        title: truncateText(title, MAX_REPORT_TITLE_LENGTH),
-        fileKey: key,
-        extractedText: '',
-        status: 'reading',
-      });
-    } catch (error) {
-      await fileStore.delete(key);
-      throw error;
-    }
+  addReport(file: PickedFile, title: string): Promise<ReportRecord> {
+    const recordId = this.store.generateId();
+    return this.attachments.storeFile(
+      { recordId, file, allowedFormats: ['pdf', 'jpg', 'png'] },
+      ({ key, ...attachment }) => {
+        const data: ReportRecord['data'] = {
+          ...attachment,
+          at: toLocalDateTime(this.ports.clock.now()),
+          title: truncateText(title, MAX_REPORT_TITLE_LENGTH),
+          fileKey: key,
+          extractedText: '',
+          status: 'reading',
+        };
+        return this.store.create('report', data, recordId);
+      },
+    );
   }
 
   /** Leaves the report in `review`, or in `failed` when its file cannot be read. */

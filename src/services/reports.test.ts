@@ -1,6 +1,8 @@
 import { SAMPLE_PROFILE } from '../../dev/sample/sampleProfile';
 import { UnreadableFileError } from '../../domain/ocr/unreadableFileError';
+import { createMemoryFileStore } from '../../test/support/memoryPorts';
 import { openTestDevice } from '../../test/support/testDevice';
+import { AttachmentService } from './attachments.service';
 import { ReportService } from './reports.service';
 
 const PDF_FILE = {
@@ -13,22 +15,21 @@ const EXPLANATION = { tested: ['CRP.'], meanings: [], findings: [], questions: [
 
 async function addPdfReport(pageTexts = ['Ferritin']) {
   const { store, clock } = await openTestDevice();
-  const files = new Map();
-  const fileStore = {
-    put: async (key, uri) => void files.set(key, uri),
-    get: async key => files.get(key),
-    delete: async key => void files.delete(key),
-  };
+  const fileStore = createMemoryFileStore();
   const openPdf = jest.fn(async () => ({
     pageCount: pageTexts.length,
     readPage: async index => [{ text: pageTexts[index], x: 0, y: 0, width: 90, height: 10 }],
     close: async () => {},
   }));
-  const service = new ReportService({ clock, fileStore, textReader: { openPdf } }, store, 'uid');
+  const service = new ReportService(
+    { clock, fileStore, textReader: { openPdf } },
+    store,
+    new AttachmentService(fileStore, store, 'uid'),
+  );
   const report = await service.addReport(PDF_FILE, 'bloods.pdf');
   const getData = async () => (await store.get('report', report.id))?.data;
   const readReport = () => service.readReport(report, SAMPLE_PROFILE);
-  return { service, report, files, openPdf, getData, readReport };
+  return { service, report, files: fileStore.files, openPdf, getData, readReport };
 }
 
 test('reads every page, and marks one without text', async () => {

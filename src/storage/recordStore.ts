@@ -61,6 +61,12 @@ export class RecordStore {
       : undefined;
   }
 
+  /** True only for a tombstone. A record that is missing locally may still exist on the server. */
+  async isDeleted(id: string): Promise<boolean> {
+    const [row] = await this.table.runExclusive(() => this.table.readRows([id]));
+    return row?.envelope.deleted ?? false;
+  }
+
   list<Kind extends RecordKind>(
     kind: Kind,
     query: RecordQuery = {},

@@ -20,6 +20,17 @@ export function createMemorySecretStore() {
   };
 }
 
+export function createMemoryFileStore() {
+  const files = new Map();
+  return {
+    files,
+    put: async (key, uri) => void files.set(key, uri),
+    get: async key => files.get(key),
+    delete: async key => void files.delete(key),
+    listKeys: async () => [...files.keys()],
+  };
+}
+
 export function createMemoryNotifier() {
   const scheduled = new Map();
   return {

@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { analyseMenuContract, type MenuDish } from '../../../domain/contracts/aiModules';
 import { usePorts } from '../../context/RuntimeContext';
-import { checkAttachment } from '../../services/attachments.service';
+import { checkAttachment } from '../../helpers/attachment.helper';
 import { readImageText } from '../../services/documentText.service';
 import { useAction, type Action } from '../useAction';
 import { useAi } from '../useAi';

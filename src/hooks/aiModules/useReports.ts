@@ -3,8 +3,7 @@ import { reportReviewSchema, type ReportReview } from '../../../domain/records/k
 import { useAccount, useProfile } from '../../context/AccountContext';
 import { useConfirm } from '../../context/ConfirmContext';
 import { usePorts } from '../../context/RuntimeContext';
-import type { Account } from '../../services/account.service';
-import { ReportService, type ReportJob } from '../../services/reports.service';
+import type { ReportJob } from '../../services/reports.service';
 import type { StoredRecord } from '../../types/record.type';
 import { useAction, useToastOnError, type Action } from '../useAction';
 import { useAi } from '../useAi';
@@ -14,35 +13,23 @@ import { useObservable } from '../useObservable';
 
 type ReportSource = 'camera' | 'library' | 'files';
 
-// One service per account, so that a job outlives the screen that started it.
-const servicesByAccount = new WeakMap<Account, ReportService>();
-
-function useReportService(): ReportService {
-  const account = useAccount();
-  const ports = usePorts();
-  const service =
-    servicesByAccount.get(account) ?? new ReportService(ports, account.store, account.identity.uid);
-  servicesByAccount.set(account, service);
-  return service;
-}
-
 function getDraftKey(report: StoredRecord<'report'>): string {
   return `report/${report.id}`;
 }
 
 /** Defined while this phone is reading or explaining the report. */
 export function useReportJob(id: string): ReportJob | undefined {
-  return useObservable(useReportService().jobs)[id];
+  return useObservable(useAccount().reports.jobs)[id];
 }
 
 export function useReadReport(): (report: StoredRecord<'report'>) => Promise<void> {
-  const service = useReportService();
+  const service = useAccount().reports;
   const profile = useProfile().data;
   return useToastOnError(report => service.readReport(report, profile));
 }
 
 export function useAddReport(onAdded: (id: string) => void): Action<[ReportSource]> {
-  const service = useReportService();
+  const service = useAccount().reports;
   const readReport = useReadReport();
   const { filePicker } = usePorts();
   return useAction(async source => {
@@ -68,7 +55,7 @@ export function useReportReviewForm(
   report: StoredRecord<'report'>,
   onExplained: () => void,
 ): DraftForm<ReportReview> {
-  const service = useReportService();
+  const service = useAccount().reports;
   const callAi = useAi();
   const { diagnosis } = useProfile().data;
   const { title, extractedText } = report.data;
@@ -89,7 +76,7 @@ export function useReportReviewForm(
 
 /** Asks first instead of offering an undo, because the file cannot be restored. */
 export function useDeleteReport(report: StoredRecord<'report'>): () => Promise<void> {
-  const service = useReportService();
+  const service = useAccount().reports;
   const confirm = useConfirm();
   const draft = useDraft(getDraftKey(report));
   return useToastOnError(async () => {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { usePorts } from '../../context/RuntimeContext';
 import type { PickedFile } from '../../ports/filePicker';
-import { checkAttachment } from '../../services/attachments.service';
+import { checkAttachment } from '../../helpers/attachment.helper';
 import { PHOTO_FORMATS } from '../../services/dailyCare/eim.service';
 import { useAction } from '../useAction';
 

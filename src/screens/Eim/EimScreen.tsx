@@ -7,7 +7,6 @@ import EmptyState from '../../components/EmptyState';
 import ChoiceField from '../../components/Form/ChoiceField';
 import ListScreen from '../../components/Screen/ListScreen';
 import { EIM_AREA_OPTIONS } from '../../constants/dailyCareOptions';
-import { usePhotoCleanup } from '../../hooks/dailyCare/useEim';
 import { usePagedRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/navigation.type';
 import type { Option } from '../../types/option.type';
@@ -23,7 +22,6 @@ export default function EimScreen({ navigation }: ScreenProps<'Eim'>): ReactElem
   const records = query.data ?? [];
   // The previous area's records stay in the query while the new ones load.
   const hasAreaHistory = records.length > 0 && records.every(({ data }) => data.area === area);
-  usePhotoCleanup();
 
   function addEntry(): void {
     // The filter would hide a new entry of another area.
