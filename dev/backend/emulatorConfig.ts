@@ -1,5 +1,12 @@
-import { existsSync, mkdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  watchFile,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 import { HOST, type ServicePorts } from '../servicePorts';
 
@@ -66,8 +73,11 @@ export function writeEmulatorConfig(workingDirectory: string, ports: ServicePort
     },
   };
   writeFileSync(join(workingDirectory, 'firebase.json'), JSON.stringify(config));
-  rmSync(join(workingDirectory, 'firestore.rules'), { force: true });
-  symlinkSync(resolve('firestore.rules'), join(workingDirectory, 'firestore.rules'));
+  // The CLI needs the rules beside its config. Polling also follows a file that git replaces.
+  const copyRules = (): void =>
+    copyFileSync('firestore.rules', join(workingDirectory, 'firestore.rules'));
+  copyRules();
+  watchFile('firestore.rules', { interval: 1000 }, copyRules);
 }
 
 /** Stops the Firebase CLI and the Google auth library from contacting any host beyond loopback. */
