@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ReminderPermissions } from '../hooks/dailyCare/useReminderPermissions';
+import type { ReminderPermissions } from '../hooks/useReminderPermissions';
 import Banner from './Banner';
 import Button from './Button';
 

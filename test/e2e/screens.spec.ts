@@ -48,7 +48,10 @@ for (const fileName of readdirSync('test/e2e/scenes')) {
         expect.soft(await listSeriousViolations(page)).toEqual([]);
       }
       await expect(
-        app.getButton('SOS').or(page.getByTestId('screen-Sos')).first(),
+        app
+          .getButton('SOS')
+          .or(page.getByRole('heading', { name: 'Emergency card' }))
+          .first(),
       ).toBeInViewport();
     });
   }

@@ -17,7 +17,7 @@ test('acceptance 12: an entry deleted offline is gone from a second device after
   await expect(secondApp.page.getByTestId('symptom-row')).toContainText('3 stools');
 
   await app.setOnline(false);
-  await app.tap(/^Delete entry/);
+  await app.tap(/^Delete ./);
   await expect(app.getText('No entries yet — log your first day.')).toBeVisible();
   await secondApp.syncNow();
   expect(await secondApp.listRecords('symptom')).toHaveLength(1);
@@ -75,7 +75,7 @@ test('an EIM photo is checked, kept on the phone and deleted with its entry', as
   await expect(app.getButton('Remove photo')).toBeVisible();
   await app.tap('Save');
   await expect.poll(listFileKeys).toHaveLength(1);
-  await app.tap(/^Delete entry/);
+  await app.tap(/^Delete ./);
   await app.tap('Delete');
   await expect.poll(listFileKeys).toEqual([]);
 });

@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/useClock';
 import type { StoredRecord } from '../../types/record.type';
 import AppText from '../AppText';
 import Badge from '../Badge';
-import EntryRow from '../EntryRow';
+import RecordRow from '../RecordRow';
 import { EYE_CARE_TEXT } from './EyeCareBanner';
 
 export default function EimRow({ record }: { record: StoredRecord<'eim'> }): ReactElement {
@@ -16,8 +16,9 @@ export default function EimRow({ record }: { record: StoredRecord<'eim'> }): Rea
   const deleteEntry = useDeleteEim();
   const { at, area, severity, photoKey } = record.data;
   return (
-    <EntryRow
+    <RecordRow
       record={record}
+      note={record.data.note}
       icon={EIM_AREA_OPTIONS.find(({ value }) => value === area)?.icon}
       title={`${getOptionLabel(EIM_AREA_OPTIONS, area)} · ${severity}/10`}
       subtitle={formatRelativeDateTime(at, useToday())}
@@ -30,6 +31,6 @@ export default function EimRow({ record }: { record: StoredRecord<'eim'> }): Rea
         </AppText>
       )}
       {photoKey !== undefined && <Badge label="Photo" icon="image-outline" />}
-    </EntryRow>
+    </RecordRow>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useReminderPermissions } from '../../hooks/dailyCare/useReminderPermissions';
+import { useReminderPermissions } from '../../hooks/useReminderPermissions';
 import type { FieldProps } from '../../types/option.type';
 import NotificationsBlockedNotice from '../NotificationsBlockedNotice';
 import SwitchField from './SwitchField';

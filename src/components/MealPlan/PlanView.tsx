@@ -10,7 +10,7 @@ import {
 import { useRegeneratePlan } from '../../hooks/aiModules/useMealPlan';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { StoredRecord } from '../../types/record.type';
-import SharePdfButton from '../AiModules/SharePdfButton';
+import SharePdfButton from '../SharePdfButton';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useReminderPermissions } from '../../hooks/dailyCare/useReminderPermissions';
+import { useReminderPermissions } from '../../hooks/useReminderPermissions';
 import Banner from '../Banner';
 import Button from '../Button';
 import NotificationsBlockedNotice from '../NotificationsBlockedNotice';

@@ -75,7 +75,7 @@ export default function AffirmationPager({
           {index + 1} of {cards.length}
         </AppText>
         {card.theme === 'own' ? (
-          <IconButton icon="delete-outline" label="Delete this card" onPress={removeCard} />
+          <IconButton icon="trash-can-outline" label="Delete this card" onPress={removeCard} />
         ) : (
           <IconButton
             icon={isHidden ? 'eye-outline' : 'eye-off-outline'}

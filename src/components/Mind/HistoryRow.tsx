@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import type { RecordKind } from '../../../domain/records';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import type { StoredRecord } from '../../types/record.type';
-import Card from '../Card';
 import type { IconName } from '../Icon';
-import IconButton from '../IconButton';
-import ListRow from '../ListRow';
-import SyncMark from '../SyncMark';
+import RecordRow from '../RecordRow';
 
 interface Props {
   record: StoredRecord<RecordKind>;
@@ -17,18 +14,12 @@ interface Props {
 
 export default function HistoryRow({ record, ...rowProps }: Props): ReactElement {
   const deleteWithUndo = useDeleteWithUndo();
-  const deleteButton = (
-    <IconButton
-      icon="delete-outline"
-      label={`Delete ${rowProps.title}, ${rowProps.subtitle}`}
-      onPress={() => deleteWithUndo([record], 'Entry deleted')}
-    />
-  );
   return (
-    <Card variant="rows">
-      <ListRow {...rowProps} trailing={deleteButton}>
-        <SyncMark syncState={record.syncState} />
-      </ListRow>
-    </Card>
+    <RecordRow
+      {...rowProps}
+      record={record}
+      deleteLabel={`Delete ${rowProps.title}, ${rowProps.subtitle}`}
+      onDelete={() => deleteWithUndo([record], 'Entry deleted')}
+    />
   );
 }

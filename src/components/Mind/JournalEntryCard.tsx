@@ -69,7 +69,7 @@ export default function JournalEntryCard({
             onPress={() => navigation.navigate('ThoughtRecord', { id: record.id })}
           />
           <IconButton
-            icon="delete-outline"
+            icon="trash-can-outline"
             label="Delete entry"
             onPress={() => deleteWithUndo([record], 'Entry deleted')}
           />

@@ -31,7 +31,7 @@ export default function PlanContactsField({
           onChange={name => updateContact({ name })}
           trailing={
             <IconButton
-              icon="delete-outline"
+              icon="trash-can-outline"
               label={`Remove ${rowName}`}
               onPress={() => onChange(contacts.filter(other => other !== contact))}
             />

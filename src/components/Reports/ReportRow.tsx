@@ -4,7 +4,7 @@ import type { Report } from '../../../domain/records/kinds/aiModules';
 import { formatDate } from '../../helpers/format.helper';
 import { useDeleteReport, useReportJob } from '../../hooks/aiModules/useReports';
 import type { StoredRecord } from '../../types/record.type';
-import RecordRow from '../AiModules/RecordRow';
+import RecordRow from '../RecordRow';
 import Badge, { type BadgeProps } from '../Badge';
 
 const STATUS_BADGES: Record<Report['status'] | 'interrupted', BadgeProps> = {
@@ -27,7 +27,7 @@ export default function ReportRow({ report }: { report: StoredRecord<'report'> }
       title={title}
       subtitle={formatDate(at)}
       icon="file-document-outline"
-      syncState={report.syncState}
+      record={report}
       onPress={() => navigation.navigate('Report', { id: report.id })}
       onDelete={deleteReport}
     >

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReportReviewForm } from '../../hooks/aiModules/useReports';
 import type { StoredRecord } from '../../types/record.type';
-import AiSubmitBar from '../AiModules/AiSubmitBar';
+import AiSubmitBar from '../Form/AiSubmitBar';
 import Banner from '../Banner';
 import TextField from '../Form/TextField';
 import Screen from '../Screen/Screen';

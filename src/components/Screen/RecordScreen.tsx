@@ -2,9 +2,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import type { RecordKind } from '../../../domain/records';
 import { useRecord } from '../../hooks/useRecords';
 import type { StoredRecord } from '../../types/record.type';
-import EmptyState from '../EmptyState';
-import QueryView from '../QueryView';
-import Screen from './Screen';
+import PendingScreen from './PendingScreen';
 
 interface Props<Kind extends RecordKind> {
   title: string;
@@ -26,13 +24,7 @@ function SavedRecord<Kind extends RecordKind>({
   const [snapshot, setSnapshot] = useState<StoredRecord<Kind>>();
   if (snapshot) return children(snapshot);
   if (query.data) setSnapshot(query.data);
-  return (
-    <Screen title={title}>
-      <QueryView query={query}>
-        {() => <EmptyState icon="trash-can-outline" title="This entry has been deleted" />}
-      </QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={title} query={query} />;
 }
 
 /** Loads the record that a form edits. */

@@ -6,11 +6,7 @@ import { useToday } from '../../hooks/useClock';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import type { StoredRecord } from '../../types/record.type';
 import type { WeightPreferences } from '../../types/weight.type';
-import AppText from '../AppText';
-import Card from '../Card';
-import IconButton from '../IconButton';
-import ListRow from '../ListRow';
-import SyncMark from '../SyncMark';
+import RecordRow from '../RecordRow';
 
 interface Props {
   record: StoredRecord<'weight'>;
@@ -22,26 +18,14 @@ export default function ReadingRow({ record, preferences }: Props): ReactElement
   const deleteWithUndo = useDeleteWithUndo();
   const time = formatReadingTime(record.data.at, useToday());
   return (
-    <Card variant="rows" testID="weight-row">
-      <ListRow
-        title={formatVisibleWeight(getExactKg(record.data), preferences)}
-        subtitle={time}
-        onPress={() => navigation.navigate('WeightEntry', { id: record.id })}
-        trailing={
-          <IconButton
-            icon="trash-can-outline"
-            label={`Delete reading: ${time}`}
-            onPress={() => deleteWithUndo([record], 'Reading deleted')}
-          />
-        }
-      >
-        {record.data.note ? (
-          <AppText variant="caption" numberOfLines={2}>
-            {record.data.note}
-          </AppText>
-        ) : null}
-        <SyncMark syncState={record.syncState} />
-      </ListRow>
-    </Card>
+    <RecordRow
+      record={record}
+      title={formatVisibleWeight(getExactKg(record.data), preferences)}
+      subtitle={time}
+      onPress={() => navigation.navigate('WeightEntry', { id: record.id })}
+      note={record.data.note}
+      deleteLabel={`Delete reading: ${time}`}
+      onDelete={() => deleteWithUndo([record], 'Reading deleted')}
+    />
   );
 }

@@ -10,7 +10,7 @@ import type { StoredRecord } from '../../types/record.type';
 import { useToastOnError } from '../useAction';
 import { useToday } from '../useClock';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
-import { useReminderPermissions } from './useReminderPermissions';
+import { useReminderPermissions } from '../useReminderPermissions';
 
 const formSchema = infusionSchema.omit({ drugStoppedOn: true });
 

@@ -20,7 +20,7 @@ import { loadDoseSchedules } from '../../services/dailyCare/doses.service';
 import type { StoredRecord } from '../../types/record.type';
 import { useToday } from '../useClock';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
-import { useReminderPermissions } from './useReminderPermissions';
+import { useReminderPermissions } from '../useReminderPermissions';
 
 export const METHOTREXATE_NOTICE = {
   title: 'Check your prescription',

@@ -7,7 +7,7 @@ import BulletList from '../../components/BulletList';
 import Card from '../../components/Card';
 import SubmitBar from '../../components/Form/SubmitBar';
 import TextField from '../../components/Form/TextField';
-import QueryScreen from '../../components/Mind/QueryScreen';
+import QueryScreen from '../../components/Screen/QueryScreen';
 import OfflineNotice from '../../components/OfflineNotice';
 import Screen from '../../components/Screen/Screen';
 import { useStore } from '../../context/AccountContext';

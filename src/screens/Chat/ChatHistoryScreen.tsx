@@ -36,7 +36,7 @@ export default function ChatHistoryScreen({
             onPress={() => navigation.push(chatRoute, { threadId: thread.id })}
             trailing={
               <IconButton
-                icon="delete-outline"
+                icon="trash-can-outline"
                 label={`Delete ${thread.data.title}`}
                 onPress={() => deleteThread(thread)}
               />

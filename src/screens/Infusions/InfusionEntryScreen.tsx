@@ -7,7 +7,7 @@ import SubmitBar from '../../components/Form/SubmitBar';
 import SwitchField from '../../components/Form/SwitchField';
 import TextField from '../../components/Form/TextField';
 import MedicineNameField from '../../components/Medications/MedicineNameField';
-import QueryScreen from '../../components/Mind/QueryScreen';
+import QueryScreen from '../../components/Screen/QueryScreen';
 import RecordScreen from '../../components/Screen/RecordScreen';
 import Screen from '../../components/Screen/Screen';
 import { useToast } from '../../context/ToastContext';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import EntryRow from '../../components/EntryRow';
+import RecordRow from '../../components/RecordRow';
 import InfusionDrugsCard from '../../components/Infusions/InfusionDrugsCard';
 import NextInfusionCard from '../../components/Infusions/NextInfusionCard';
 import ListScreen from '../../components/Screen/ListScreen';
@@ -30,8 +30,9 @@ export default function InfusionsScreen({ navigation }: ScreenProps<'Infusions'>
         <Stack>
           {record === upcoming[0] && <SectionHeading title="Upcoming" />}
           {record === past[0] && <SectionHeading title="Past" />}
-          <EntryRow
+          <RecordRow
             record={record}
+            note={record.data.note}
             title={formatRelativeDateTime(record.data.at, today)}
             subtitle={[record.data.drug, record.data.site].filter(Boolean).join(' · ')}
             onPress={() => navigation.navigate('InfusionEntry', { id: record.id })}

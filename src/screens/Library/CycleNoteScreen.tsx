@@ -4,7 +4,7 @@ import ChoiceField from '../../components/Form/ChoiceField';
 import DateTimeField from '../../components/Form/DateTimeField';
 import SubmitBar from '../../components/Form/SubmitBar';
 import TextField from '../../components/Form/TextField';
-import QueryScreen from '../../components/Mind/QueryScreen';
+import QueryScreen from '../../components/Screen/QueryScreen';
 import Screen from '../../components/Screen/Screen';
 import { CYCLE_PHASE_OPTIONS } from '../../constants/cycleOptions';
 import { useCycleNoteForm } from '../../hooks/library/useCycleNoteForm';

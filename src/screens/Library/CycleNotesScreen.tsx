@@ -29,7 +29,7 @@ function CycleNoteRow({ record }: { record: StoredRecord<'cycleNote'> }): ReactE
         onPress={() => navigation.navigate('CycleNote', { id: record.id })}
         trailing={
           <IconButton
-            icon="delete-outline"
+            icon="trash-can-outline"
             label={`Delete note, ${date}`}
             onPress={() => deleteWithUndo([record], 'Note deleted')}
           />

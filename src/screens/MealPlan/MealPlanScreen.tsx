@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import LiveRecordScreen from '../../components/AiModules/LiveRecordScreen';
+import LiveRecordScreen from '../../components/Screen/LiveRecordScreen';
 import PlanView from '../../components/MealPlan/PlanView';
-import QueryScreen from '../../components/Mind/QueryScreen';
+import QueryScreen from '../../components/Screen/QueryScreen';
 import { useFoodContext } from '../../hooks/food/useFoodContext';
 import type { ScreenProps } from '../../navigation/navigation.type';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { truncateText } from '../../../domain/food';
-import RecordRow from '../../components/AiModules/RecordRow';
+import RecordRow from '../../components/RecordRow';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/Screen/ListScreen';
@@ -31,7 +31,7 @@ export default function MealPlansScreen({ navigation }: ScreenProps<'MealPlans'>
           title={formatPlanTitle(plan.data)}
           subtitle={`${formatDate(plan.data.at)} · ${truncateText(plan.data.likedFoods.join(', '))}`}
           icon="calendar-heart"
-          syncState={plan.syncState}
+          record={plan}
           onPress={() => navigation.navigate('MealPlan', { id: plan.id })}
           onDelete={() => deleteWithUndo([plan], 'Meal plan deleted')}
         />

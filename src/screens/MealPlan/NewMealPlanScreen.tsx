@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { listLikedFoodSuggestions } from '../../../domain/mealPlan/likedFoods';
 import { MAX_PLAN_DAY_COUNT } from '../../../domain/records/kinds/aiModules';
-import AiSubmitBar from '../../components/AiModules/AiSubmitBar';
+import AiSubmitBar from '../../components/Form/AiSubmitBar';
 import Card from '../../components/Card';
 import Disclaimer from '../../components/Disclaimer';
 import ChoiceField from '../../components/Form/ChoiceField';

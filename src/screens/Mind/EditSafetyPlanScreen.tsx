@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import SubmitBar from '../../components/Form/SubmitBar';
 import TextField from '../../components/Form/TextField';
 import PlanContactsField from '../../components/Mind/PlanContactsField';
-import QueryScreen from '../../components/Mind/QueryScreen';
+import QueryScreen from '../../components/Screen/QueryScreen';
 import Screen from '../../components/Screen/Screen';
 import Stack from '../../components/Stack';
 import { SAFETY_PLAN_STEPS } from '../../data/safetyPlanSteps';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import ThoughtWizard from '../../components/Mind/ThoughtWizard';
-import QueryScreen from '../../components/Mind/QueryScreen';
+import QueryScreen from '../../components/Screen/QueryScreen';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/navigation.type';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import LiveRecordScreen from '../../components/AiModules/LiveRecordScreen';
+import LiveRecordScreen from '../../components/Screen/LiveRecordScreen';
 import ExplanationView from '../../components/Reports/ExplanationView';
 import ReadingView from '../../components/Reports/ReadingView';
 import ReviewView from '../../components/Reports/ReviewView';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_MENU_DISH_COUNT, MAX_MENU_LENGTH } from '../../../domain/contracts/aiModules';
-import AiSubmitBar from '../../components/AiModules/AiSubmitBar';
+import AiSubmitBar from '../../components/Form/AiSubmitBar';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import TextField from '../../components/Form/TextField';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import RecordRow from '../../components/AiModules/RecordRow';
+import RecordRow from '../../components/RecordRow';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
@@ -59,7 +59,7 @@ export default function RestaurantsScreen({
         <RecordRow
           title={place.data.name}
           subtitle={place.data.city}
-          syncState={place.syncState}
+          record={place}
           onPress={() => navigation.navigate('EditRestaurant', { id: place.id })}
           onDelete={() => deleteWithUndo([place], 'Place deleted')}
         >

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { interpretAllergies } from '../../../domain/food/rules/interpretAllergies';
-import PhraseRow from '../../components/AiModules/PhraseRow';
+import PhraseRow from '../../components/PhraseRow';
 import AppText from '../../components/AppText';
 import Screen from '../../components/Screen/Screen';
 import { useProfile } from '../../context/AccountContext';

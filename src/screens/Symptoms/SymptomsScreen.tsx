@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import EntryRow from '../../components/EntryRow';
+import RecordRow from '../../components/RecordRow';
 import ListScreen from '../../components/Screen/ListScreen';
 import SectionHeading from '../../components/SectionHeading';
 import SymptomChartCard from '../../components/Symptoms/SymptomChartCard';
@@ -22,8 +22,9 @@ export default function SymptomsScreen({ navigation }: ScreenProps<'Symptoms'>):
       title="Symptom log"
       query={query}
       renderItem={record => (
-        <EntryRow
+        <RecordRow
           record={record}
+          note={record.data.note}
           title={formatRelativeDateTime(record.data.at, today)}
           subtitle={describeSymptoms(record.data)}
           onPress={() => navigation.navigate('SymptomEntry', { id: record.id })}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { LocalDate } from '../../../domain/time/localTime';
-import AiSubmitBar from '../../components/AiModules/AiSubmitBar';
+import AiSubmitBar from '../../components/Form/AiSubmitBar';
 import Card from '../../components/Card';
 import Disclaimer from '../../components/Disclaimer';
 import DateTimeField from '../../components/Form/DateTimeField';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import PhraseRow from '../../components/AiModules/PhraseRow';
+import PhraseRow from '../../components/PhraseRow';
 import ChoiceField from '../../components/Form/ChoiceField';
 import Screen from '../../components/Screen/Screen';
 import { PHRASE_LANGUAGE_OPTIONS, type PhraseLanguage } from '../../data/travelPhrases';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import LiveRecordScreen from '../../components/AiModules/LiveRecordScreen';
-import SharePdfButton from '../../components/AiModules/SharePdfButton';
+import LiveRecordScreen from '../../components/Screen/LiveRecordScreen';
+import SharePdfButton from '../../components/SharePdfButton';
 import AppText from '../../components/AppText';
 import BulletList from '../../components/BulletList';
 import Card from '../../components/Card';

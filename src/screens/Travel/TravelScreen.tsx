@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import RecordRow from '../../components/AiModules/RecordRow';
+import RecordRow from '../../components/RecordRow';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -36,7 +36,7 @@ export default function TravelScreen({ navigation }: ScreenProps<'Travel'>): Rea
           title={guide.data.destination}
           subtitle={formatTripDates(guide.data)}
           icon="airplane"
-          syncState={guide.syncState}
+          record={guide}
           onPress={() => navigation.navigate('TravelGuide', { id: guide.id })}
           onDelete={() => deleteWithUndo([guide], 'Guide deleted')}
         />

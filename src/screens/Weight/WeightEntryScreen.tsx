@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen/Screen';
 import EntryForm from '../../components/Weight/EntryForm';
-import PendingScreen from '../../components/Weight/PendingScreen';
+import PendingScreen from '../../components/Screen/PendingScreen';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { useWeightPreferences } from '../../hooks/weight/useWeightPreferences';
 import type { ScreenProps } from '../../navigation/navigation.type';
@@ -23,14 +21,7 @@ function NewEntry({ title, preferences }: FormProps): ReactElement {
 function SavedEntry({ id, title, preferences }: FormProps & { id: string }): ReactElement {
   const query = useRecord('weight', id);
   const record = query.data;
-  if (query.isLoading || query.error) return <PendingScreen title={title} query={query} />;
-  if (!record) {
-    return (
-      <Screen title={title}>
-        <EmptyState icon="trash-can-outline" title="This reading has been deleted" />
-      </Screen>
-    );
-  }
+  if (!record) return <PendingScreen title={title} query={query} />;
   return (
     <EntryForm
       title={title}

@@ -11,7 +11,7 @@ import Stack from '../../components/Stack';
 import ImportIntro from '../../components/Weight/ImportIntro';
 import ImportPreview from '../../components/Weight/ImportPreview';
 import ImportQuestionCard from '../../components/Weight/ImportQuestionCard';
-import PendingScreen from '../../components/Weight/PendingScreen';
+import PendingScreen from '../../components/Screen/PendingScreen';
 import { formatCount } from '../../helpers/format.helper';
 import { useWeightImport } from '../../hooks/weight/useWeightImport';
 import { useWeightPreferences } from '../../hooks/weight/useWeightPreferences';

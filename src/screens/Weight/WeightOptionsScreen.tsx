@@ -5,7 +5,7 @@ import SegmentedControl from '../../components/Form/SegmentedControl';
 import SwitchField from '../../components/Form/SwitchField';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen/Screen';
-import PendingScreen from '../../components/Weight/PendingScreen';
+import PendingScreen from '../../components/Screen/PendingScreen';
 import ReminderCard from '../../components/Weight/ReminderCard';
 import { WEIGHT_UNIT_OPTIONS } from '../../constants/weightOptions';
 import { formatAgreedRange } from '../../helpers/weight/weightText.helper';

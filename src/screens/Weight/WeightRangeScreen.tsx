@@ -5,7 +5,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import SubmitBar from '../../components/Form/SubmitBar';
 import Screen from '../../components/Screen/Screen';
-import PendingScreen from '../../components/Weight/PendingScreen';
+import PendingScreen from '../../components/Screen/PendingScreen';
 import WeightField from '../../components/Weight/WeightField';
 import { useAgreedRangeForm } from '../../hooks/weight/useAgreedRangeForm';
 import { useWeightPreferences } from '../../hooks/weight/useWeightPreferences';

@@ -10,7 +10,7 @@ import SectionHeading from '../../components/SectionHeading';
 import Stack from '../../components/Stack';
 import ChartCard from '../../components/Weight/ChartCard';
 import LossWatch from '../../components/Weight/LossWatch';
-import PendingScreen from '../../components/Weight/PendingScreen';
+import PendingScreen from '../../components/Screen/PendingScreen';
 import ReadingRow from '../../components/Weight/ReadingRow';
 import SummaryCard from '../../components/Weight/SummaryCard';
 import { SPACING } from '../../constants/theme';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { PhraseCard } from '../../types/phraseCard.type';
-import AppText from '../AppText';
-import Card from '../Card';
-import ListRow from '../ListRow';
+import type { PhraseCard } from '../types/phraseCard.type';
+import AppText from './AppText';
+import Card from './Card';
+import ListRow from './ListRow';
 
 /** Opens `card` full screen. */
 export default function PhraseRow({ card }: { card: PhraseCard }): ReactElement {

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import type { RecordKind } from '../../../domain/records';
 import { useRecord } from '../../hooks/useRecords';
 import type { StoredRecord } from '../../types/record.type';
-import EmptyState from '../EmptyState';
-import QueryView from '../QueryView';
-import Screen from '../Screen/Screen';
+import PendingScreen from './PendingScreen';
 
 interface Props<Kind extends RecordKind> {
   title: string;
@@ -23,17 +21,5 @@ export default function LiveRecordScreen<Kind extends RecordKind>({
 }: Props<Kind>): ReactElement {
   const query = useRecord(kind, id);
   if (query.data) return children(query.data);
-  return (
-    <Screen title={title}>
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon="delete-outline"
-            title="This has been deleted"
-            hint="Go back to see what you still have."
-          />
-        )}
-      </QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={title} query={query} />;
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import AppText from '../AppText';
-import SubmitBar from '../Form/SubmitBar';
+import SubmitBar from './SubmitBar';
 import OfflineNotice from '../OfflineNotice';
 
 type Props = Required<Pick<ComponentProps<typeof SubmitBar>, 'form' | 'label'>>;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { PdfDocument } from '../../helpers/pdf.helper';
-import { useSharePdf } from '../../hooks/useSharePdf';
-import Button from '../Button';
+import type { PdfDocument } from '../helpers/pdf.helper';
+import { useSharePdf } from '../hooks/useSharePdf';
+import Button from './Button';
 
 interface Props {
   fileLabel: string;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { QueryResult } from '../../hooks/useStoreQuery';
-import QueryView from '../QueryView';
-import Screen from '../Screen/Screen';
+import PendingScreen from './PendingScreen';
 
 interface Props<Data> {
   title: string;
@@ -13,9 +12,5 @@ interface Props<Data> {
 /** Shows a query's loading and error states under a header, for a form that needs its record first. */
 export default function QueryScreen<Data>({ title, query, children }: Props<Data>): ReactElement {
   if (!query.isLoading && query.error === undefined) return children(query.data as Data);
-  return (
-    <Screen title={title}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={title} query={query} />;
 }

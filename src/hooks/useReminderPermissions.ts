@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useAccount } from '../../context/AccountContext';
-import { usePorts } from '../../context/RuntimeContext';
-import type { NotificationPermissions } from '../../ports/notifier';
-import { useToastOnError } from '../useAction';
+import { useAccount } from '../context/AccountContext';
+import { usePorts } from '../context/RuntimeContext';
+import type { NotificationPermissions } from '../ports/notifier';
+import { useToastOnError } from './useAction';
 
 export interface ReminderPermissions extends NotificationPermissions {
   /** Shows the system prompt, which the phone does only while the user has not answered it. */
