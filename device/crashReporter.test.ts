@@ -1,6 +1,6 @@
 import { getApps } from '@react-native-firebase/app';
 import { recordError } from '@react-native-firebase/crashlytics';
-import { crashReporter } from './crashReporter';
+import { crashReporter, installUncaughtErrorHandler } from './crashReporter';
 
 jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn() }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
@@ -22,4 +22,16 @@ test('a build without Firebase config reports nothing', () => {
   getApps.mockReturnValue([]);
   crashReporter.report(new Error());
   expect(recordError).not.toHaveBeenCalled();
+});
+
+test("an uncaught error reaches the library's handler without its message", () => {
+  const libraryHandler = jest.fn();
+  getApps.mockReturnValue([{}]);
+  ErrorUtils.setGlobalHandler(libraryHandler);
+  installUncaughtErrorHandler();
+  ErrorUtils.getGlobalHandler()(new TypeError('bloody stools'), true);
+  expect(libraryHandler).toHaveBeenCalledWith(
+    expect.objectContaining({ message: 'TypeError' }),
+    true,
+  );
 });

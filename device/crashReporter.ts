@@ -20,3 +20,12 @@ export const crashReporter: CrashReporter = {
     if (getApps().length > 0) recordError(getCrashlytics(), redactError(error));
   },
 };
+
+/** Crashlytics' own global handler would upload the message of an uncaught error unredacted. */
+export function installUncaughtErrorHandler(): void {
+  if (getApps().length === 0) return;
+  // The first call installs the library's handler, which this one wraps.
+  getCrashlytics();
+  const libraryHandler = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => libraryHandler(redactError(error), isFatal));
+}
