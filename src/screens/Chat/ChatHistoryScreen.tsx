@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
+import RecordRow from '../../components/RecordRow';
 import ListScreen from '../../components/Screen/ListScreen';
 import { formatRelativeDateTime } from '../../helpers/format.helper';
 import { useDeleteThread } from '../../hooks/chat/useDeleteThread';
@@ -29,20 +27,13 @@ export default function ChatHistoryScreen({
         />
       }
       renderItem={thread => (
-        <Card variant="rows">
-          <ListRow
-            title={thread.data.title}
-            subtitle={formatRelativeDateTime(thread.data.at, today)}
-            onPress={() => navigation.push(chatRoute, { threadId: thread.id })}
-            trailing={
-              <IconButton
-                icon="trash-can-outline"
-                label={`Delete ${thread.data.title}`}
-                onPress={() => deleteThread(thread)}
-              />
-            }
-          />
-        </Card>
+        <RecordRow
+          record={thread}
+          title={thread.data.title}
+          subtitle={formatRelativeDateTime(thread.data.at, today)}
+          onPress={() => navigation.push(chatRoute, { threadId: thread.id })}
+          onDelete={() => deleteThread(thread)}
+        />
       )}
     />
   );

@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
+import RecordRow from '../../components/RecordRow';
 import ListScreen from '../../components/Screen/ListScreen';
-import SyncMark from '../../components/SyncMark';
 import { CYCLE_PHASE_OPTIONS } from '../../constants/cycleOptions';
 import { formatRelativeDate } from '../../helpers/format.helper';
 import { getOptionLabel } from '../../helpers/option.helper';
@@ -22,23 +18,15 @@ function CycleNoteRow({ record }: { record: StoredRecord<'cycleNote'> }): ReactE
   const { at, phase, note } = record.data;
   const date = formatRelativeDate(at, useToday());
   return (
-    <Card variant="rows">
-      <ListRow
-        title={date}
-        subtitle={phase === 'unsure' ? undefined : getOptionLabel(CYCLE_PHASE_OPTIONS, phase)}
-        onPress={() => navigation.navigate('CycleNote', { id: record.id })}
-        trailing={
-          <IconButton
-            icon="trash-can-outline"
-            label={`Delete note, ${date}`}
-            onPress={() => deleteWithUndo([record], 'Note deleted')}
-          />
-        }
-      >
-        <AppText numberOfLines={4}>{note}</AppText>
-        <SyncMark syncState={record.syncState} />
-      </ListRow>
-    </Card>
+    <RecordRow
+      record={record}
+      title={date}
+      subtitle={phase === 'unsure' ? undefined : getOptionLabel(CYCLE_PHASE_OPTIONS, phase)}
+      onPress={() => navigation.navigate('CycleNote', { id: record.id })}
+      note={note}
+      deleteLabel={`Delete note, ${date}`}
+      onDelete={() => deleteWithUndo([record], 'Note deleted')}
+    />
   );
 }
 
