@@ -1,8 +1,8 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { applyFieldEdit, createFormDraft, type FormDraft } from '../helpers/formDraft.helper';
 import type { FieldProps } from '../types/option.type';
 import { useAction } from './useAction';
 import { useDraft } from './useDraft';
@@ -24,18 +24,12 @@ export interface DraftForm<Values> {
   getFieldProps<Name extends FieldName<Values>>(name: Name): FieldProps<Values[Name]>;
   validateFields(names: FieldName<Values>[]): Promise<boolean>;
   submit(): Promise<void>;
+  /** The form opened with unsaved changes from an earlier visit. */
+  isDraftRestored: boolean;
+  discardDraft(): void;
   isSubmitting: boolean;
   /** A failed save, or a prompt to fix invalid fields. Show it beside the submit button. */
   submitError: string | undefined;
-}
-
-// Only changed fields are kept, so a draft never restores a stale default such as the time.
-// Null marks a cleared field, because JSON drops undefined.
-function getChangedFields(values: FieldValues, defaults: FieldValues): FieldValues {
-  const changedEntries = Object.entries(values).filter(
-    ([name, value]) => !isEqual(value, defaults[name]),
-  );
-  return Object.fromEntries(changedEntries.map(([name, value]) => [name, value ?? null]));
 }
 
 /** Errors of list and object fields are nested under the failing item. */
@@ -49,7 +43,8 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
   options: FormOptions<Values, Output>,
 ): DraftForm<Values> {
   const [defaultValues] = useState<FieldValues>(options.defaultValues);
-  const draft = useDraft<FieldValues>(options.draftKey);
+  const draft = useDraft<FormDraft>(options.draftKey);
+  const [isDraftRestored, setIsDraftRestored] = useState(false);
   const form = useForm({
     defaultValues,
     resolver: standardSchemaResolver(options.schema as z.ZodType<Output, FieldValues>),
@@ -58,9 +53,9 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
   const { errors, submitCount } = form.formState;
 
   const restoreDraft = useEffectEvent(() => {
-    Object.entries(draft.value ?? {}).forEach(([name, value]) =>
-      form.setValue(name, value ?? undefined),
-    );
+    const edits = Object.entries(draft.value ?? {});
+    edits.forEach(([name, edit]) => form.setValue(name, applyFieldEdit(edit, defaultValues[name])));
+    setIsDraftRestored(edits.length > 0);
   });
   useEffect(() => {
     if (draft.isLoaded) restoreDraft();
@@ -76,7 +71,13 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
   function setFieldValue(name: string, value: unknown): void {
     form.setValue(name, value);
     if (Object.keys(errors).length > 0) form.trigger(Object.keys(errors));
-    draft.setValue(getChangedFields(form.getValues(), defaultValues));
+    draft.setValue(createFormDraft(form.getValues(), defaultValues));
+  }
+
+  function discardDraft(): void {
+    form.reset(defaultValues);
+    draft.setValue(undefined);
+    setIsDraftRestored(false);
   }
 
   const hasInvalidFields = submitCount > 0 && Object.keys(errors).length > 0;
@@ -89,6 +90,8 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
     }),
     validateFields: names => form.trigger(names),
     submit: () => submission.run(),
+    isDraftRestored,
+    discardDraft,
     isSubmitting: submission.isPending,
     submitError:
       submission.error ?? (hasInvalidFields ? 'Check the fields marked in red.' : undefined),

@@ -98,3 +98,14 @@ test('the printable SOS card shows markup in a name as text', async ({ app }) =>
   await app.tap('Print or share this card');
   await expect(app.getSharedDocument()).toContainText('<b>Bold</b> Patient');
 });
+
+test('an abandoned edit is restored with a notice and can be discarded', async ({ app }) => {
+  await app.signIn();
+  await editDoctorName(app, 'Ward 12');
+  await app.tap('Back');
+  await app.tap(/^Edit profile/);
+  await expect(app.getField("Doctor's or team's name")).toHaveValue('Ward 12');
+
+  await app.tap('Discard');
+  await expect(app.getField("Doctor's or team's name")).toHaveValue('IBD nurse line');
+});

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import type { DraftForm } from '../../hooks/useDraftForm';
+import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
+import Stack from '../Stack';
 
 interface Props {
-  form: Pick<DraftForm<unknown>, 'submit' | 'isSubmitting' | 'submitError'>;
+  form: Pick<DraftForm<unknown>, 'submit' | 'isSubmitting' | 'submitError'> &
+    Partial<Pick<DraftForm<unknown>, 'isDraftRestored' | 'discardDraft'>>;
   label?: string;
   disabled?: boolean;
 }
@@ -13,6 +16,14 @@ interface Props {
 export default function SubmitBar({ form, label = 'Save', disabled }: Props): ReactElement {
   return (
     <>
+      {form.isDraftRestored && form.discardDraft && (
+        <Stack row>
+          <AppText variant="caption" color="muted" fill>
+            Unsaved changes restored
+          </AppText>
+          <Button label="Discard" variant="text" onPress={form.discardDraft} />
+        </Stack>
+      )}
       <Banner tone="danger" message={form.submitError} />
       <Button
         label={label}
