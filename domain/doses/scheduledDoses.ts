@@ -57,7 +57,9 @@ function mergeEditedDay(
   const cutoff = getMissedCutoff(editedAt);
   const settled = previous.filter(({ id, at }) => at < cutoff || loggedIds.has(id));
   const pending = previous.filter(dose => !settled.includes(dose));
-  const unmoved = revised.filter(({ at }) => pending.some(dose => dose.at === at));
+  const unmoved = revised
+    .filter(({ at }) => pending.some(dose => dose.at === at))
+    .slice(0, Math.max(0, revised.length - settled.length));
   const added = revised.filter(({ at }) => !previous.some(dose => dose.at === at));
 
   const remainingCount = revised.length - settled.length - unmoved.length;
@@ -66,6 +68,22 @@ function mergeEditedDay(
   // A new time that has already passed is listed only in place of a moved dose.
   const addedCount = Math.min(remainingCount, Math.max(futureCount, movedCount));
   return [...settled, ...unmoved, ...(addedCount > 0 ? added.slice(-addedCount) : [])].sort(
+    compareDoses,
+  );
+}
+
+/** A dose logged ahead of its day, before an edit moved its time, replaces one revised dose. */
+function keepDosesLoggedEarly(
+  earlier: ScheduledDose[],
+  revised: ScheduledDose[],
+  loggedIds: ReadonlySet<string>,
+): ScheduledDose[] {
+  const movedDoses = earlier.filter(
+    ({ id }) => loggedIds.has(id) && !revised.some(dose => dose.id === id),
+  );
+  const movedById = new Map(movedDoses.map(dose => [dose.id, dose]));
+  const replaced = revised.filter(({ id }) => !loggedIds.has(id)).slice(0, movedById.size);
+  return [...movedById.values(), ...revised.filter(dose => !replaced.includes(dose))].sort(
     compareDoses,
   );
 }
@@ -89,7 +107,12 @@ export function listScheduledDoses(
   }
 
   const firstIndex = history.filter(({ until }) => until < date).length;
-  let doses = listRegimenDoses(regimens[firstIndex]);
+  const earlierDoses = history
+    .slice(0, firstIndex)
+    .flatMap(regimen =>
+      regimen.times.map(time => createDose(medication, `${date}T${time}:00`, regimen)),
+    );
+  let doses = keepDosesLoggedEarly(earlierDoses, listRegimenDoses(regimens[firstIndex]), loggedIds);
   for (let index = firstIndex; history[index]?.until.startsWith(date); index++) {
     const revised = listRegimenDoses(regimens[index + 1]);
     doses = mergeEditedDay(doses, revised, history[index].until, loggedIds);
