@@ -1,6 +1,6 @@
 import type { Infusion, Medication } from '../records/kinds/dailyCare';
 import { addLocalDays, type LocalDate } from '../time/localTime';
-import { identifyMedicine } from './identifyMedicine';
+import { identifyExactMedicine } from './identifyMedicine';
 
 export type MedicationCourse = Pick<
   Medication,
@@ -35,9 +35,9 @@ export function isOngoing(
   return active && (endDate === undefined || endDate >= today);
 }
 
-/** Equal for all the names of one drug. */
+/** Equal for all the names of one drug. A fuzzy match could merge two different drugs. */
 export function getDrugKey(drug: string): string {
-  return identifyMedicine(drug)?.id ?? drug.toLowerCase();
+  return identifyExactMedicine(drug)?.id ?? drug.toLowerCase();
 }
 
 /** The latest appointment for a drug decides whether that drug is stopped. */

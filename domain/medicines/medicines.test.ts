@@ -75,3 +75,11 @@ test.each([
 ])('the first suggestion for "%s" is %s', (query, expectedName) => {
   expect(searchMedicines(query)[0]?.name).toBe(expectedName);
 });
+
+test('two infusion drugs with similar names are both current', () => {
+  const infusions = ['Vedolizumab', 'Mepolizumab'].map(drug => ({
+    at: '2026-05-01T10:00:00',
+    drug,
+  }));
+  expect(listCurrentMedicines({ medications: [], infusions }, TODAY)).toHaveLength(2);
+});

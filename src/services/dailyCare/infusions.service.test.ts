@@ -38,3 +38,10 @@ test.each([
   await saveInfusion(store, createInfusionData({ at }));
   expect(await listCurrentNames()).toEqual(expectedNames);
 });
+
+test('a stopped drug stays stopped after its latest past appointment is deleted', async () => {
+  const latest = await store.create('infusion', createInfusionData({ at: '2026-05-01T10:00:00' }));
+  await stopInfusionDrug(store, 'Infliximab', TODAY);
+  await store.remove([latest.id]);
+  expect(await listCurrentNames()).toEqual([]);
+});

@@ -15,7 +15,7 @@ async function listDrugInfusions(
   return infusions.filter(({ data }) => getDrugKey(data.drug) === getDrugKey(drug));
 }
 
-/** Marks the booked appointments and the last past one, so that deleting a booking keeps the mark. */
+/** Marks every appointment, so that deleting or correcting one never revives the drug. */
 export async function stopInfusionDrug(
   store: RecordStore,
   drug: string,
@@ -23,7 +23,6 @@ export async function stopInfusionDrug(
 ): Promise<void> {
   for (const infusion of await listDrugInfusions(store, drug)) {
     await store.update(infusion, { drugStoppedOn: today });
-    if (infusion.data.at < today) return;
   }
 }
 
