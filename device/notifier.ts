@@ -91,6 +91,7 @@ export const notifier: Notifier = {
   },
 
   cancel: id => notifee.cancelTriggerNotification(id),
+  dismissDelivered: () => notifee.cancelDisplayedNotifications(),
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
   getPermissions: async () => toPermissions(await notifee.getNotificationSettings()),
   requestPermissions: async () => toPermissions(await notifee.requestPermission()),

@@ -36,9 +36,10 @@ export class ReminderService {
   }
 
   /** Cancels every notification and schedules no more. */
-  stop(): Promise<void> {
+  async stop(): Promise<void> {
     this.isStopped = true;
-    return this.reconcile();
+    await this.reconcile();
+    await this.ports.notifier.dismissDelivered();
   }
 
   private async planReminders(): Promise<Reminder[]> {

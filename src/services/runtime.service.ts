@@ -10,9 +10,15 @@ export class Runtime {
   readonly isOnline = new Observable(true);
   /** The route of a tapped notification, until the navigator has opened it. */
   readonly requestedRoute = new Observable<string | undefined>(undefined);
+  /** Hermes caches the UTC offset for the life of the process, which may start in the background. */
+  readonly zoneAtStart: { timeZone: string; offsetMinutes: number };
   private readonly sessionRestored: Promise<void>;
 
   constructor(readonly ports: Ports) {
+    this.zoneAtStart = {
+      timeZone: ports.locale.getTimeZone(),
+      offsetMinutes: ports.clock.now().getTimezoneOffset(),
+    };
     this.session = new Session(ports);
     this.sessionRestored = this.session.restore();
     ports.notifier.setEventHandler(event => this.handleNotificationEvent(event));

@@ -37,6 +37,7 @@ export function createMemoryNotifier() {
     scheduled,
     schedule: async (id, at, body) => void scheduled.set(id, { at, body }),
     cancel: async id => void scheduled.delete(id),
+    dismissDelivered: async () => {},
     listScheduledIds: async () => [...scheduled.keys()],
   };
 }

@@ -1,6 +1,6 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useAccount } from '../../context/AccountContext';
-import { usePorts } from '../../context/RuntimeContext';
+import { usePorts, useRuntime } from '../../context/RuntimeContext';
 import { useDraft } from '../useDraft';
 
 interface TimeZoneChange {
@@ -17,7 +17,7 @@ export function useTimeZoneChange(): TimeZoneChange {
   const { clock, locale, crashReporter } = usePorts();
   const timeZone = useSyncExternalStore(clock.subscribe, locale.getTimeZone);
   const offsetMinutes = clock.now().getTimezoneOffset();
-  const [initial] = useState({ timeZone, offsetMinutes });
+  const { zoneAtStart } = useRuntime();
   const {
     value: acknowledgedZone,
     isLoaded,
@@ -42,7 +42,7 @@ export function useTimeZoneChange(): TimeZoneChange {
   return {
     timeZone,
     hasChanged,
-    needsRestart: timeZone !== initial.timeZone && offsetMinutes === initial.offsetMinutes,
+    needsRestart: timeZone !== zoneAtStart.timeZone && offsetMinutes === zoneAtStart.offsetMinutes,
     acknowledgeChange: () => setAcknowledgedZone(timeZone),
   };
 }
