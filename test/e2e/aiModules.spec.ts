@@ -3,7 +3,7 @@ import { controlApi } from '../support/controlApi';
 import { createPhoto, PEANUT_ALLERGY_SEED, pickFile } from './aiModulesDriver';
 import { expect, test } from './appDriver';
 
-test('acceptance 6: a 3-day meal plan is shared as a document with the chosen foods', async ({
+test('acceptance 06: a 3-day meal plan is shared as a document with the chosen foods', async ({
   app,
 }) => {
   await app.signIn(PEANUT_ALLERGY_SEED);
@@ -25,7 +25,7 @@ test('acceptance 6: a 3-day meal plan is shared as a document with the chosen fo
   await expect(sharedDocument).toContainText(MEDICAL_DISCLAIMER);
 });
 
-test('acceptance 8: a phrase card opens full screen offline', async ({ app, page }) => {
+test('acceptance 08: a phrase card opens full screen offline', async ({ app, page }) => {
   await app.signIn();
   await app.setOnline(false);
   await app.tap('Travel');

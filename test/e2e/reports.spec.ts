@@ -28,7 +28,7 @@ function listStoredFiles(app, uid) {
   return app.page.evaluate(value => window.evengut.ports.fileStore.listKeys(value), uid);
 }
 
-test("acceptance 7: a 20 MB PDF is rejected, and a photo's out-of-range values are found", async ({
+test("acceptance 07: a 20 MB PDF is rejected, and a photo's out-of-range values are found", async ({
   app,
   page,
 }) => {

@@ -44,7 +44,7 @@ export default function ChatComposer({
             label="Stop"
             variant="outlined"
             color="danger"
-            onPress={chat.stop}
+            onPress={chat.stopExchange}
           />
         ) : (
           // Stays enabled offline, so text typed before the signal dropped is still screened.
@@ -53,7 +53,7 @@ export default function ChatComposer({
             label="Send"
             variant="filled"
             disabled={text.trim() === ''}
-            onPress={() => chat.send(text, () => draft.setValue(undefined))}
+            onPress={() => chat.sendMessage(text, () => draft.setValue(undefined))}
           />
         )}
       </Stack>

@@ -31,8 +31,8 @@ function ChatStatus({ chat }: { chat: Chat }): ReactElement {
     <Stack gap="sm" aria-live="polite">
       {chat.isWaiting && <ChatBubble role="assistant" text="Thinking…" />}
       <Banner tone="danger" message={chat.error} />
-      {chat.retry && (
-        <Button label="Try again" icon="refresh" variant="secondary" onPress={chat.retry} />
+      {chat.retryMessage && (
+        <Button label="Try again" icon="refresh" variant="secondary" onPress={chat.retryMessage} />
       )}
     </Stack>
   );
@@ -59,7 +59,7 @@ export default function ChatView({
       {isOnline && (
         <Stack row wrap gap="none">
           {suggestedPrompts.map(prompt => (
-            <Chip key={prompt} label={prompt} onPress={() => chat.send(prompt)} />
+            <Chip key={prompt} label={prompt} onPress={() => chat.sendMessage(prompt)} />
           ))}
         </Stack>
       )}

@@ -30,7 +30,7 @@ function renderChat(overrides = {}) {
     result,
     openSheet,
     requestReply,
-    sendText: (...args) => act(() => result.current.send(...args)),
+    sendText: (...args) => act(() => result.current.sendMessage(...args)),
   };
 }
 
@@ -68,14 +68,14 @@ test('a retry answers the failed message without repeating it', async () => {
   const { result, requestReply, sendText } = renderChat();
   requestReply.mockRejectedValueOnce(new DisplayableError('Timeout', 'That took too long.'));
   await sendText('Hello');
-  await act(result.current.retry);
+  await act(result.current.retryMessage);
   expect(result.current.turns.map(({ text }) => text)).toEqual(['Hello', REPLY.text]);
 });
 
 test('a reply that arrives after Stop is dropped', async () => {
   const { result, requestReply, sendText } = renderChat();
   requestReply.mockImplementation(async () => {
-    result.current.stop();
+    result.current.stopExchange();
     return REPLY;
   });
   await sendText('Hello');

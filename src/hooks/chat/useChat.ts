@@ -25,10 +25,10 @@ export interface Chat {
   isWaiting: boolean;
   error: string | undefined;
   /** Calls `onAccepted` once the message is kept, which is when the composer may be cleared. */
-  send(text: string, onAccepted?: () => void): Promise<void>;
+  sendMessage(text: string, onAccepted?: () => void): Promise<void>;
   /** Defined while the last message has no reply. */
-  retry: (() => Promise<void>) | undefined;
-  stop(): void;
+  retryMessage: (() => Promise<void>) | undefined;
+  stopExchange(): void;
 }
 
 /** The conversation logic of every chat mode. A message with a concern is answered on the phone. */
@@ -39,7 +39,7 @@ export function useChat({ turns, appendTurn, requestReply }: ChatOptions): Chat 
   const [error, setError] = useState<string>();
   const exchangeRef = useRef<AbortController>(undefined);
 
-  function stop(): void {
+  function stopExchange(): void {
     exchangeRef.current?.abort();
     exchangeRef.current = undefined;
     setIsWaiting(false);
@@ -56,7 +56,7 @@ export function useChat({ turns, appendTurn, requestReply }: ChatOptions): Chat 
     } catch (cause) {
       if (!signal.aborted) setError(toErrorMessage(cause));
     }
-    if (!signal.aborted) stop();
+    if (!signal.aborted) stopExchange();
   }
 
   function openSheetOnCrisis({ concern, urgency }: Screening): void {
@@ -84,7 +84,7 @@ export function useChat({ turns, appendTurn, requestReply }: ChatOptions): Chat 
     if (!signal.aborted) await appendReply(reply);
   }
 
-  async function send(text: string, onAccepted?: () => void): Promise<void> {
+  async function sendMessage(text: string, onAccepted?: () => void): Promise<void> {
     // Before validation, storage and the network, so that none of them can block it.
     openSheetOnCrisis(screenMessage(text));
     const question = chatRequestSchema.shape.question.safeParse(text);
@@ -97,9 +97,9 @@ export function useChat({ turns, appendTurn, requestReply }: ChatOptions): Chat 
   }
 
   const lastTurn = turns.at(-1);
-  const retry =
+  const retryMessage =
     lastTurn?.role === 'user' && !isWaiting
       ? () => runExchange(signal => answerQuestion(lastTurn.text, turns.slice(0, -1), signal))
       : undefined;
-  return { turns, isWaiting, error, send, retry, stop };
+  return { turns, isWaiting, error, sendMessage, retryMessage, stopExchange };
 }
