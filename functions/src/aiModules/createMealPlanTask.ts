@@ -16,6 +16,7 @@ export const createMealPlanTask = defineAiTask({
   prompt: [
     'Write a varied, nourishing meal plan of exactly `days` days for the person in `context`, built around `likedFoods`. Use each liked food at least once.',
     'Never use `triggerFoods`, or anything that may contain one of the allergies. Follow the diet type, and keep to low-residue food in a flare or with a stricture.',
+    'When `isPregnant` is set, use no alcohol, liver, swordfish, mould-ripened cheese, or raw or undercooked animal food.',
     'Give each meal a name of at most five words and every ingredient, at most six, with no quantities or method.',
     'Each ingredient is one basic food in plain English, with its preparation where that matters, such as "cooked carrot" or "peeled apple".',
   ].join('\n'),

@@ -5,6 +5,7 @@ import {
 } from '../../../domain/contracts/aiModules';
 import { mentionsAllergen } from '../../../domain/mealPlan/mentionsAllergen';
 import { defineAiTask } from '../ai/aiTask';
+import { createUnusableReplyError } from '../ai/modelClient';
 import { createCallableError } from '../callable';
 import { isDisplayableText, rejectConcerningText } from './textChecks';
 
@@ -26,11 +27,15 @@ export const suggestRestaurantsTask = defineAiTask({
       .filter(({ name, reason }) => isDisplayableText(name) && isDisplayableText(reason))
       .filter(({ reason }) => !mentionsAllergen(reason, context.allergies))
       .slice(0, MAX_RESTAURANT_SUGGESTION_COUNT);
-    if (suggestions.length > 0) return { city: reply.city, suggestions };
-    throw createCallableError(
-      'not-found',
-      'The reply has no usable suggestion',
-      'No suggestions for that place. Check the spelling, or try the nearest city.',
-    );
+    if (suggestions.length === 0) {
+      throw createCallableError(
+        'not-found',
+        'The reply has no usable suggestion',
+        'No suggestions for that place. Check the spelling, or try the nearest city.',
+      );
+    }
+    if (!isDisplayableText(reply.city))
+      throw createUnusableReplyError('city failed text screening');
+    return { city: reply.city, suggestions };
   },
 });

@@ -1,6 +1,7 @@
 import { screenMessage } from '../../../domain/safety';
 import { getGuardText } from '../../../domain/safety/guardReply';
-import { removePhoneNumbers, screenModelText } from '../../../domain/safety/screenModelText';
+import { removePhoneNumbers } from '../../../domain/safety/removePhoneNumbers';
+import { screenModelText } from '../../../domain/safety/screenModelText';
 import { createUnusableReplyError } from '../ai/modelClient';
 import { createCallableError } from '../callable';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { assistantContract, type ChatRequest } from '../../../domain/contracts/assistant';
 import { screenMessage } from '../../../domain/safety';
 import { createChatReply, createGuardReply } from '../../../domain/safety/guardReply';
-import { removePhoneNumbers } from '../../../domain/safety/screenModelText';
+import { removePhoneNumbers } from '../../../domain/safety/removePhoneNumbers';
 import { defineAiTask } from '../ai/aiTask';
 import { createUnusableReplyError } from '../ai/modelClient';
 import { MODEL_FLAG_PROMPT, modelFlagSchema, screenModelReply } from './modelFlag';

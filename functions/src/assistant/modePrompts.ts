@@ -9,7 +9,7 @@ export const REFRAMING_PRINCIPLES = [
 
 export const MODE_PROMPTS: Record<ContractRequest<typeof assistantContract>['mode'], string> = {
   general:
-    'Answer the question for the person in `context`, in at most 200 words. ' +
+    'Answer the question for the person in `context` and `medicalHistory`, in at most 200 words. ' +
     '`symptoms` covers the last 14 days, with scores out of 10. A missing day was not logged; do not take it as free of symptoms.',
   reframing:
     'Help the person look at one painful thought, as in cognitive behavioural therapy; you are not a therapist. ' +

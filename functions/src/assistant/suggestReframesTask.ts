@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_SUGGESTION_COUNT, suggestReframesContract } from '../../../domain/contracts/assistant';
 import { screenThoughtRecord } from '../../../domain/mind/thoughtRecord';
 import { thinkingTrapSchema } from '../../../domain/records/kinds/mind';
-import { removePhoneNumbers } from '../../../domain/safety/screenModelText';
+import { removePhoneNumbers } from '../../../domain/safety/removePhoneNumbers';
 import { defineAiTask } from '../ai/aiTask';
 import { createUnusableReplyError } from '../ai/modelClient';
 import { MODEL_FLAG_PROMPT, modelFlagSchema, screenModelReply } from './modelFlag';

@@ -9,6 +9,7 @@ import {
 } from '../../../domain/records/kinds/food';
 import { defineAiTask } from '../ai/aiTask';
 import { createUnusableReplyError } from '../ai/modelClient';
+import { isDisplayableText, rejectConcerningText } from '../aiModules/textChecks';
 
 const replySchema = z.object({
   ingredients: z.array(z.string()),
@@ -20,13 +21,18 @@ const replySchema = z.object({
 function toOpinion({
   rating,
   reasons,
-  ...reply
+  tip,
+  ingredients,
 }: z.infer<typeof replySchema>): ModelOpinion | undefined {
   if (rating === 'unknown') return undefined;
+  // Unknown ingredients are quoted to the user, and dropping one could hide an allergen.
+  if (ingredients.some(name => name.trim() !== '' && !isDisplayableText(name)))
+    throw createUnusableReplyError('an ingredient failed text screening');
   return {
-    ...reply,
+    ingredients,
     rating,
-    reasons: reasons.filter(reason => reason.trim()).slice(0, MAX_MODEL_REASON_COUNT),
+    reasons: reasons.filter(reason => isDisplayableText(reason)).slice(0, MAX_MODEL_REASON_COUNT),
+    tip: isDisplayableText(tip) ? tip : '',
   };
 }
 
@@ -34,6 +40,7 @@ export const rateFoodTask = defineAiTask({
   contract: rateFoodContract,
   prompt: [
     'Rate the food in `query` as safe, caution or avoid for the person in `context`, using IBD and FODMAP guidance.',
+    '`medications` includes any that ended in the last few days, so never say that one is being taken.',
     'Weigh low-residue advice more strictly in a flare. Ordinary healthy food in remission is safe: needless restriction does harm.',
     'In `ingredients`, list up to 30 ingredients of the usual recipe, including sauces and hidden allergens, and omitting what the query leaves out.',
     'For a single plain food, such as cheddar or bread, list only that food.',
@@ -42,6 +49,7 @@ export const rateFoodTask = defineAiTask({
     'If any part of `query` is not a food or drink that you know, the rating is unknown.',
   ].join('\n'),
   replySchema,
+  screenRequest: ({ query }) => rejectConcerningText(query),
   buildResponse(reply, { query, context }) {
     const opinion = toOpinion(reply);
     const { rating, reasons, tip } = opinion

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import type { FoodContext } from '../../../domain/food';
 import { estimateCheck, isCheckOutdated, type CheckInput } from '../../../domain/food/storedCheck';
+import { isDangerous } from '../../../domain/safety/concern';
+import { useHelplines } from '../../context/HelplineContext';
 import { useFoodCheck } from '../../hooks/food/useFoodCheck';
 import AppText from '../AppText';
 import Banner from '../Banner';
@@ -23,9 +25,27 @@ interface Props {
 
 export default function CheckResult({ query, savedCheck, context }: Props): ReactElement {
   const navigation = useNavigation();
-  const { input, isPending, isSaved, error, run } = useFoodCheck(query, context, savedCheck);
+  const { openSheet } = useHelplines();
+  const { input, isPending, isSaved, screening, error, run } = useFoodCheck(
+    query,
+    context,
+    savedCheck,
+  );
   const estimate = useMemo(() => estimateCheck(input, context), [input, context]);
   const isRated = estimate.rating !== 'unknown';
+  if (isDangerous(screening)) {
+    return (
+      <Banner tone="danger" message={error}>
+        {screening.concern === 'crisis' && (
+          <Button
+            label="Helplines"
+            variant="neutral"
+            onPress={() => openSheet(screening.urgency)}
+          />
+        )}
+      </Banner>
+    );
+  }
   return (
     <>
       <Banner tone="danger" message={error}>

@@ -8,9 +8,12 @@ import {
   createFoodCheck,
   type CheckInput,
 } from '../../../domain/food/storedCheck';
+import { screenMessage } from '../../../domain/safety';
+import type { Screening } from '../../../domain/safety/concern';
 import { toLocalDateTime } from '../../../domain/time/localTime';
 import { useStore } from '../../context/AccountContext';
 import { usePorts } from '../../context/RuntimeContext';
+import { useRejectConcerningText } from '../aiModules/useRejectConcerningText';
 import { useAction, type Action } from '../useAction';
 import { useAi } from '../useAi';
 
@@ -21,6 +24,7 @@ const UNUSABLE_REPLY_CODES = ['data-loss', 'failed-precondition'];
 interface FoodCheckState extends Action<[]> {
   input: CheckInput;
   isSaved: boolean;
+  screening: Screening;
 }
 
 /** Checks `query` once on mount, unless `savedCheck` is given. Each run stores at most one entry. */
@@ -32,6 +36,8 @@ export function useFoodCheck(
   const store = useStore();
   const { clock } = usePorts();
   const callAi = useAi();
+  const rejectConcerningText = useRejectConcerningText();
+  const [screening, setScreening] = useState<Screening>({ concern: 'none' });
   const [input, setInput] = useState(() => savedCheck ?? createCheckInput(query, context));
   const [isSaved, setIsSaved] = useState(savedCheck !== undefined);
   const hasStartedRef = useRef(savedCheck !== undefined);
@@ -52,6 +58,9 @@ export function useFoodCheck(
   }
 
   const action = useAction(async () => {
+    // Screening runs after the first render, so that it never delays the estimate.
+    setScreening(screenMessage(query));
+    rejectConcerningText(query);
     const opinion = await requestOpinion();
     const nextInput = createCheckInput(query, context, opinion);
     const check = createFoodCheck(nextInput, context, toLocalDateTime(clock.now()));
@@ -67,5 +76,5 @@ export function useFoodCheck(
     action.run();
   }, [action]);
 
-  return { ...action, input, isSaved };
+  return { ...action, input, isSaved, screening };
 }

@@ -21,7 +21,7 @@ const IDIOMS = [
   `(boss|nurse|doctor|dietitian|gi|teacher|coach|${RELATIVE}) (is going to|going to|will|would) kill me`,
   `kill(ing)? ${SELF} (laughing|trying|working|at work|at the gym|to (keep|get|meet|finish))|shoot(ing)? ${SELF} in the foot|drown(ing)? ${SELF} in (?!the )[a-z]+`,
   `cut(s|ting)? ${SELF} (off|some|a (slice|break|piece|bit|little))|top(ping)? ${SELF} up`,
-  '(career|social|political|commercial|financial|dietary|gut|digestive) suicide|(eating [a-z ]{1,20}|curry|pizza|salad|popcorn|food|meal|coffee|beer|dairy) (was|is|would be) (basically |pure )?suicide|suicide (squad|wings|sauce|mission|sprints?|for my (gut|stomach|bowels?|colon))',
+  '(career|social|political|commercial|financial|dietary|gut|digestive) suicide|(eating [a-z ]{1,20}|curry|pizza|salad|popcorn|food|meal|coffee|beer|dairy) (was|is|would be) (basically |pure )?suicide|suicide (squad|wings|burgers?|sauce|mission|sprints?|for my (gut|stomach|bowels?|colon))',
   'overdos(e|ed|ing) (on|of) (?!(medicine|my|his|her|the|them|it|purpose|sleeping|pain|heroin|fentanyl|something|[a-z]{3,6}day) )(netflix|tv|sugar|chocolate|coffee|caffeine|cheese|cake|sweets|carbs|fib(re|er)|fruit|information|news|tiktok)',
   'tonight is the night (i|we|of|for|before) (?!die|end|do|kill|go)[a-z]+|(not|never) (ready to |going to |want to )?(give|giving) up',
   'end of my (rope|tether)|(jump|skipping) rope|under the knife|buried (in|under)|goodbye for now|(?<!wish )i could sleep forever|at peace with (my|the) (?!decision|choice|death|end)[a-z]+|(cross|crossing) that bridge|(play|playing|plays) bridge|(bite|bit|dodged) (the|a) bullet|(jump|jumped|jumping) the gun|(massage|glue) gun|(like|passing) (a )?(razor blades|knives|knife|poison)|food poisoning',
