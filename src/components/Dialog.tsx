@@ -13,6 +13,8 @@ interface Props {
   isDestructive?: boolean;
   onConfirm(): void;
   onCancel(): void;
+  /** Called for Android's Back button. Defaults to `onCancel`. */
+  onDismiss?(): void;
   children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export default function Dialog({
   isDestructive,
   onConfirm,
   onCancel,
+  onDismiss = onCancel,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -32,7 +35,7 @@ export default function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onCancel}
+      onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Stack gap="lg" style={styles.panel}>

@@ -11,24 +11,35 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
+/** Undefined when the dialog was dismissed without an answer. */
+type ConfirmResult = boolean | undefined;
+
 interface ConfirmRequest {
   options: ConfirmOptions;
-  resolve(isConfirmed: boolean): void;
+  resolve(isConfirmed: ConfirmResult): void;
 }
 
-export const [ConfirmContext, useConfirm] =
-  createRequiredContext<(options: ConfirmOptions) => Promise<boolean>>('ConfirmContext');
+export const [ConfirmContext, useDismissibleConfirm] =
+  createRequiredContext<(options: ConfirmOptions) => Promise<ConfirmResult>>('ConfirmContext');
+
+/** Treats a dismissal as a refusal. */
+export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
+  const confirm = useDismissibleConfirm();
+  return useCallback(async options => (await confirm(options)) ?? false, [confirm]);
+}
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [queue, setQueue] = useState<ConfirmRequest[]>([]);
   const confirm = useCallback(
     (options: ConfirmOptions) =>
-      new Promise<boolean>(resolve => setQueue(requests => [...requests, { options, resolve }])),
+      new Promise<ConfirmResult>(resolve =>
+        setQueue(requests => [...requests, { options, resolve }]),
+      ),
     [],
   );
   const [request] = queue;
 
-  function settleRequest(isConfirmed: boolean): void {
+  function settleRequest(isConfirmed: ConfirmResult): void {
     setQueue(requests => requests.filter(other => other !== request));
     request.resolve(isConfirmed);
   }
@@ -41,6 +52,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
           {...request.options}
           onConfirm={() => settleRequest(true)}
           onCancel={() => settleRequest(false)}
+          onDismiss={() => settleRequest(undefined)}
         >
           <AppText color="muted">{request.options.message}</AppText>
         </Dialog>

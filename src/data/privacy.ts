@@ -24,9 +24,10 @@ export const PRIVACY_SECTIONS: { title: string; icon: IconName; points: string[]
     icon: 'creation',
     points: [
       'Nothing is sent until you turn on AI features.',
-      'It gets what you type, the text of a report or menu that you ask about, and what it needs of your diagnosis, status, diet, allergies, medicines and recent symptoms.',
+      'It gets what you type, the text of a report or menu that you ask about, and what it needs of your diagnosis and its year, status, surgeries, stricture, stoma or pouch, sex, pregnancy, diet, trigger foods, allergies, medicines and recent symptoms.',
       'A restaurant search near you sends your rough location.',
       "Evengut never adds your profile's names, email or phone numbers, and the AI service keeps no conversations.",
+      'It removes the ones it recognises from a report, but can miss some, so you check the text first. Whatever you type or leave in is sent.',
     ],
   },
   {
