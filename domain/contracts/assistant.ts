@@ -7,6 +7,7 @@ import {
   thinkingTrapSchema,
   thoughtRecordSchema,
 } from '../records/kinds/mind';
+import { profileSchema } from '../records/kinds/profile';
 import { screeningSchema } from '../safety/concern';
 import type { Contract } from './contract';
 import { healthContextSchema } from './food';
@@ -36,6 +37,11 @@ export const assistantContract = {
   request: chatRequestSchema.extend({
     mode: chatModeSchema,
     context: healthContextSchema.optional(),
+    medicalHistory: profileSchema
+      .pick({ diagnosisYear: true, sex: true })
+      // Redaction can make an entry longer than the profile allows.
+      .extend({ surgeries: defineList(defineRequiredText(500), 100) })
+      .optional(),
     /** Notes are left out, because they can name people. */
     symptoms: z
       .object({

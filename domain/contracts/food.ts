@@ -6,7 +6,14 @@ import type { Contract } from './contract';
 
 /** What food rules and AI prompts know about a person. It holds no name or contact detail. */
 export const healthContextSchema = profileSchema
-  .pick({ diagnosis: true, flareStatus: true, dietType: true, allergies: true, gutFactors: true })
+  .pick({
+    diagnosis: true,
+    flareStatus: true,
+    dietType: true,
+    allergies: true,
+    gutFactors: true,
+    isPregnant: true,
+  })
   .extend({ medications: defineList(defineText(120), 100) });
 
 export type HealthContext = z.infer<typeof healthContextSchema>;

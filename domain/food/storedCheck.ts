@@ -27,9 +27,10 @@ function hashProfile({
   allergies,
   gutFactors,
   medications,
+  isPregnant = false,
 }: FoodContext): string {
   const sortedLists = [allergies, gutFactors, medications].map(values => [...values].sort());
-  return hashText(JSON.stringify([diagnosis, dietType, sortedLists]));
+  return hashText(JSON.stringify([diagnosis, dietType, isPregnant, sortedLists]));
 }
 
 export function createCheckInput(

@@ -6,20 +6,28 @@ import { loadTreatments } from '../services/sosCard.service';
 import { useToday } from './useClock';
 import { useStoreQuery } from './useStoreQuery';
 
-// Metronidazole reacts with alcohol for up to three days after the last dose.
-const MEDICINE_LOOKBACK_DAYS = 3;
-
-/** Undefined until the medicines have loaded, so that no food is ever rated without them. */
-export function useHealthContext(): HealthContext | undefined {
+/**
+ * Undefined until the medicines have loaded, so that no food is ever rated without them.
+ * `medicineLookbackDays` adds the medicines that ended at most that many days ago.
+ */
+export function useHealthContext(medicineLookbackDays = 0): HealthContext | undefined {
   const profile = useProfile().data;
   const today = useToday();
   const treatments = useStoreQuery(['medication', 'infusion'], loadTreatments).data;
   return useMemo(() => {
     if (!treatments) return undefined;
-    const { diagnosis, flareStatus, dietType, allergies, gutFactors } = profile;
-    const medications = listCurrentMedicines(treatments, today, MEDICINE_LOOKBACK_DAYS).map(
+    const { diagnosis, flareStatus, dietType, allergies, gutFactors, isPregnant } = profile;
+    const medications = listCurrentMedicines(treatments, today, medicineLookbackDays).map(
       ({ name }) => name,
     );
-    return { diagnosis, flareStatus, dietType, allergies, gutFactors, medications };
-  }, [profile, treatments, today]);
+    return {
+      diagnosis,
+      flareStatus,
+      dietType,
+      allergies,
+      gutFactors,
+      medications,
+      ...(isPregnant && { isPregnant }),
+    };
+  }, [profile, treatments, today, medicineLookbackDays]);
 }

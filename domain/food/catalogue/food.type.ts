@@ -23,6 +23,8 @@ export type FoodAttribute =
   | 'vegetable' | 'meat' | 'poultry' | 'redMeat' | 'processedMeat' | 'animalRennet'
   // Infection risk
   | 'toxic' | 'highInfectionRisk' | 'rawAnimal' | 'rawFish' | 'rawStarch' | 'listeria' | 'undercooked'
+  // Pregnancy
+  | 'retinol' | 'highMercury'
   // Medicine interactions
   | 'grapefruit' | 'calcium' | 'stJohnsWort' | 'tyramine' | 'supplement'
   // The name does not determine the ingredients

@@ -63,6 +63,7 @@ export function readConditions(context: HealthContext): PersonConditions {
   const conditions = new Map<Condition, string[]>(
     profileConditions.map(condition => [condition, []]),
   );
+  if (context.isPregnant) conditions.set('pregnant', []);
   if (!allergies.every(isLactoseIntolerance)) conditions.set('foodAllergy', []);
   for (const [condition, medicineName] of context.medications.flatMap(listMedicineConditions)) {
     conditions.set(condition, [...(conditions.get(condition) ?? []), medicineName]);

@@ -1,14 +1,14 @@
-/** The guidance that the rules name. docs/food.md lists the documents. */
+/** What each rule rests on. A label names a source only if docs/food.md lists it. */
 export const GUIDANCE = {
-  aga: 'American Gastroenterological Association diet advice for IBD',
-  ioibd: 'International Organization for the Study of IBD diet guidance',
+  aga: 'A summary of American Gastroenterological Association diet advice for IBD',
   flare: 'Patient diet advice for flares and low-residue eating',
   stricture: 'NHS advice on eating with a stricture',
   stoma: 'NHS advice on eating with an ileostomy',
-  fodmap: 'Published FODMAP cut-off values',
+  fodmap: 'FODMAP levels estimated by AI, not measured in a lab',
   infection: 'NHS food safety advice for people on biologics',
-  medicine: 'Prescribing information for your medicine',
-  allergen: 'UK, EU and US allergen labelling lists',
+  medicine: "Evengut's own list of medicine interactions, not checked by a pharmacist",
+  allergen: 'Your allergy list and typical recipes',
+  pregnancy: 'General food advice for pregnancy, not checked by a midwife',
   profile: 'The diet in your profile',
-  practice: 'Common dietetic practice',
+  practice: "Evengut's own precautions, not checked by a dietitian",
 };

@@ -11,6 +11,7 @@ import { GUIDANCE } from './guidance';
 import type { FoodAllergy } from './interpretAllergies';
 import { easeRating, getStrictestRating } from './ratings';
 import type { Condition, Finding, FoodRule } from './rule.type';
+import { PREGNANCY_RULES } from './pregnancyRules';
 import { SAFETY_RULES } from './safetyRules';
 import { TEXTURE_RULES } from './textureRules';
 
@@ -20,7 +21,7 @@ export const VERDICT_FINDINGS: Record<FoodVerdict, Finding> = {
   trigger: { rating: 'avoid', reason: 'you marked this as a trigger in My foods.' },
 };
 
-const HAZARD_GUIDANCE = [GUIDANCE.medicine, GUIDANCE.infection, GUIDANCE.stoma];
+const HAZARD_GUIDANCE = [GUIDANCE.medicine, GUIDANCE.infection, GUIDANCE.pregnancy, GUIDANCE.stoma];
 
 interface ActiveRule {
   attributes: FoodAttribute[];
@@ -70,7 +71,7 @@ function activateRule(rule: FoodRule, conditions: Map<Condition, string[]>): Act
 export function createRuleSet(context: FoodContext): RuleSet {
   const { conditions, allergies } = readConditions(context);
   return {
-    rules: [...SAFETY_RULES, ...TEXTURE_RULES, ...DIET_RULES].flatMap(rule =>
+    rules: [...SAFETY_RULES, ...PREGNANCY_RULES, ...TEXTURE_RULES, ...DIET_RULES].flatMap(rule =>
       activateRule(rule, conditions),
     ),
     allergies,

@@ -10,7 +10,14 @@ export type MedicineCondition =
 
 /** A fact about the person that a rule can depend on. */
 export type Condition =
-  'always' | 'foodAllergy' | Diagnosis | FlareStatus | DietType | GutFactor | MedicineCondition;
+  | 'always'
+  | 'foodAllergy'
+  | 'pregnant'
+  | Diagnosis
+  | FlareStatus
+  | DietType
+  | GutFactor
+  | MedicineCondition;
 
 export interface FoodRule {
   attributes: FoodAttribute[];

@@ -71,7 +71,7 @@ export const SAFETY_RULES: FoodRule[] = [
     attributes: ['highInfectionRisk'],
     ratings: { always: 'avoid' },
     reason: 'a high risk of food poisoning, which can set off a flare.',
-    guidance: GUIDANCE.ioibd,
+    guidance: GUIDANCE.practice,
   },
   {
     attributes: ['rawAnimal', 'rawFish', 'listeria'],

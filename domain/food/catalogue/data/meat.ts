@@ -16,7 +16,7 @@ export const MEAT: CatalogueSection[] = [
     ['venison|elk|deer', 'redMeat'],
     ['bison', 'redMeat'],
     ['rabbit'],
-    ['liver|kidney|offal|kaleji|giblets|sweetbreads|thymus|brain|bone marrow', 'redMeat'],
+    ['liver|kidney|offal|kaleji|giblets|sweetbreads|thymus|brain|bone marrow', 'redMeat', 'retinol'],
     ['tripe|gizzard|tendon|intestine|chicken feet|pig ears', 'gristle'],
   ], dishes: [
     ['gelatine|gelatin|aspic', '?~pork, ?~beef'],
@@ -55,7 +55,8 @@ export const MEAT: CatalogueSection[] = [
     ['deli turkey|turkey deli meat|smoked turkey|turkey ham', 'turkey'],
     ['corned beef|pastrami|salt beef', '~beef'],
     ['jerky|beef jerky|biltong|slim jim|meat stick|beef stick|chomps|epic bar|peperami|jack links', '~beef, ?soy sauce', 'gristle'],
-    ['black pudding|blood sausage|haggis', '~pork, oats, barley, onion', 'fatty'],
+    ['black pudding|blood sausage', '~pork, oats, barley, onion', 'fatty'],
+    ['haggis', '~lamb, ~pork, oats, barley, onion', 'fatty', 'retinol'],
     ['pâté|liver pate|liverwurst|foie gras|terrine|braunschweiger|rillettes|chopped liver|liver parfait|liver mousse', 'liver, ~pork, butter, ?onion', 'listeria', 'fatty'],
     ['pork scratchings|pork rinds|chicharron|crackling', '~pork', 'deepFried', 'gristle'],
   ] },

@@ -18,7 +18,7 @@ export const SEAFOOD: CatalogueSection[] = [
     ['catfish|basa|swai'],
     ['mahi mahi|mahi'],
     ['monkfish'],
-    ['swordfish|swordfish steak'],
+    ['swordfish|swordfish steak', 'highMercury'],
     ['pomfret'],
     ['carp|rohu|hilsa|mullet|perch|pike|walleye'],
     ['salmon|salmon steak|pink salmon|king salmon|coho|chinook'],

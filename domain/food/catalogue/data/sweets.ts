@@ -6,7 +6,7 @@ export const SWEETS: CatalogueSection[] = [
     ['cake|sponge cake|sponge|pound cake|birthday cake|victoria sponge|madeira cake|bundt cake|madeleine|tres leches|loaf cake|swiss roll|lemon drizzle|lemon drizzle cake|sheet cake|layer cake|funfetti|chiffon cake|fairy cake|petit four|ladyfinger|savoiardi|upside down cake|gateau|torte|roulade|jelly roll|lemon loaf|marble loaf', 'flour, egg, butter, sugar', 'sugary', 'may:peanut'],
     ['angel food cake', 'flour, egg, sugar'],
     ['cupcake|cup cake|cake pop|twinkie|ding dong|little debbie|hostess', 'cake, icing'],
-    ['chocolate cake|red velvet|red velvet cake|lava cake', 'cake, chocolate', 'fatty'],
+    ['chocolate cake|death by chocolate|red velvet|red velvet cake|lava cake', 'cake, chocolate', 'fatty'],
     ['Black Forest cake', 'chocolate cake, cherries, ?~liqueur'],
     ['carrot cake', 'cake, carrot, walnuts, cream cheese, ?raisins, ?~coconut'],
     ['fruit cake|christmas cake|christmas pudding|panettone|stollen|mince pie|mincemeat|mincemeat pie', 'cake, dried fruit, almonds, ?~brandy'],
