@@ -57,9 +57,10 @@ function mergeEditedDay(
   const cutoff = getMissedCutoff(editedAt);
   const settled = previous.filter(({ id, at }) => at < cutoff || loggedIds.has(id));
   const pending = previous.filter(dose => !settled.includes(dose));
+  const loggedCount = settled.filter(({ id }) => loggedIds.has(id)).length;
   const unmoved = revised
     .filter(({ at }) => pending.some(dose => dose.at === at))
-    .slice(0, Math.max(0, revised.length - settled.length));
+    .slice(0, Math.max(0, revised.length - loggedCount));
   const added = revised.filter(({ at }) => !previous.some(dose => dose.at === at));
 
   const remainingCount = revised.length - settled.length - unmoved.length;
