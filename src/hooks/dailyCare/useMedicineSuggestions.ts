@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { CallError } from '../../../domain/contracts/callError';
 import {
   suggestMedicinesContract,
   type MedicineSuggestion,
@@ -39,10 +40,11 @@ export function useMedicineSuggestions(text: string): MedicineSuggestions {
     if (!query || !isAllowed || !isOnline) return undefined;
     let isCurrent = true;
     const timer = setTimeout(async () => {
-      const outcome = await callAi(suggestMedicinesContract, { query }).catch(error => ({
-        suggestions: [],
-        error: toErrorMessage(error),
-      }));
+      const outcome = await callAi(suggestMedicinesContract, { query }).catch(error => {
+        // Otherwise each keystroke would reopen a dismissed consent dialog.
+        if (error instanceof CallError && error.code === 'ai-declined') setRequestCount(0);
+        return { suggestions: [], error: toErrorMessage(error) };
+      });
       if (isCurrent) setResult({ ...outcome, query });
     }, DEBOUNCE_MS);
     return () => {
