@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import pTimeout from 'p-timeout';
 import { deleteAccountContract, getDeletionStatusContract } from '../../domain/contracts/account';
 import { getDisplayMessage } from '../../domain/errors';
 import { Observable } from '../helpers/observable.helper';
@@ -14,6 +15,7 @@ import { callFunction } from './callable.service';
 import { readCachedSosCard } from './sosCard.service';
 
 const EMAIL_NAME = 'email';
+const DELETION_CHECK_DELAY_MS = 2000;
 
 export type SessionState =
   | { status: 'loading' }
@@ -98,8 +100,13 @@ export class Session {
 
   /** Erases this phone only once the server has confirmed the deletion. */
   async deleteAccount(uid: string): Promise<void> {
+    const request = callFunction(this.ports.firebase.functions, deleteAccountContract, { uid });
     try {
-      await callFunction(this.ports.firebase.functions, deleteAccountContract, { uid });
+      // Erasing years of records is slow, and the phone need not wait once the deletion has begun.
+      await pTimeout(request, {
+        milliseconds: DELETION_CHECK_DELAY_MS,
+        fallback: async () => (await this.isDeletionConfirmed(uid)) || request,
+      });
     } catch (error) {
       // The answer can be lost, or arrive too late, after the server has started the deletion.
       if (!(await this.isDeletionConfirmed(uid))) throw error;
