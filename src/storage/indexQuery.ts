@@ -46,6 +46,10 @@ export async function queryIndex(
   );
   if (order === 'newestFirst') partitions.reverse();
 
+  // Without a limit every page is needed, so one storage query caches them all.
+  if (limit === Infinity)
+    await storage.readMany(partitions.map(partition => getPageName(kind, partition)));
+
   const matches: IndexMatch[] = [];
   for (const partition of partitions) {
     if (isPartitionedByMonth && matches.length >= limit) break;

@@ -28,6 +28,8 @@ export default function ListScreen<Item extends { id: string }>({
         data={query.data}
         keyExtractor={item => item.id}
         renderItem={({ item, index }) => renderItem(item, index)}
+        // The default keeps 21 screens of rows mounted.
+        windowSize={5}
         onEndReached={query.loadMore}
         ListHeaderComponent={children ? <Stack>{children}</Stack> : null}
         ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
