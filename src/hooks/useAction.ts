@@ -18,7 +18,7 @@ export function useAction<Arguments extends unknown[]>(
   const [error, setError] = useState<string>();
   const isRunningRef = useRef(false);
 
-  async function run(...args: Arguments): Promise<void> {
+  async function runTask(...args: Arguments): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsPending(true);
@@ -33,7 +33,7 @@ export function useAction<Arguments extends unknown[]>(
     }
   }
 
-  return { run, isPending, error };
+  return { run: runTask, isPending, error };
 }
 
 /** Wraps a quick task, such as a toggle, so that a failure shows as an error toast. */

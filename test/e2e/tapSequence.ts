@@ -1,6 +1,6 @@
-/** Returns a scene's `open` function, which taps the named buttons in order. */
-export function createTapSequence(...buttonNames) {
+/** Each step is a button name, or a function that takes the driver. */
+export function createTapSequence(...steps) {
   return async app => {
-    for (const name of buttonNames) await app.tap(name);
+    for (const step of steps) await (typeof step === 'function' ? step(app) : app.tap(step));
   };
 }

@@ -9,7 +9,6 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Card from '../Card';
 import EmptyState from '../EmptyState';
-import Icon from '../Icon';
 import Stack from '../Stack';
 import CaregiverSosLinks from './CaregiverSosLinks';
 import ContactCards from './ContactCards';
@@ -31,16 +30,13 @@ export default function SosCardView(): ReactElement {
   }
   return (
     <>
-      <Stack row accessible style={styles.identity}>
-        <Stack fill gap="none">
-          <AppText variant="heading" color="onSos">
-            {card.profile.displayName}
-          </AppText>
-          <AppText variant="label" color="onSos">
-            {describeDiagnosis(card.profile)}
-          </AppText>
-        </Stack>
-        <Icon name="medical-bag" size={40} color="onSos" />
+      <Stack gap="none" accessible style={styles.identity}>
+        <AppText variant="heading" color="onSos">
+          {card.profile.displayName}
+        </AppText>
+        <AppText variant="label" color="onSos">
+          {describeDiagnosis(card.profile)}
+        </AppText>
       </Stack>
       <Card>
         {listSosSections(card, today).map(({ title, lines }) => (

@@ -16,7 +16,7 @@ interface InvitationFlow {
   addressToConfirm: string | undefined;
   requestConfirmation(): void;
   cancelConfirmation(): void;
-  send: Action<[]>;
+  sendInvitation: Action<[]>;
 }
 
 export function useInvitation(onSent: () => void): InvitationFlow {
@@ -38,7 +38,7 @@ export function useInvitation(onSent: () => void): InvitationFlow {
     if (email.success) Keyboard.dismiss();
   }
 
-  const send = useAction(async () => {
+  const sendInvitation = useAction(async () => {
     setAddressToConfirm(undefined);
     await callServer(inviteCaregiverContract, invitation);
     draft.setValue(undefined);
@@ -52,6 +52,6 @@ export function useInvitation(onSent: () => void): InvitationFlow {
     addressToConfirm,
     requestConfirmation,
     cancelConfirmation: () => setAddressToConfirm(undefined),
-    send,
+    sendInvitation,
   };
 }

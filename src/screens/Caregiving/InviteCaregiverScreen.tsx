@@ -27,10 +27,10 @@ export default function InviteCaregiverScreen({
       title="Invite a caregiver"
       footer={
         <>
-          <Banner tone="danger" message={flow.send.error} />
+          <Banner tone="danger" message={flow.sendInvitation.error} />
           <Button
             label="Continue"
-            isLoading={flow.send.isPending}
+            isLoading={flow.sendInvitation.isPending}
             onPress={flow.requestConfirmation}
           />
         </>
@@ -59,7 +59,7 @@ export default function InviteCaregiverScreen({
           title="Is this address right?"
           confirmLabel="Send invitation"
           cancelLabel="Change it"
-          onConfirm={flow.send.run}
+          onConfirm={flow.sendInvitation.run}
           onCancel={flow.cancelConfirmation}
         >
           <AppText variant="heading" color="accent">

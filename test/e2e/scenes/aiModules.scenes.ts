@@ -1,5 +1,6 @@
 import { PEANUT_ALLERGY_SEED } from '../aiModulesDriver';
 import { expect } from '../appDriver';
+import { createTapSequence } from '../tapSequence';
 
 const HISTORY_SEED = { historyDays: 7 };
 const LONG_PLACE_RECORD = {
@@ -13,12 +14,8 @@ const LONG_PLACE_RECORD = {
 const MENU_TEXT =
   'Chicken satay £7\nGrilled salmon - with rice £16\nSlow-cooked lamb vindaloo with pickled onions £14\nZorblax £5';
 
-/** A scene reached from Home. Each step is a button name, or a function that takes the driver. */
 function defineScene(name, seed, ...steps) {
-  async function open(app) {
-    for (const step of steps) await (typeof step === 'function' ? step(app) : app.tap(step));
-  }
-  return { name, seed, open };
+  return { name, seed, open: createTapSequence(...steps) };
 }
 
 export const scenes = [
