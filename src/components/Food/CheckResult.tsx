@@ -3,12 +3,12 @@ import { useMemo, type ReactElement } from 'react';
 import type { FoodContext } from '../../../domain/food';
 import { estimateCheck, isCheckOutdated, type CheckInput } from '../../../domain/food/storedCheck';
 import { isDangerous } from '../../../domain/safety/concern';
-import { useHelplines } from '../../context/HelplineContext';
 import { useFoodCheck } from '../../hooks/food/useFoodCheck';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
 import Card from '../Card';
+import ConcernCard from '../Helplines/ConcernCard';
 import Stack from '../Stack';
 import AdviceCards from './AdviceCards';
 import IngredientsCard from './IngredientsCard';
@@ -25,7 +25,6 @@ interface Props {
 
 export default function CheckResult({ query, savedCheck, context }: Props): ReactElement {
   const navigation = useNavigation();
-  const { openSheet } = useHelplines();
   const { input, isPending, isSaved, screening, error, run } = useFoodCheck(
     query,
     context,
@@ -33,19 +32,7 @@ export default function CheckResult({ query, savedCheck, context }: Props): Reac
   );
   const estimate = useMemo(() => estimateCheck(input, context), [input, context]);
   const isRated = estimate.rating !== 'unknown';
-  if (isDangerous(screening)) {
-    return (
-      <Banner tone="danger" message={error}>
-        {screening.concern === 'crisis' && (
-          <Button
-            label="Helplines"
-            variant="neutral"
-            onPress={() => openSheet(screening.urgency)}
-          />
-        )}
-      </Banner>
-    );
-  }
+  if (isDangerous(screening)) return <ConcernCard screening={screening} />;
   return (
     <>
       <Banner tone="danger" message={error}>
