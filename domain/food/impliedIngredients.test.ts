@@ -20,6 +20,10 @@ test.each([
 ])('a description implies ingredients: "%s" for %j is %s', expectRating);
 
 test.each([
+  ['coronation chicken', { allergies: ['mango'] }, 'caution'],
+  ['scrambled eggs on white toast', { allergies: ['kiwi'] }, 'safe'],
+  ['lassi', { allergies: ['mango'] }, 'caution'],
+  ['hot cross bun', { allergies: ['orange'] }, 'caution'],
   ['green smoothie', { allergies: ['kiwi'] }, 'caution'],
   ['meatballs', { allergies: ['pork'] }, 'caution'],
   ['vegetable soup', { allergies: ['mushrooms'] }, 'caution'],

@@ -16,9 +16,12 @@ const LOOKALIKE_KEYS = [
 ];
 /** In these groups, another name describes a variety ("cherry tomato") and not an ingredient. */
 const PRODUCE_GROUPS: FoodGroup[] = ['fruit', 'vegetables'];
-const MIN_SEASONED_COMPONENT_COUNT = 5;
+/** A recipe this long varies from cook to cook. */
+const MIN_VARIABLE_COMPONENT_COUNT = 5;
+const SAVOURY_GROUPS: FoodGroup[] = ['vegetables', 'meat', 'pulses'];
 /** Cooks swap and mix the foods of these groups: beef meatballs often hold pork. */
-const INTERCHANGEABLE_GROUPS: FoodGroup[] = ['fruit', 'vegetables', 'meat', 'pulses'];
+const INTERCHANGEABLE_GROUPS: FoodGroup[] = ['fruit', ...SAVOURY_GROUPS];
+const SWEETENER_NAMES = ['sugar', 'honey', 'condensed milk'];
 const FIXED_RECIPE_GROUPS: FoodGroup[] = ['sauces', 'fruit'];
 /** These are in so many dishes that they suggest no other food of their group. */
 const STAPLE_NAMES = [
@@ -60,9 +63,16 @@ function mayBeUnlisted(
   { components, food: dish }: MealItem,
   { groups, isSeasoning }: FoodAllergy,
 ): boolean {
-  if (isSeasoning && components.length >= MIN_SEASONED_COMPONENT_COUNT) return true;
+  const isLongRecipe = components.length >= MIN_VARIABLE_COMPONENT_COUNT;
+  if (isSeasoning && isLongRecipe) return true;
   if (groups.length === 0 || FIXED_RECIPE_GROUPS.includes(dish.group) || !isMixedDish(components))
     return false;
+  // Sweet dishes come in fruit flavours that their names leave out.
+  const isSweet = components.some(
+    ({ food }) => SWEETENER_NAMES.includes(food.name) || food.group === 'sweets',
+  );
+  if (isSweet && groups.includes('fruit')) return true;
+  if (isLongRecipe && groups.some(group => SAVOURY_GROUPS.includes(group))) return true;
   return components.some(
     ({ food, isOptional, isTrace }) =>
       !food.recipe &&

@@ -97,7 +97,7 @@ export const EVERYDAY_MEALS: CatalogueSection[] = [
     ['Cobb salad|cobb|chef salad|wedge salad', 'salad, chicken, bacon, egg, avocado, blue cheese'],
     ['Waldorf salad|waldorf', 'apple, celery, walnuts, grapes, mayonnaise'],
     ['chicken salad', 'chicken, mayonnaise, lettuce, ?celery, ?raw:onion, ?almonds'],
-    ['coronation chicken', 'chicken, mayonnaise, curry powder, raisins, ?almonds, ?yogurt'],
+    ['coronation chicken', 'chicken, mayonnaise, curry powder, raisins, ?almonds, ?yogurt, ?mango chutney'],
     ['pasta salad|macaroni salad|mac salad', 'pasta, mayonnaise, raw:bell pepper, raw:onion, ?cheese', 'variableVegetables'],
     ['Chinese chicken salad|asian chicken salad', 'chicken, raw:cabbage, mandarin, almonds, noodles, sesame dressing'],
     ['surf and turf', 'steak, lobster, ?prawns, butter'],

@@ -64,7 +64,7 @@ export const GRAINS: CatalogueSection[] = [
     ['breadcrumbs|bread crumbs|panko|croutons', 'white bread'],
     ['batter', 'flour, ?egg, ?~milk, ?~cornmeal'],
     ['pastry|puff pastry|pie crust|crust|filo|phyllo|en croute|vol au vent', 'flour, butter, ?egg', 'fatty', 'may:lupin'],
-    ['stuffing|cornbread dressing', 'white bread, onion, celery, butter, ?stock, ?egg, ?chestnuts', 'variableVegetables'],
+    ['stuffing|cornbread dressing', 'white bread, onion, celery, butter, ?stock, ?egg, ?chestnuts, ?applesauce', 'variableVegetables'],
     ['Yorkshire pudding|popover', 'flour, egg, milk'],
     ['matzo|matzah', 'flour'],
     ['soda bread|bannock|damper', 'flour, buttermilk, ?raisins'],
