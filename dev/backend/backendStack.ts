@@ -34,6 +34,7 @@ export class BackendStack {
     console.log('Building the functions…');
     const functionsDirectory = join(this.workingDirectory, 'functions');
     const bundler = await createFunctionsBundler(functionsDirectory);
+    this.addCleanup(() => bundler.dispose());
     await bundler.rebuild();
     if (isInteractive) await bundler.watch();
     writeFunctionSettings(functionsDirectory, this.ports, aiSettings);
