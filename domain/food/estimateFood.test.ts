@@ -68,6 +68,7 @@ describe('allergies', () => {
   test.each([
     ['pesto pasta', 'tree nuts', 'avoid'],
     ['pad thai', 'penuts', 'avoid'],
+    ['pesto', 'tree nutts', 'avoid'],
     ['beer', 'coeliac', 'avoid'],
     ['green curry', 'shelfish', 'avoid'],
     ['ketchup', 'tomatoes', 'avoid'],
@@ -94,6 +95,12 @@ describe('allergies', () => {
 
   test('names the allergy that needs clarifying', () => {
     expect(getEstimate('rice', { allergies: ['MSG', 'latex'] }).unclearAllergies).toEqual(['MSG']);
+  });
+
+  test('a safe rating says that unnamed ingredients were not checked', () => {
+    expect(getEstimate('baked salmon', { allergies: ['milk'] }).reasons.join()).toContain(
+      'sauce, marinade or butter',
+    );
   });
 
   test('offers no portion and no gentler version of an allergen', () => {

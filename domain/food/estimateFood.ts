@@ -28,6 +28,8 @@ const SAFE_REASONS: Record<FoodContext['flareStatus'], string> = {
   mild: 'Nothing here clashes with your profile, and it is usually easy on a grumbling gut.',
   flare: 'Nothing here clashes with your profile, and it is usually gentle in a flare.',
 };
+const UNNAMED_INGREDIENT_REASON =
+  'Your allergies were checked against what you typed. Add any sauce, marinade or butter to check it too.';
 const NO_PORTION_TIP = "A smaller portion doesn't solve this one. Choose something else.";
 const CHECK_FIRST_TIP = 'Check it against your allergy before you have any.';
 
@@ -113,6 +115,8 @@ export function estimateMeal(
   );
   if (rating === 'safe' && findings.length === 0)
     findings.push({ rating, reason: SAFE_REASONS[context.flareStatus] });
+  if (rating === 'safe' && ruleSet.allergies.length > 0)
+    findings.push({ rating, reason: UNNAMED_INGREDIENT_REASON });
   findings.push(...listCookingNotes(meal.items, context));
 
   return {

@@ -20,6 +20,38 @@ test.each([
 ])('a description implies ingredients: "%s" for %j is %s', expectRating);
 
 test.each([
+  ['lemon shrimp', { allergies: ['milk'] }, 'caution'],
+  ['apricot chicken', { allergies: ['wheat'] }, 'caution'],
+  ['almond drops', { allergies: ['egg'] }, 'caution'],
+  ['lemon shrimp', {}, 'safe'],
+  ['shrimp with lemon', { allergies: ['milk'] }, 'safe'],
+  ['vanilla yogurt', { allergies: ['egg'] }, 'safe'],
+  ['grapes blueberries', { allergies: ['egg'] }, 'safe'],
+  ['grapes cup of blueberries', { allergies: ['egg'] }, 'safe'],
+])('a recipe that the catalogue lacks may hold an allergen: "%s" for %j is %s', expectRating);
+
+test.each([
+  ['mochu', { dietType: 'vegetarian' }, 'caution'],
+  ['mochu', {}, 'safe'],
+  ['chiken', { flareStatus: 'flare' }, 'safe'],
+  ['polennta', { dietType: 'vegetarian' }, 'safe'],
+])('a short word may be an unknown food and not a typo: "%s" for %j is %s', expectRating);
+
+test.each([
+  ['fish with neither garlic nor onion', { dietType: 'lowFodmap' }, 'safe'],
+  ['porridge without nuts or seeds', { gutFactors: ['stricture'] }, 'safe'],
+  ['omelette, onion removed', { dietType: 'lowFodmap' }, 'safe'],
+  ['white rice not brown', { dietType: 'lowResidue' }, 'safe'],
+  ['seedless raspberry jam', { dietType: 'lowResidue' }, 'safe'],
+  ['GF pasta', { allergies: ['coeliac'] }, 'safe'],
+  ['wheat-free rye bread', { allergies: ['coeliac'] }, 'avoid'],
+  ['apple no skin and seeds', { gutFactors: ['stricture'] }, 'avoid'],
+])('an exclusion removes only what it names: "%s" for %j is %s', expectRating);
+
+test.each([
+  ['sponge cake', { allergies: ['coconut'] }, 'caution'],
+  ['sponge cake', { allergies: ['garlic'] }, 'safe'],
+  ['osso buco', { allergies: ['citrus'] }, 'caution'],
   ['coronation chicken', { allergies: ['mango'] }, 'caution'],
   ['scrambled eggs on white toast', { allergies: ['kiwi'] }, 'safe'],
   ['lassi', { allergies: ['mango'] }, 'caution'],
@@ -57,6 +89,7 @@ test.each([
   ['undercooked lemon chicken', {}, 'avoid'],
   ['breaded and baked cod', { allergies: ['wheat'] }, 'avoid'],
   ['not decaf latte', { flareStatus: 'flare' }, 'caution'],
+  ['kale smoothie', { flareStatus: 'flare' }, 'caution'],
   ['cherry jello', { dietType: 'lowResidue' }, 'safe'],
 ])('a preparation applies to the right food: "%s" for %j is %s', expectRating);
 

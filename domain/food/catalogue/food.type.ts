@@ -20,7 +20,7 @@ export type FoodAttribute =
   | 'fatty' | 'deepFried' | 'hotSpice' | 'mildSpice' | 'caffeine' | 'fizz' | 'addedPolyols'
   | 'alcohol' | 'traceAlcohol' | 'sugary' | 'acidic' | 'laxative'
   // Origin
-  | 'vegetable' | 'meat' | 'poultry' | 'redMeat' | 'processedMeat' | 'animalRennet'
+  | 'vegetable' | 'meat' | 'poultry' | 'pork' | 'redMeat' | 'processedMeat' | 'animalRennet'
   // Infection risk
   | 'toxic' | 'highInfectionRisk' | 'rawAnimal' | 'rawFish' | 'rawStarch' | 'listeria' | 'undercooked'
   // Pregnancy
@@ -28,7 +28,7 @@ export type FoodAttribute =
   // Medicine interactions
   | 'grapefruit' | 'calcium' | 'stJohnsWort' | 'tyramine' | 'supplement'
   // The name does not determine the ingredients
-  | 'unspecified' | 'substitutes' | 'seasoned' | 'possibleDairy'
+  | 'unspecified' | 'substitutes' | 'seasoned' | 'possibleDairy' | 'guessedSpelling'
   // The kinds of fruit, vegetable or seasoning vary beyond those in the recipe
   | 'variableFruit' | 'variableVegetables' | 'variableSeasonings';
 

@@ -26,22 +26,25 @@ const TEXTURES: FoodAttribute[] = [
 ];
 // prettier-ignore
 const MEAT_AND_FISH: FoodAttribute[] = [
-  'meat', 'poultry', 'redMeat', 'processedMeat', 'gristle', 'fish', 'crustacean', 'mollusc', 'rawFish',
+  'meat', 'poultry', 'pork', 'redMeat', 'processedMeat', 'gristle', 'fish', 'crustacean', 'mollusc', 'rawFish',
 ];
 
 // prettier-ignore
 const RAW_RISKS: Preparation['derives'] = {
-  vegetable: 'raw', poultry: 'highInfectionRisk', milk: 'highInfectionRisk', meat: 'rawAnimal', egg: 'rawAnimal',
+  vegetable: 'raw', poultry: 'highInfectionRisk', pork: 'highInfectionRisk', milk: 'highInfectionRisk', meat: 'rawAnimal', egg: 'rawAnimal',
   fish: 'rawFish', crustacean: 'rawAnimal', mollusc: 'rawAnimal', undercooked: 'listeria',
   pulse: 'rawStarch', wheat: 'rawStarch',
 };
+
+/** Marks a food as part of a recipe that the catalogue lacks. */
+export const UNKNOWN_RECIPE: Preparation = { names: '', adds: ['substitutes'] };
 
 // prettier-ignore
 export const PREPARATIONS = {
   raw: { names: 'raw|uncooked|not cooked', derives: RAW_RISKS },
   undercooked: { names: 'undercooked|under cooked|underdone|half cooked|partly cooked|not fully cooked', derives: RAW_RISKS, scope: 'phrase' },
   rare: { names: 'rare|medium rare|med rare|blue rare|cooked medium|pink|pink in the middle', derives: { redMeat: 'rawAnimal', poultry: 'highInfectionRisk', fish: 'rawFish' }, scope: 'phrase' },
-  runny: { names: 'runny|over easy|over medium|sunny side up|sunny side|soft boiled|half boiled|jammy', derives: { egg: 'undercooked' }, scope: 'phrase' },
+  runny: { names: 'runny|over easy|over medium|sunny side up|sunny side|soft boiled|half boiled|jammy', removes: ['oftenRaw'], derives: { egg: 'undercooked' }, scope: 'phrase' },
   unpasteurised: { names: 'unpasteurised|unpasteurized|not pasteurised|not pasteurized', adds: ['highInfectionRisk'] },
   spoiled: { names: 'spoiled|spoilt|gone bad|curdled|mouldy|moldy|rotten|rancid|expired|gone off|out of date', adds: ['highInfectionRisk'] },
   tough: { names: 'tough|gristly|gristle|sinewy|chewy', derives: { meat: 'gristle' } },
@@ -49,7 +52,7 @@ export const PREPARATIONS = {
   smoked: { names: 'smoked|cured|cold smoked', derives: { fish: 'undercooked', redMeat: 'processedMeat' } },
   pickled: { names: 'pickled|fermented', adds: ['substitutes'], derives: { vegetable: 'raw', fish: 'undercooked' } },
   cooked: {
-    names: 'cooked|boiled|steamed|grilled|baked|roasted|roast|poached|braised|broiled|microwaved|air fried|hard boiled|scrambled|well done|wilted|chargrilled|charbroiled|blanched|simmered|over hard|airfried|air fryer',
+    names: 'cooked|cooked through|thoroughly cooked|boiled|steamed|grilled|baked|roasted|roast|poached|braised|broiled|microwaved|air fried|hard boiled|scrambled|well done|wilted|chargrilled|charbroiled|blanched|simmered|over hard|airfried|air fryer',
     removes: [...UNCOOKED, 'listeria'],
     derives: { listeria: 'undercooked' },
     scope: 'ingredient',
@@ -60,8 +63,9 @@ export const PREPARATIONS = {
   wellCooked: { names: 'well-cooked|soft cooked|slow cooked|slow cooker|crock pot|pressure cooked|overcooked|stewed|cooked until soft', removes: [...UNCOOKED, 'fibrous', 'gristle'], derives: { fibrous: 'tenderFibre' }, scope: 'ingredient' },
   canned: { names: 'canned|tinned', removes: [...UNCOOKED, 'skin'], scope: 'ingredient' },
   peeled: { names: 'peeled|skinless|skinned|no skin|without skin|without the skin|skin off|skin removed|no peel|without peel', removes: ['skin'], scope: 'ingredient' },
+  seedless: { names: 'seedless|deseeded', removes: ['pips'], scope: 'phrase' },
   unpeeled: { names: 'skin-on|unpeeled|not peeled|with skin|with the skin|with skin on|with the skin on|with peel|with the peel|skin|peel', adds: ['skin'] },
-  mashed: { names: 'mashed|smashed', removes: ['oftenRaw', 'fibrous', 'pulse'], derives: { fibrous: 'tenderFibre', pulse: 'tenderFibre' }, scope: 'ingredient' },
+  mashed: { names: 'mashed|smashed', removes: ['oftenRaw', 'fibrous', 'pulse'], derives: { fibrous: 'tenderFibre', pulse: 'tenderFibre', vegetable: 'possibleDairy' }, scope: 'ingredient' },
   ground: { names: 'ground|minced|milled|powdered|powder', removes: ['hardPieces', 'gristle'], derives: { hardPieces: 'softFibre' }, scope: 'ingredient' },
   blended: {
     names: 'blended|pureed|puree|liquidised|blitzed|smooth', removes: TEXTURES,
@@ -73,7 +77,7 @@ export const PREPARATIONS = {
   wholegrain: { names: 'wholegrain|whole grain|whole wheat|wholemeal|whole meal|multi grain|high fibre|high fiber|sprouted', adds: ['wholegrain'] },
   seeded: { names: 'seeded|granary|seedy', adds: ['hardPieces', 'substitutes'] },
   fried: { names: 'fried|deep fried|crispy|fry', adds: ['deepFried', 'substitutes'] },
-  panFried: { names: 'pan-fried|shallow fried|greasy|oily|fatty|confit', adds: ['fatty'] },
+  panFried: { names: 'pan-fried|shallow fried|greasy|oily|fatty|confit', adds: ['fatty', 'possibleDairy'] },
   stirFried: { names: 'stir-fried|wok fried', adds: ['fatty', 'seasoned'] },
   battered: { names: 'battered|breaded|crumbed|beer battered', adds: ['deepFried', 'wheat', 'gluten', 'substitutes'] },
   creamy: { names: 'creamy|creamed|a la mode|cheesy|buttery|milky', adds: ['milk', 'lactose', 'fatty'] },
@@ -88,7 +92,7 @@ export const PREPARATIONS = {
   fresh: { names: 'fresh|grated|shredded', derives: { oftenRaw: 'raw' } },
   spicy: { names: 'spicy|extra hot|very hot|fiery|cajun|jerk|buffalo|szechuan|sichuan|schezwan|hunan|peri peri|piri piri|blackened|chipotle|flamin hot|diablo|szechwan|nashville hot|creole|firecracker', adds: ['hotSpice', 'seasoned'] },
   hot: { names: 'hot', derives: { mildSpice: 'hotSpice' } },
-  mild: { names: 'mild|not spicy|non spicy|not hot|not too spicy', removes: ['hotSpice'], derives: { hotSpice: 'mildSpice' } },
+  mild: { names: 'mild|not spicy|nothing spicy|non spicy|not hot|not too spicy', removes: ['hotSpice'], derives: { hotSpice: 'mildSpice' } },
   sweetened: { names: 'sweetened|candied|sugary|sugared', adds: ['sugary'] },
   frosted: { names: 'frosted', adds: ['sugary', 'possibleDairy'] },
   withPulp: { names: 'pulpy|with pulp|with bits|extra pulp', adds: ['tenderFibre'] },
@@ -100,7 +104,8 @@ export const PREPARATIONS = {
   alcoholFree: { names: 'alcohol-free|non alcoholic|zero alcohol|virgin', removes: ['alcohol'], derives: { alcohol: 'traceAlcohol' } },
   lactoseFree: { names: 'lactose-free|no lactose|without lactose|low lactose', removes: ['lactose'] },
   dairyFree: { names: 'dairy-free|non dairy|no dairy|without dairy', removes: ['milk', 'lactose'], adds: ['substitutes'], scope: 'phrase' },
-  glutenFree: { names: 'gluten-free|gf|no gluten|without gluten|wheat free|flourless|grain free', removes: ['gluten', 'wheat', 'fructans'], removesFrom: ['gluten'], adds: ['substitutes'], scope: 'phrase' },
+  glutenFree: { names: 'gluten-free|no gluten|without gluten|flourless|grain free', removes: ['gluten', 'wheat', 'fructans'], removesFrom: ['gluten'], adds: ['substitutes'], scope: 'phrase' },
+  wheatFree: { names: 'wheat-free', removes: ['gluten', 'wheat', 'fructans'], removesFrom: ['wheat'], adds: ['substitutes'], scope: 'phrase' },
   nutFree: { names: 'nut-free|no nuts|without nuts|hold the nuts', removes: ['treeNut', 'peanut', 'hardPieces'], removesFrom: ['treeNut', 'peanut'] },
   eggFree: { names: 'egg-free|eggless', removes: ['egg'] },
   vegetarian: { names: 'vegetarian|meatless|meat free|no meat|without meat', removes: MEAT_AND_FISH, adds: ['substitutes'], scope: 'phrase' },

@@ -3,8 +3,12 @@
 export const CONJUNCTIONS = 'and|plus|then|also|but|followed by';
 export const ALTERNATIVES = 'or|nor';
 export const PREPOSITIONS = 'with|w|on|in|over|con|topped with|served with|made with|alongside';
-export const NEGATIONS =
-  'no|not|without|minus|hold|skip|except|sans|instead of|leave out|free from|free of';
+export const NEGATIONS = `
+  no|not|neither|without|minus|hold|skip|skipped|omit|except|excluding|sans|instead of|in place of|rather than|leave out|free from|free of
+  didnt have|did not have|didnt eat|did not eat|not having|dont want`;
+
+/** Words that exclude the food before them: "onion-free gravy", "burger, pickles removed". */
+export const FREE_SUFFIXES = 'free|removed|omitted|taken out|taken off';
 
 /** The only fillers that may follow a negation: "not many nuts" still has nuts. */
 export const ARTICLES = ['a', 'an', 'the', 'any', 'added'];
@@ -16,7 +20,7 @@ export const NON_FOOD_WORDS = `
   body butter|body wash|face wash|face mask|hair mask|hair oil|hair gel|sun cream|suncream|cold cream|night cream|eye cream|ointment|serum|balm|chapstick|lip gloss|nail polish|makeup|cologne|vaseline|petroleum|massage|incense|potpourri|diffuser|litter|bait|bird seed|fish food|fertiliser|fertilizer|compost|mulch
   computer|macbook|ipad|watch|tv|charger|keyboard|software|browser|silicon|poker|golf|tennis|pong|wood|metal|cardboard|styrofoam|concrete|gravel|sand|dirt|chalk|crayon|pencil|eraser|marker|ink|sticker|magnet|balloon|slime|playdoh|lego|plush|costume|emoji|tattoo|poster|book
   shirt|sock|shoe|boot|hat|sweater|towel|cloth|napkin|tissue|pillow|blanket|carpet|curtain|sofa|chair|desk|lamp|door|car|tire|tyre|brick|opener|cutter|grater|peeler|cooker|machine|knife|wrapper|coaster|cork|cellar|tank
-  bandage|plaster|coffee maker|stain|dye|wax|figurine|keychain|ornament`;
+  bandage|plaster|coffee maker|stain|dye|wax|bottle cap|figurine|keychain|ornament`;
 
 /** Common words that are one typo away from a food. They are never corrected. */
 export const ORDINARY_WORDS = `
@@ -29,21 +33,21 @@ export const FILLERS = `
   a|an|the|of|some|any|my|i|im|ive|me|we|it|is|are|was|be|am|this|that|for|from|at|to|by|as|do|does|if|de|la|al|el
   can|could|should|may|will|would|what|how|about|ok|okay|safe|good|bad|fine|alright|please|thanks|want|like|try
   eat|ate|eating|have|had|having|can i drink|to drink|drank|drinking|got|made|served|ordered|just|only|very|really|more|less|too
-  today|tonight|yesterday|now|morning|afternoon|evening|night|breakfast|brunch|lunch|dinner|supper|snack|meal|for dessert
+  today|tonight|yesterday|now|morning|afternoon|evening|night|breakfast|brunch|lunch|supper|snack|for dessert
   one|two|three|four|five|six|seven|eight|nine|ten|twelve|dozen|half|quarter|third|couple|few|several|lot|little|bit|x|approx
   g|gm|gram|kg|mg|mcg|iu|ml|l|litre|liter|oz|ounce|fl|lb|pound|inch|c|tsp|tbsp|tbs|teaspoon|tablespoon|spoon|spoonful|percent|cal|calorie
-  cup|mug|glass|bottle|carton|jar|tin|tub|pot|pack|packet|package|pouch|bag|box|bowl|plate|platter|dish|container
-  slice|piece|pc|serving|portion|helping|handful|bite|sip|scoop|splash|dash|pinch|drizzle|dollop|square|cube|chunk|stick|strip
+  mug|glass|bottle|carton|jar|tin|tub|pack|packet|package|pouch|bag|box|plate|container
+  slice|piece|pc|serving|portion|helping|handful|sip|scoop|splash|dash|pinch|drizzle|dollop|cube|chunk|stick|strip
   side|on the side|on top|bunch|head|stalk|spear|floret|leaf|leaves|halves|segment|flake|sheet
   boneless|bone in|lean
   small|medium|med|large|lg|sm|big|mini|tiny|jumbo|giant|huge|regular|tall|grande|venti|double|single|triple|size|sized|fun size|footlong|kid|baby|thin|thick|extra|added
   plain|freshly|frozen|organic|natural|homemade|home made|home|instant|original|classic|simple|basic|traditional|style|store bought
   whole|ripe|unripe|firm|soft|hard|soft shell|hard shell|dry|warm|cool|cold|iced|chilled|still|bottled|filtered|weak|strong|light|lite|lightly|clear|brewed|squeezed|pressed|dark roast|medium roast
-  sliced|chopped|diced|cubed|crushed|cut|cut up|slivered|shaved|crumbled|melted|toasted|seared|pan seared|mixed|mix|blend|assorted|topped|covered|coated|dipped|pulled|caramelized|caramelised|heated|pitted|shelled|seedless|deseeded|rinsed|drained|infused
+  sliced|chopped|diced|cubed|crushed|cut|cut up|slivered|shaved|crumbled|melted|toasted|seared|pan seared|mixed|assorted|topped|covered|coated|dipped|pulled|caramelized|caramelised|heated|pitted|shelled|rinsed|drained|infused
   low fat|reduced fat|full fat|fat free|non fat|no fat|skim|skimmed|semi skimmed|skinny|diet|zero|low sodium|low salt|low sugar|low calorie|no added sugar|no sugar added|unsweetened|unsweet|unsalted|salted|salty|sweet|sour|savory|savoury|sharp|mature|aged|no bake|no pulp|pulp free|without pulp
   pasteurised|pasteurized|extra virgin|grass fed|free range|wild|wild caught|farmed|atlantic|alaskan|sockeye|flavored|flavoured|flavor|flavour|extract|fortified|heirloom|fuji|gala|hass|jasmine|black|yellow|golden|purple
-  hour|minute|min|ago|pm|noon|day|earlier|later|late|before|after|during|last|again|another|each|total|around|roughly|approximately|many|much|full|rest|second|work|bed|workout|shared|sample|taste|nibble|mouthful|sprinkle of|squeeze|drop|stack|sleeve|sachet|tray|rack|ear|pat|knob|sprig|quart|gallon|cl|pcs|lrg|sml|xl
-  low cal|lo cal|high protein|reduced sodium|reduced sugar|less sugar|half caf|nitro|concentrate|decent|delicious|tasty|yummy|juicy|crusty|both|granules|usual|normal|real|pure|young|new|nice|quick|easy|various|variety|brand|type|rich|fluffy|flaked|flaky|rolled|puffed|popped|cracked|halved|soaked|steeped|charred|reheated|microwave|oven|pan|grill|kettle|open faced|deep dish|personal|artisan|gourmet|rustic|country|farm|garden|summer|winter|tropical|rainbow|himalayan|kosher|halal|yukon|yukon gold|vidalia|bartlett|valencia|meyer|concord
+  hour|minute|min|ago|pm|noon|day|earlier|later|late|before|after|during|last|again|another|each|total|around|roughly|approximately|many|much|full|rest|second|work|bed|workout|shared|sample|taste|nibble|mouthful|sprinkle of|squeeze|sleeve|sachet|tray|rack|ear|pat|knob|sprig|quart|gallon|cl|pcs|lrg|sml|xl
+  low cal|lo cal|high protein|reduced sodium|reduced sugar|less sugar|half caf|nitro|concentrate|decent|delicious|tasty|yummy|juicy|crusty|both|granules|usual|normal|real|pure|young|new|nice|quick|easy|various|variety|brand|type|rich|fluffy|flaked|flaky|rolled|puffed|popped|air popped|butterflied|cracked|halved|soaked|steeped|charred|reheated|microwave|oven|pan|grill|kettle|open faced|deep dish|personal|artisan|gourmet|rustic|country|farm|garden|summer|winter|tropical|rainbow|himalayan|kosher|halal|yukon|yukon gold|vidalia|bartlett|valencia|meyer|concord
   our|your|his|her|their|they|you|he|she|mom|mum|dad|grandma|wife|husband|friend|family|daughter|son|were|been|has|did|get|took|take|taken|tried|finished|grabbed|bought|make|making|going to|gonna|so|up|out|off|all|most|other|same|own|as well|as usual|kind of|sort of|maybe|probably|mostly|about to|etc|ish|pls|hi|hello|when|while|which|there|these|those|allowed|suitable|craving|hungry|consumed|forgot|log|add|containing|including|inside|into|per|via
   monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend|week|daily|midnight|midday|mid|early|bedtime|teatime|lunchtime|time|hr|pre|post|first|next|overnight|holiday|christmas|xmas|thanksgiving|easter|halloween|birthday|bday|wedding|party|picnic|potluck|office|school|cafeteria|canteen|hospital|hotel|airport|plane|gym|game|movie|theater|cinema|meeting|to go|on the go|appetizer|starter|entree|main|course|order|snacking|food|item|recipe
   eleven|fifteen|twenty|thirty|fourth|eighth|hundred|pair|ct|count|qt|gr|grm|cc|cm|ltr|tbl|pkt|pkg|pk|btl|heaped|heaping|level|scant|generous|amount|partial|smidge|tad|touch|hint|swig|gulp|lick|sliver|slab|block|round|lump|blob|smear|dab|pile|bowlful|cupful|teacup|jug|pitcher|flask|thermos|tumbler|ladle|basket|board|kit|pod|k cup|bulb|stem|tip|crown|clove of|shred|crumb|duo|trio|sampler|selection|assortment|bite size|bitesize|share size|king size|snack size|smaller|larger|bigger|smallish|petite|junior|jr|short|long|mega|super|trenta|standard|average
@@ -53,17 +57,21 @@ export const FILLERS = `
   molten|go
   consume|from scratch|heavy|leafy|cooking|dipping|for dipping|open`;
 
+/** Quantities that name a product when they follow a food, as in "lemon squares". */
+export const PRODUCT_SHAPES =
+  'square|drop|bite|cup|pot|bowl|platter|dish|dinner|meal|mix|blend|stack';
+
 /** Brands, colours and cuts. Beside a food they are ignored; alone they name an unknown food. */
 export const QUALIFIERS = `
-  red|white|green|brown|dark|blue|house|deli|street|healthy|energy|paste|premium|protein style
+  red|white|green|brown|dark|blue|house|deli|street|healthy|energy|premium|protein style
   pint|shot|drink|beverage|leftover|left over|wedge|link|breast|thigh|leg|fillet|filet|loin|tenderloin|shank|shoulder|chop|white meat|dark meat
   american|british|english|irish|scottish|german|polish|swedish|california|new york
   starbucks|dunkin|dunkin donuts|peets|costa|tim hortons|keurig|lipton|twinings|tazo|yogi
   trader joes|tjs|costco|kirkland|whole foods|walmart|safeway|kroger|aldi|lidl|tesco|sainsburys|asda|waitrose
   quaker|kraft|heinz|nestle|muller|smuckers|tyson|oscar mayer|jimmy dean|sargento|tillamook|kerrygold|barilla|dole|welchs|minute maid|ocean spray|amul|sunbelt|bobs red mill|natures path|kodiak|thomas|boars head|hormel|applegate|birds eye|uncle bens|raos|newmans|horizon|snyders|stacys|vital proteins|bigelow|celestial seasonings|einstein|7 eleven
-  root|heart|neck|belly|rump|chuck|flank|tail|claw|medallion|chew|capsule|tablet|softgel|pill|isolate|liquid|harvest|autumn|fall|spring|forest|sunrise|western|texas|chicago|boston|new england|canadian|belgian|dutch|russian|hungarian|portuguese|icelandic|australian|european|superfood|power|wellness|immunity|recovery|ancient
+  root|heart|neck|belly|rump|chuck|flank|tail|claw|medallion|capsule|tablet|softgel|pill|isolate|liquid|harvest|autumn|fall|spring|forest|sunrise|western|texas|chicago|boston|new england|canadian|belgian|dutch|russian|hungarian|portuguese|icelandic|australian|european|superfood|power|wellness|immunity|recovery|ancient
   great value|target|publix|wegmans|heb|sams club|m and s|del monte|green giant|goya|motts|sun maid|ore ida|mccain|organic valley|mission|old el paso|cape cod|utz|hunts|frenchs|braggs|sunkist|dutch bros|caribou|philz|stok|illy|lavazza|teavana|yorkshire|pukka|honest|garden of life|nature made|ghost
-  famous|smart|lyte|fuego|dq|auntie annes|nothing bundt|fit|naturals|select|farms|kitchen|bakery|market|meal deal|value|corner|boat|nest|wheel|flat|roaster
+  famous|smart|lyte|fuego|dq|auntie annes|nothing bundt|fit|naturals|select|farms|kitchen|bakery|market|meal deal|value|corner|flat|roaster
   elite|ultra|max|pro|gold|wholly|smokehouse|dots|york|arizona|company|groats|kernel|shape|key|al carbon|mysore|zaru
   sbux|jamba|rod|flip|cliff|half shell
   starch|spray|essence|brew|infusion|shoot
@@ -87,7 +95,7 @@ export const RECIPE_QUALIFIERS = `
   sweetgreen|cava grill|qdoba|el pollo loco|carls jr|whataburger|applebees|little caesars|cheesecake factory|pf changs|red lobster|red robin|outback|cracker barrel|waffle house|texas roadhouse|culvers|hardees|white castle|quiznos|firehouse|potbelly|wawa|moes|mcd|itsu
   lean cuisine|stouffers|healthy choice|smart ones|marie callenders|hello fresh|blue apron|weight watchers|nutrisystem|morningstar|gardein
   keto|low carb|paleo|special|combo|deluxe|supreme|signature|ultimate|topping|filling|bake|puff|ring|skillet|medley|substitute|alternative|ball|patty|skewer|roll up|pinwheel|takeaway|takeout|take out|restaurant|buffet|fast food|bento|ready meal|frozen dinner|tv dinner
-  twist|finger|swirl|straw|dipper|popper|parcel|pocket|delight|surprise|feast|imitation|mock|faux
+  paste|chew|boat|nest|wheel|twist|finger|swirl|straw|dipper|popper|parcel|pocket|delight|surprise|feast|imitation|mock|faux
   campbells|progresso|keebler|quest|atkins|dove|sees|kelloggs|general mills|nabisco|pepperidge farm|girl scout|mcvities|haldirams|annies|amys|knorr|entenmanns|pillsbury|betty crocker|duncan hines|crumbl|tates|famous amos|russell stover|brachs|lilys|hu|sara lee|bolthouse|odwalla|suja|naked|simply|vega|herbalife|isagenix|so delicious|kite hill|daiya|violife|miyokos|smoothie king|simple mills|siete|pure protein|premier
   papa murphys|noodles and company|tropical smoothie cafe|gas station|longhorn|bob evans|boston market|long john silvers|checkers|steak and shake|habit burger|torchys|portillos|sheetz|leon|wetherspoons|pizza express
   bk|panda|mcds|mickey ds|maccas`;

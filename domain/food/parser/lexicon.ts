@@ -1,4 +1,4 @@
-import { createSpellingCorrector, type SpellingCorrector } from './spelling';
+import { createSpellingCorrector, isGuess, type SpellingCorrector } from './spelling';
 import { joinStems, splitPhrases, splitWords, toPhraseKey, toStem } from './words';
 
 const MAX_PHRASE_WORDS = 5;
@@ -17,6 +17,8 @@ export interface Token<Term> {
   /** Undefined for an unknown word. */
   term: Term | undefined;
   isCorrected: boolean;
+  /** True for a correction that may be wrong. */
+  isGuessed: boolean;
 }
 
 export function toLexiconEntries<Term>(joinedPhrases: string, term: Term): [string, Term][] {
@@ -73,8 +75,14 @@ export class Lexicon<Term> {
         if (!term && phraseWords.length > 1) continue;
         const unknownCount = (term ? 0 : 1) + splits[end].unknownCount;
         if (splits[start] && splits[start].unknownCount <= unknownCount) continue;
-        const isCorrected = key !== joinStems(phraseWords, typedStems.slice(start, end));
-        const token = { text: phraseWords.join(' '), key, term, isCorrected };
+        const typedKey = joinStems(phraseWords, typedStems.slice(start, end));
+        const isCorrected = key !== typedKey;
+        // In a longer phrase, the other words confirm the correction.
+        const isGuessed =
+          isCorrected &&
+          phraseWords.length === 1 &&
+          isGuess(typedKey, key, this.stemCounts.get(key) ?? 0);
+        const token = { text: phraseWords.join(' '), key, term, isCorrected, isGuessed };
         splits[start] = { unknownCount, tokens: [token, ...splits[end].tokens] };
       }
     }

@@ -1,53 +1,7 @@
 import { applyPreparation, listComponents, type Component } from '../catalogue/components';
-import type { Food, FoodAttribute, FoodGroup, NamedFood } from '../catalogue/food.type';
-import { PREPARATIONS, type Preparation } from '../catalogue/preparations';
+import type { Food, FoodAttribute, NamedFood } from '../catalogue/food.type';
+import type { Preparation } from '../catalogue/preparations';
 import { splitPhrases } from './words';
-
-const PROTEIN_GROUPS: FoodGroup[] = ['meat', 'seafood', 'pulses'];
-const OTHER_MAIN_INGREDIENTS = [
-  'mixed vegetables',
-  'paneer',
-  'egg',
-  'mushroom',
-  'potato',
-  'aubergine',
-  'cauliflower',
-  'sweet potato',
-  'pumpkin',
-  'butternut squash',
-  'spinach',
-  'okra',
-  'jackfruit',
-  'halloumi',
-  'falafel',
-];
-
-/** Foods that say how the produce before them is prepared, as in "carrot juice". */
-const PREPARATIONS_BY_FORM: Record<string, Preparation | undefined> = {
-  juice: PREPARATIONS.strained,
-  cordial: PREPARATIONS.strained,
-  'sports drink': PREPARATIONS.strained,
-  jello: PREPARATIONS.strained,
-  'ice lolly': PREPARATIONS.strained,
-  sorbet: PREPARATIONS.strained,
-  smoothie: PREPARATIONS.blended,
-  soup: PREPARATIONS.cooked,
-  salad: PREPARATIONS.raw,
-};
-
-/** After another food, these name a recipe that the catalogue lacks: "crab salad" has mayonnaise. */
-const GENERIC_DISH_NAMES = [
-  'salad',
-  'bread',
-  'loaf',
-  'roll',
-  'bun',
-  'soup',
-  'stew',
-  'casserole',
-  'pie',
-];
-const RAW_DISH_NAMES = ['sashimi', 'steak tartare', 'carpaccio'];
 
 /** One food of a meal, as prepared. `name` is the name that was typed. */
 export interface MealItem extends NamedFood {
@@ -102,7 +56,10 @@ function isPartOf(component: Component, food: Food): boolean {
   return component.path.slice(1).some(parent => parent === food || parent.recipe === food.name);
 }
 
-function excludeComponents(item: MealItem, isMatch: (component: Component) => boolean): void {
+export function excludeComponents(
+  item: MealItem,
+  isMatch: (component: Component) => boolean,
+): void {
   item.components = item.components.map(component =>
     isMatch(component) ? { ...component, isExcluded: true } : component,
   );
@@ -118,46 +75,4 @@ export function excludeIngredient(item: MealItem, food: Food): void {
   item.omittedAttributes.push(
     ...listComponents(food).flatMap(({ attributes, isOptional }) => (isOptional ? [] : attributes)),
   );
-}
-
-export function isMilk(food: Food): boolean {
-  return /(^| )milk$/.test(food.name) && food.name !== 'condensed milk';
-}
-
-function canReplace(replacement: Food, defaultFood: Food): boolean {
-  if (replacement === defaultFood) return false;
-  if (isMilk(defaultFood)) return isMilk(replacement);
-  // Another fish in sushi is just as raw, so the default stays.
-  if (replacement.attributes.includes('fish') && defaultFood.attributes.includes('fish'))
-    return false;
-  return (
-    PROTEIN_GROUPS.includes(replacement.group) || OTHER_MAIN_INGREDIENTS.includes(replacement.name)
-  );
-}
-
-/** Removes the default protein or milk that `replacement` stands in for: "tofu tacos" have no beef. */
-export function replaceDefault(item: MealItem, replacement: Food): void {
-  excludeComponents(
-    item,
-    ({ defaultFood }) => defaultFood !== undefined && canReplace(replacement, defaultFood),
-  );
-}
-
-/** Applies what two adjacent foods say about each other, as in "paneer tikka" or "turkey sandwich". */
-export function combineAdjacentItems(first: MealItem, second: MealItem): void {
-  // "Spinach meatballs" are still made of meat.
-  if (second.food.group !== 'meat' || PROTEIN_GROUPS.includes(first.food.group))
-    replaceDefault(second, first.food);
-  if (PROTEIN_GROUPS.includes(second.food.group) && !second.food.attributes.includes('pulse')) {
-    replaceDefault(first, second.food);
-  }
-  second.components = applyPreparation(second.components, {
-    names: '',
-    removes: ['unspecified'],
-    adds: GENERIC_DISH_NAMES.includes(second.name) ? ['substitutes'] : [],
-  });
-  if (RAW_DISH_NAMES.includes(second.food.name)) prepareItem(first, PREPARATIONS.raw);
-  const preparation = PREPARATIONS_BY_FORM[second.food.name];
-  if (preparation && ['fruit', 'vegetables'].includes(first.food.group))
-    prepareItem(first, preparation);
 }

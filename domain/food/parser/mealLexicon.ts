@@ -8,11 +8,13 @@ import {
   CRUNCHY_QUALIFIERS,
   CUISINES,
   FILLERS,
+  FREE_SUFFIXES,
   FRIED_CHICKEN_CHAINS,
   NEGATIONS,
   NON_FOOD_WORDS,
   ORDINARY_WORDS,
   PREPOSITIONS,
+  PRODUCT_SHAPES,
   QUALIFIERS,
   RECIPE_QUALIFIERS,
   SPICED_CUISINES,
@@ -27,7 +29,8 @@ export type MealTerm =
   | { kind: 'preparation'; preparation: Preparation }
   | { kind: 'separator'; separator: Separator }
   | { kind: 'qualifier'; preparation?: Preparation }
-  | { kind: 'filler' | 'freeSuffix' | 'nonFood' | 'ordinaryWord' };
+  | { kind: 'filler'; isProductShape?: boolean }
+  | { kind: 'freeSuffix' | 'nonFood' | 'ordinaryWord' };
 
 function toSeparatorEntries(phrases: string, separator: Separator): [string, MealTerm][] {
   return toLexiconEntries<MealTerm>(phrases, { kind: 'separator', separator });
@@ -47,6 +50,7 @@ export const getMealLexicon = createLazyValue(
       [
         ...toLexiconEntries<MealTerm>(ORDINARY_WORDS, { kind: 'ordinaryWord' }),
         ...toLexiconEntries<MealTerm>(FILLERS, { kind: 'filler' }),
+        ...toLexiconEntries<MealTerm>(PRODUCT_SHAPES, { kind: 'filler', isProductShape: true }),
         ...toLexiconEntries<MealTerm>(QUALIFIERS, { kind: 'qualifier' }),
         ...toQualifierEntries(CUISINES, { adds: ['seasoned'] }),
         ...toQualifierEntries(SPICED_CUISINES, { adds: ['seasoned', 'mildSpice'] }),
@@ -60,7 +64,7 @@ export const getMealLexicon = createLazyValue(
           derives: { poultry: 'deepFried' },
         }),
         ...toLexiconEntries<MealTerm>(NON_FOOD_WORDS, { kind: 'nonFood' }),
-        ...toLexiconEntries<MealTerm>('free', { kind: 'freeSuffix' }),
+        ...toLexiconEntries<MealTerm>(FREE_SUFFIXES, { kind: 'freeSuffix' }),
         ...toSeparatorEntries(',', 'comma'),
         ...toSeparatorEntries(CONJUNCTIONS, 'and'),
         ...toSeparatorEntries(ALTERNATIVES, 'or'),

@@ -1,14 +1,13 @@
 import type { Food } from '../catalogue/food.type';
 import { PREPARATIONS, type Preparation } from '../catalogue/preparations';
+import { combineAdjacentItems } from './adjacentItems';
+import { isMilk, replaceDefault } from './defaultIngredients';
 import {
-  combineAdjacentItems,
   createMealItem,
   excludeIngredient,
   hasIngredient,
   isChangedByPreparation,
-  isMilk,
   prepareItem,
-  replaceDefault,
   type MealItem,
 } from './mealItem';
 import { readPhrases, type FoodMention, type Phrase } from './phrases';
@@ -108,7 +107,7 @@ export function parseMeal(text: string): ParsedMeal {
     }
     if (items.length > 0) dish = phrase.separator === 'with' ? [...dish, ...items] : items;
     for (const food of phrase.absentFoods) excludeFood(food, items.length > 0 ? items : dish);
-    followsExclusion = isExcluding;
+    followsExclusion = isExcluding || phrase.endsWithExclusion;
     followsFood = phrase.mentions.length > 0;
     for (const item of items) item.isUncertain = phrase.unknownWords.length > 0;
 

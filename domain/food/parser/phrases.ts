@@ -1,5 +1,5 @@
 import type { Food, NamedFood } from '../catalogue/food.type';
-import type { Preparation } from '../catalogue/preparations';
+import { UNKNOWN_RECIPE, type Preparation } from '../catalogue/preparations';
 import { ARTICLES } from './grammar';
 import type { Token } from './lexicon';
 import { getMealLexicon, type MealTerm, type Separator } from './mealLexicon';
@@ -21,6 +21,20 @@ export interface Phrase {
   unknownWords: string[];
   /** True when a quantity or other filler precedes the first food. */
   hasLeadingFiller: boolean;
+  /** True for "apple no skin", which "or seeds" may continue. */
+  endsWithExclusion: boolean;
+}
+
+const EXCLUSION_PATTERN = /^(no|without) /;
+const GUESSED_SPELLING: Preparation = { names: '', adds: ['guessedSpelling'] };
+
+/** "Lemon squares" are a product, but "lemon, a square of chocolate" has only a quantity. */
+function isProductName([shapeToken, nextToken]: Token<MealTerm>[]): boolean {
+  return (
+    shapeToken?.term?.kind === 'filler' &&
+    Boolean(shapeToken.term.isProductShape) &&
+    nextToken?.text !== 'of'
+  );
 }
 
 function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
@@ -29,6 +43,9 @@ function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
     ({ term, text }, index) =>
       index < foodIndex && term?.kind === 'filler' && !ARTICLES.includes(text),
   );
+  const lastToken: Token<MealTerm> | undefined = tokens[tokens.length - 1];
+  // A qualifier alone names an unknown food, unless it is only denied: "white rice, not brown".
+  const isQualifierUnknown = foodIndex === -1 && separator !== 'negation';
   const phrase: Phrase = {
     separator,
     mentions: [],
@@ -36,13 +53,19 @@ function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
     trailingPreparations: [],
     unknownWords: [],
     hasLeadingFiller,
+    endsWithExclusion:
+      lastToken?.term?.kind === 'preparation' && EXCLUSION_PATTERN.test(lastToken.key),
   };
   if (tokens.some(({ term }) => term?.kind === 'nonFood'))
     return { ...phrase, unknownWords: tokens.map(({ text }) => text) };
 
   for (const [index, token] of tokens.entries()) {
     const { term } = token;
-    if (!term || term.kind === 'ordinaryWord' || (term.kind === 'qualifier' && foodIndex === -1)) {
+    if (
+      !term ||
+      term.kind === 'ordinaryWord' ||
+      (term.kind === 'qualifier' && isQualifierUnknown)
+    ) {
       phrase.unknownWords.push(token.text);
       // The pending preparations may describe the unknown food, so only the stricter ones are kept.
       phrase.trailingPreparations = phrase.trailingPreparations.filter(({ removes }) => !removes);
@@ -57,7 +80,12 @@ function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
         food: term.food,
         name: term.name,
         token,
-        preparations: [...inherited, ...phrase.trailingPreparations],
+        preparations: [
+          ...inherited,
+          ...phrase.trailingPreparations,
+          ...(isProductName(tokens.slice(index + 1)) ? [UNKNOWN_RECIPE] : []),
+          ...(token.isGuessed ? [GUESSED_SPELLING] : []),
+        ],
       });
       phrase.trailingPreparations = [];
     }

@@ -4,6 +4,8 @@ const MIN_TYPO_LENGTH = 4;
 const MIN_KEY_ERROR_LENGTH = 6;
 const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 const MIN_TWO_EDIT_LENGTH = 7;
+const MAX_GUESSED_LENGTH = 7;
+const MAX_RARE_STEM_COUNT = 3;
 const FUSE_OPTIONS = { threshold: 0.5, ignoreLocation: true, shouldSort: false };
 
 export type SpellingCorrector = (stem: string) => string | undefined;
@@ -64,6 +66,18 @@ function isPlausibleTypo(typed: string, candidate: string, distance: number): bo
 }
 
 /**
+ * True when `typed` may as well be a food that the catalogue lacks: "griot" is one letter from
+ * "grit". That is unlikely for a long word, a doubled letter or a stem that many phrases use.
+ */
+export function isGuess(typed: string, stem: string, stemCount: number): boolean {
+  return (
+    typed.length <= MAX_GUESSED_LENGTH &&
+    stemCount <= MAX_RARE_STEM_COUNT &&
+    collapseRepeats(typed) !== collapseRepeats(stem)
+  );
+}
+
+/**
  * Fuse matches substrings ("tea" in "steak"), so it only proposes candidates, and a whole-word
  * comparison decides. `stemCounts` holds how many phrases use each stem, which breaks ties.
  * A stem with a count of 0 is known but is never the result of a correction.
@@ -100,7 +114,11 @@ export function createSpellingCorrector(stemCounts: Map<string, number>): Spelli
       }))
       .filter(({ stem, distance }) => isPlausibleTypo(typed, stem, distance))
       .sort((left, right) => left.distance - right.distance || right.count - left.count);
-    const isAmbiguous = typed.length === MIN_TYPO_LENGTH && runnerUp?.distance === best?.distance;
-    return isAmbiguous ? undefined : best?.stem;
+    if (!best) return undefined;
+    const isAmbiguous =
+      typed.length === MIN_TYPO_LENGTH &&
+      runnerUp?.distance === best.distance &&
+      collapseRepeats(typed) !== best.stem;
+    return isAmbiguous ? undefined : best.stem;
   };
 }

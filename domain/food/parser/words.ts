@@ -25,6 +25,7 @@ export function splitWords(text: string): string[] {
     .replace(/[\u0300-\u036f]|['’‘`]/g, '')
     .replace(/\bw\/o(ut)?\b/g, ' without ')
     .replace(/\bw\//g, ' with ')
+    .replace(/\bgf\b/g, 'gluten free')
     .replace(IMPLIED_MILK_PATTERN, '$& milk')
     .replace(/\b(dr|st|oz|tsp|tbsp|lb|lg|sm|med)\./g, '$1 ')
     .replace(/(\d)[./](?=\d)/g, '$1')

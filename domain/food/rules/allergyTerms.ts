@@ -15,7 +15,7 @@ export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodW
   ['tree nut', ['treeNut']],
   ['peanut|groundnut|ground nut|arachis|pnut', ['peanut'], '', ['lupin']],
   ['wheat', ['wheat']],
-  ['gluten|coeliac|celiac|sprue|ncgs|gf', ['gluten']],
+  ['gluten|coeliac|celiac|sprue|ncgs', ['gluten']],
   ['soy|soya|soja|soy lecithin', ['soy']],
   ['lupin|lupine', ['lupin'], '', ['peanut']],
   ['sulphite|sulfite|sulphur dioxide|sulfur dioxide|metabisulphite|metabisulfite', ['sulphite']],

@@ -1,4 +1,5 @@
 import { GUIDANCE } from './guidance';
+import { RESTRICTED_CAUTION } from './ratings';
 import type { FoodRule } from './rule.type';
 
 const LOOSENS_OUTPUT: FoodRule['ratings'] = {
@@ -129,13 +130,7 @@ export const DIET_RULES: FoodRule[] = [
   },
   {
     attributes: ['unspecified'],
-    ratings: {
-      flare: 'caution',
-      stricture: 'caution',
-      lowResidue: 'caution',
-      lowFodmap: 'caution',
-      vegetarian: 'caution',
-    },
+    ratings: RESTRICTED_CAUTION,
     reason: 'this depends on what is in it. Add the ingredients for a firmer answer.',
     guidance: GUIDANCE.practice,
   },

@@ -44,10 +44,8 @@ export interface FoodAllergy extends AllergyTarget {
   /** The profile entry as typed. */
   text: string;
   isUnclear: boolean;
-  /** The catalogue groups of `foodKeys`. */
-  groups: FoodGroup[];
-  /** Recipes do not list every seasoning, so its absence from one proves nothing. */
-  isSeasoning: boolean;
+  /** The catalogue foods among `foodKeys`. */
+  foods: Food[];
 }
 
 type AllergyTerm = Partial<AllergyTarget> & { food?: Food; isFiller?: boolean };
@@ -117,17 +115,16 @@ function interpretAllergy(text: string): FoodAllergy | undefined {
     term?.food ? getFoodTarget(term.food, key) : (term ?? {}),
   );
   const foodKeys = targets.flatMap(target => target.foodKeys ?? []);
-  const groups = foodKeys.flatMap(key => getFoodsByPhrase().get(key)?.food.group ?? []);
+  const foods = foodKeys.flatMap(key => getFoodsByPhrase().get(key)?.food ?? []);
   const allergy: FoodAllergy = {
     text,
     attributes: targets.flatMap(target => target.attributes ?? []),
     foodKeys: unknownKeys.length > 0 ? [...foodKeys, unknownKeys.join(' ')] : foodKeys,
     suspectedAllergens: [
       ...targets.flatMap(target => target.suspectedAllergens ?? []),
-      ...groups.flatMap(group => VARIABLE_ATTRIBUTES[group] ?? []),
+      ...foods.flatMap(({ group }) => VARIABLE_ATTRIBUTES[group] ?? []),
     ],
-    groups,
-    isSeasoning: foodKeys.includes('onion') || groups.includes('seasonings'),
+    foods,
     isUnclear:
       tokens.length === 0 ||
       unknownKeys.length > 0 ||

@@ -1,4 +1,5 @@
 import { GUIDANCE } from './guidance';
+import { RESTRICTED_CAUTION } from './ratings';
 import type { FoodRule } from './rule.type';
 
 /** Medicine interactions and infection risks. My foods never eases these. */
@@ -120,5 +121,11 @@ export const SAFETY_RULES: FoodRule[] = [
     ratings: { foodAllergy: 'caution' },
     reason: 'recipes differ a lot, so check the label or ask about your allergy.',
     guidance: GUIDANCE.allergen,
+  },
+  {
+    attributes: ['guessedSpelling'],
+    ratings: { ...RESTRICTED_CAUTION, foodAllergy: 'caution' },
+    reason: "this is our guess at the spelling. If you meant another food, it hasn't been checked.",
+    guidance: GUIDANCE.practice,
   },
 ];
