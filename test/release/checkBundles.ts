@@ -43,6 +43,10 @@ function checkBundle(platform) {
     'The source map must list project files relative to the root',
   );
   assert.deepEqual(developmentSources, [], `The ${platform} bundle contains development code`);
+  assert.ok(
+    sources.some(source => source.endsWith('@babel/runtime/helpers/interopRequireWildcard.js')),
+    `The ${platform} bundle inlines Babel's helpers; set enableBabelRuntime in babel.config.js`,
+  );
   assert.ok(size < MAX_BUNDLE_BYTES, `The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
 }
 
