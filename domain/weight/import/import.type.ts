@@ -19,7 +19,10 @@ export interface ImportAnswers {
   /** 0-based column indexes. */
   dateColumn?: number;
   weightColumn?: number;
+  /** One of the question's choices. The empty string selects the rows that name nobody. */
   person?: string;
+  /** Settles the `person` question for a file whose labels all mean the user. */
+  ownsAllReadings?: boolean;
 }
 
 export interface ColumnChoice {

@@ -1,16 +1,18 @@
-import { findNamedColumn, getCell, listColumns, toColumnChoice, type Column } from './columns';
+import { findNamedColumn, listColumns, toColumnChoice, type Column } from './columns';
 import { listDateSources, type DateSource } from './dateColumns';
 import type { FileUnit, ImportAnswers, ImportProblem, ImportQuestion, Row } from './import.type';
+import { mapReadingsToPeople } from './people';
 import type { Table } from './table';
 import { WORDS, findStatedUnit, hasAnyWord, splitWords } from './vocabulary';
 import { findWeightMetricRows, listWeightSources, type WeightSource } from './weightColumns';
 
 const MAX_PERSON_COUNT = 50;
-const PERSON_QUALIFIERS = ['id', 'family', 'first', 'full'];
 
 export interface Layout {
-  /** The rows that should each hold one of the user's weights. */
+  /** The rows that should each hold a weight. */
   rows: Row[];
+  /** They stay in `rows`, because the date of one can apply to the rows below it. */
+  otherPeopleRows: Set<Row>;
   excludedRows: ImportProblem[];
   date: DateSource;
   weight: WeightSource;
@@ -45,27 +47,6 @@ function findCompositionUnit(headers: string[]): FileUnit | undefined {
         words.includes('mass') && hasAnyWord(words, WORDS.derived) && !words.includes('index'),
     );
   return findStatedUnit(massHeaders.flat());
-}
-
-function findPeople(
-  columns: Column[],
-  rows: Row[],
-): { column: Column; names: string[] } | undefined {
-  for (const column of columns) {
-    const { words } = column;
-    const isNamed = hasAnyWord(words, WORDS.person);
-    const isCandidate = isNamed || words.join() === 'id';
-    if (
-      !isCandidate ||
-      !words.every(word => WORDS.person.has(word) || PERSON_QUALIFIERS.includes(word))
-    )
-      continue;
-    const names = [...new Set(rows.map(row => getCell(row, column)))].filter(Boolean);
-    // A plain id identifies a person only when it repeats.
-    if (names.length > 1 && (isNamed || names.length * 2 <= rows.length))
-      return { column, names: names.slice(0, MAX_PERSON_COUNT) };
-  }
-  return undefined;
 }
 
 function listExcludedRows(rows: Row[], keptRows: Row[], message: string): ImportProblem[] {
@@ -107,26 +88,35 @@ export function resolveLayout(table: Table, answers: ImportAnswers): LayoutResul
     return { question: { answer: 'weightColumn', choices } };
   }
 
-  const people = findPeople(otherColumns, weightRows);
-  if (people && answers.person === undefined)
-    return { question: { answer: 'person', choices: people.names } };
-  const rows = people
-    ? weightRows.filter(row => getCell(row, people.column) === answers.person)
-    : weightRows;
+  const noteColumn = otherColumns.find(({ words }) => WORDS.note.has(words[words.length - 1]));
+  const confirmedColumn = otherColumns.find(({ words }) => words.join() === 'confirmed');
+  const deletedColumn = otherColumns.find(({ words }) => words.includes('deleted'));
+  const unusedColumns = otherColumns.filter(
+    column => ![weight.column, noteColumn, confirmedColumn, deletedColumn].includes(column),
+  );
+  const personByRow = answers.ownsAllReadings
+    ? new Map<Row, string>()
+    : mapReadingsToPeople(table, { rows: weightRows, columns: unusedColumns, date, weight });
+  const people = [...new Set(personByRow.values())];
+  const person = people.find(name => people.length === 1 || name === answers.person);
+  if (people.length > 1 && person === undefined)
+    return { question: { answer: 'person', choices: people.slice(0, MAX_PERSON_COUNT) } };
 
   const layout = {
-    rows,
+    rows: weightRows,
+    otherPeopleRows: new Set(
+      [...personByRow.keys()].filter(row => personByRow.get(row) !== person),
+    ),
     excludedRows: [
       ...listExcludedRows(table.otherRows, [], 'part of another table'),
       ...listExcludedRows(table.rows, weightRows, 'another kind of measurement'),
-      ...listExcludedRows(weightRows, rows, "another person's reading"),
     ],
     date,
     weight,
     fileUnit: findTitleUnit(table.titleRows) ?? findCompositionUnit(table.headers),
-    noteColumn: otherColumns.find(({ words }) => WORDS.note.has(words[words.length - 1])),
-    confirmedColumn: otherColumns.find(({ words }) => words.join() === 'confirmed'),
-    deletedColumn: otherColumns.find(({ words }) => words.includes('deleted')),
+    noteColumn,
+    confirmedColumn,
+    deletedColumn,
   };
   return { layout };
 }

@@ -63,6 +63,7 @@ export class RowParser {
       countFilledCells(row) === 1 &&
       isClockTime(getDateText(nextRow, this.layout.date));
     if (isDateHeading) return undefined;
+    if (this.layout.otherPeopleRows.has(row)) return { line, message: "another person's reading" };
 
     const weightText = getWeightText(row, weight);
     if (!/[1-9]/.test(weightText)) return { line, message: 'no weight' };

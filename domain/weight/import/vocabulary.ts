@@ -49,8 +49,18 @@ export const WORDS = {
   note: defineWords(`note notes comment comments remark remarks memo log notiz notizen kommentar
     bemerkung commentaire commentaires remarque nota notas comentario comentarios commento observações
     opmerking notitie uwagi заметка комментарий メモ 備考 备注 메모`),
-  person: defineWords(`user username person name nickname member members profile patient subject
-    participant who benutzer nom utilisateur nombre usuario nome utente naam`),
+  /** Names a person, or an attribute that tells two people apart. */
+  person: defineWords(`user users person people member members profile patient subject participant
+    client customer athlete owner account who nickname surname forename initials email mail sex
+    gender birth birthday birthdate dob benutzer nutzer profil mitglied vorname nachname geschlecht
+    geburtsdatum utilisateur personne membre prénom sexe usuario persona perfil miembro paciente sexo
+    pessoa utente profilo gebruiker persoon profiel användare bruger bruker käyttäjä użytkownik osoba
+    kullanıcı пользователь профиль ユーザー ユーザー名 氏名 用户 用户名 姓名 昵称 成员 사용자`),
+  /** Names a person alone or with a `nameQualifier`, unlike "Device name". */
+  name: defineWords('name names nom nombre nome naam namn navn nimi imię jméno имя 名前 이름'),
+  nameQualifier: defineWords('first last full given family display nick id'),
+  /** Makes a header such as "User height" a value that changes for one person. */
+  personalValue: defineWords('height age entered input activity'),
   /** Names the reading in a table that also has a goal or an average. */
   measured: defineWords('actual recorded measured'),
   exercise: defineWords('reps repetitions wiederholungen'),

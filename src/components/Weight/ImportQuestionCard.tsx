@@ -44,8 +44,11 @@ function getQuestionContent(question: ImportQuestion): QuestionContent {
     case 'person':
       return {
         title: 'Which readings are yours?',
-        hint: 'This file has readings for more than one person.',
-        options: question.choices.map(name => ({ value: name, label: name })),
+        hint: 'This file may have readings for more than one person.',
+        options: question.choices.map(name => ({
+          value: name,
+          label: name || 'Those with no name',
+        })),
       };
     default:
       return {
@@ -81,6 +84,9 @@ export default function ImportQuestionCard({ question, onAnswer }: Props): React
           onPress={() => onAnswer({ [question.answer]: value })}
         />
       ))}
+      {question.answer === 'person' && (
+        <ListRow title="They are all mine" onPress={() => onAnswer({ ownsAllReadings: true })} />
+      )}
     </Card>
   );
 }
