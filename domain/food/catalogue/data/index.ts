@@ -1,22 +1,30 @@
 import type { CatalogueSection, FoodGroup } from '../food.type';
+import { AFRICAN_MEALS } from './africanMeals';
+import { CARIBBEAN_MEALS } from './caribbeanMeals';
+import { CHINESE_MEALS } from './chineseMeals';
 import { DAIRY } from './dairy';
 import { DRINKS } from './drinks';
-import { EAST_ASIAN_MEALS } from './eastAsianMeals';
 import { EUROPEAN_MEALS } from './europeanMeals';
 import { EVERYDAY_MEALS } from './everydayMeals';
 import { FRUIT } from './fruit';
 import { GRAINS } from './grains';
 import { HAZARDS } from './hazards';
+import { JAPANESE_MEALS } from './japaneseMeals';
+import { KOREAN_MEALS } from './koreanMeals';
 import { LATIN_MEALS } from './latinMeals';
 import { MEAT } from './meat';
 import { MIDDLE_EASTERN_MEALS } from './middleEasternMeals';
 import { NUTS } from './nuts';
 import { PULSES } from './pulses';
+import { REGIONAL_DRINKS } from './regionalDrinks';
+import { REGIONAL_SAUCES } from './regionalSauces';
 import { SAUCES } from './sauces';
 import { SEAFOOD } from './seafood';
 import { SEASONINGS } from './seasonings';
 import { SNACKS } from './snacks';
 import { SOUTH_ASIAN_MEALS } from './southAsianMeals';
+import { SOUTH_ASIAN_SNACKS } from './southAsianSnacks';
+import { SOUTH_EAST_ASIAN_MEALS } from './southEastAsianMeals';
 import { SUPPLEMENTS } from './supplements';
 import { SWEETS } from './sweets';
 import { VEGETABLES } from './vegetables';
@@ -30,17 +38,17 @@ export const CATALOGUE_SECTIONS: Record<FoodGroup, CatalogueSection[]> = {
   dairy: DAIRY,
   pulses: PULSES,
   nuts: NUTS,
-  drinks: DRINKS,
+  drinks: [...DRINKS, ...REGIONAL_DRINKS],
   snacks: SNACKS,
   sweets: SWEETS,
-  sauces: SAUCES,
+  sauces: [...SAUCES, ...REGIONAL_SAUCES],
   seasonings: SEASONINGS,
   supplements: SUPPLEMENTS,
   everydayMeals: EVERYDAY_MEALS,
   europeanMeals: EUROPEAN_MEALS,
-  latinMeals: LATIN_MEALS,
-  southAsianMeals: SOUTH_ASIAN_MEALS,
-  eastAsianMeals: EAST_ASIAN_MEALS,
-  middleEasternMeals: MIDDLE_EASTERN_MEALS,
+  latinMeals: [...LATIN_MEALS, ...CARIBBEAN_MEALS],
+  southAsianMeals: [...SOUTH_ASIAN_MEALS, ...SOUTH_ASIAN_SNACKS],
+  eastAsianMeals: [...CHINESE_MEALS, ...JAPANESE_MEALS, ...KOREAN_MEALS, ...SOUTH_EAST_ASIAN_MEALS],
+  middleEasternMeals: [...MIDDLE_EASTERN_MEALS, ...AFRICAN_MEALS],
   hazards: HAZARDS,
 };
