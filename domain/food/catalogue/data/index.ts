@@ -1,5 +1,6 @@
 import type { CatalogueSection, FoodGroup } from '../food.type';
 import { AFRICAN_MEALS } from './africanMeals';
+import { ALCOHOLIC_DRINKS } from './alcoholicDrinks';
 import { CARIBBEAN_MEALS } from './caribbeanMeals';
 import { CHINESE_MEALS } from './chineseMeals';
 import { DAIRY } from './dairy';
@@ -38,7 +39,7 @@ export const CATALOGUE_SECTIONS: Record<FoodGroup, CatalogueSection[]> = {
   dairy: DAIRY,
   pulses: PULSES,
   nuts: NUTS,
-  drinks: [...DRINKS, ...REGIONAL_DRINKS],
+  drinks: [...DRINKS, ...REGIONAL_DRINKS, ...ALCOHOLIC_DRINKS],
   snacks: SNACKS,
   sweets: SWEETS,
   sauces: [...SAUCES, ...REGIONAL_SAUCES],
