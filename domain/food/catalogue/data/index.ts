@@ -1,9 +1,11 @@
 import type { CatalogueSection, FoodGroup } from '../food.type';
 import { AFRICAN_MEALS } from './africanMeals';
 import { ALCOHOLIC_DRINKS } from './alcoholicDrinks';
+import { BAKES } from './bakes';
 import { CARIBBEAN_MEALS } from './caribbeanMeals';
 import { CHINESE_MEALS } from './chineseMeals';
 import { DAIRY } from './dairy';
+import { DESSERTS } from './desserts';
 import { DRINKS } from './drinks';
 import { EUROPEAN_MEALS } from './europeanMeals';
 import { EVERYDAY_MEALS } from './everydayMeals';
@@ -41,7 +43,7 @@ export const CATALOGUE_SECTIONS: Record<FoodGroup, CatalogueSection[]> = {
   nuts: NUTS,
   drinks: [...DRINKS, ...REGIONAL_DRINKS, ...ALCOHOLIC_DRINKS],
   snacks: SNACKS,
-  sweets: SWEETS,
+  sweets: [...BAKES, ...DESSERTS, ...SWEETS],
   sauces: [...SAUCES, ...REGIONAL_SAUCES],
   seasonings: SEASONINGS,
   supplements: SUPPLEMENTS,
