@@ -12,6 +12,7 @@ import { EVERYDAY_MEALS } from './everydayMeals';
 import { FRUIT } from './fruit';
 import { GRAINS } from './grains';
 import { HAZARDS } from './hazards';
+import { ITALIAN_MEALS } from './italianMeals';
 import { JAPANESE_MEALS } from './japaneseMeals';
 import { KOREAN_MEALS } from './koreanMeals';
 import { LATIN_MEALS } from './latinMeals';
@@ -21,10 +22,12 @@ import { NUTS } from './nuts';
 import { PULSES } from './pulses';
 import { REGIONAL_DRINKS } from './regionalDrinks';
 import { REGIONAL_SAUCES } from './regionalSauces';
+import { SANDWICHES } from './sandwiches';
 import { SAUCES } from './sauces';
 import { SEAFOOD } from './seafood';
 import { SEASONINGS } from './seasonings';
 import { SNACKS } from './snacks';
+import { SOUPS } from './soups';
 import { SOUTH_ASIAN_MEALS } from './southAsianMeals';
 import { SOUTH_ASIAN_SNACKS } from './southAsianSnacks';
 import { SOUTH_EAST_ASIAN_MEALS } from './southEastAsianMeals';
@@ -47,8 +50,8 @@ export const CATALOGUE_SECTIONS: Record<FoodGroup, CatalogueSection[]> = {
   sauces: [...SAUCES, ...REGIONAL_SAUCES],
   seasonings: SEASONINGS,
   supplements: SUPPLEMENTS,
-  everydayMeals: EVERYDAY_MEALS,
-  europeanMeals: EUROPEAN_MEALS,
+  everydayMeals: [...SANDWICHES, ...SOUPS, ...EVERYDAY_MEALS],
+  europeanMeals: [...ITALIAN_MEALS, ...EUROPEAN_MEALS],
   latinMeals: [...LATIN_MEALS, ...CARIBBEAN_MEALS],
   southAsianMeals: [...SOUTH_ASIAN_MEALS, ...SOUTH_ASIAN_SNACKS],
   eastAsianMeals: [...CHINESE_MEALS, ...JAPANESE_MEALS, ...KOREAN_MEALS, ...SOUTH_EAST_ASIAN_MEALS],
