@@ -48,7 +48,7 @@ export const EUROPEAN_MEALS: CatalogueSection[] = [
     ['ajo blanco', 'ground almonds, white bread, garlic, ?grapes'],
     ['caldo verde', 'potato, kale, chorizo, onion, ?stock'],
     ['gambas al ajillo|gambas pil pil', 'prawns, garlic, olive oil, ?chilli, ?~sherry', 'fatty'],
-    ['bacalhau à Brás|bacalhau com natas', 'cod, potato, onion, ?egg, ?olives, ?cream'],
+    ['bacalhau à Brás|bacalhau com natas|bacalhau', 'cod, potato, onion, ?egg, ?olives, ?cream'],
     ['boquerones', 'anchovies, vinegar, garlic', 'rawFish'],
     ['tapas|pintxos|canapes|hors doeuvres', '?white bread, ?prosciutto, ?cheese, ?seafood', 'unspecified'],
     ['patatas bravas', 'fries, hot sauce, aioli'],

@@ -19,6 +19,7 @@ export const EVERYDAY_MEALS: CatalogueSection[] = [
     // Main dishes
     ['macaroni cheese|mac and cheese|macaroni and cheese|mac cheese|kraft dinner|easy mac|mac', 'pasta, cheese sauce, ?mustard'],
     ['fish and chips|fish supper|chippy tea', 'fried fish, chips'],
+    ['spice bag', 'chips, fried chicken, chilli, onion', 'may:soy', 'may:sesame', 'may:celery'],
     ['roast dinner|sunday roast|carvery|sunday dinner|sunday lunch', '*chicken, roast potatoes, mixed vegetables, gravy, ?Yorkshire pudding'],
     ['Christmas dinner|thanksgiving dinner', '*turkey, roast potatoes, stuffing, Brussels sprouts, gravy, ?cranberry sauce, ?bacon, ?mashed potato', 'variableVegetables'],
     ['pot roast|mississippi pot roast', 'beef, potato, carrot, onion, gravy, ?passata', 'may:celery'],
