@@ -89,6 +89,12 @@ test.each([
   ['undercooked lemon chicken', {}, 'avoid'],
   ['breaded and baked cod', { allergies: ['wheat'] }, 'avoid'],
   ['not decaf latte', { flareStatus: 'flare' }, 'caution'],
+  ['salmon not cooked through', { medications: ['Humira'] }, 'avoid'],
+  ['lightly cooked eggs', { medications: ['Humira'] }, 'caution'],
+  ['farm fresh milk', { medications: ['Humira'] }, 'caution'],
+  ['hard cola', { medications: ['Flagyl'] }, 'avoid'],
+  ['hard cheese', { medications: ['Flagyl'] }, 'safe'],
+  ['korma paneer', { dietType: 'vegetarian' }, 'safe'],
   ['kale smoothie', { flareStatus: 'flare' }, 'caution'],
   ['cherry jello', { dietType: 'lowResidue' }, 'safe'],
 ])('a preparation applies to the right food: "%s" for %j is %s', expectRating);

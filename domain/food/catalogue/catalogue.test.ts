@@ -1,4 +1,5 @@
 import * as grammar from '../parser/grammar';
+import { ORDINARY_WORDS } from '../parser/ordinaryWords';
 import { parseMeal } from '../parser/parseMeal';
 import { splitPhrases, toPhraseKey } from '../parser/words';
 import { hasAnyAttribute, listComponents } from './components';
@@ -32,6 +33,7 @@ test('every name parses to its own food and nothing else', () => {
 test('no name shadows a grammar word or a preparation', () => {
   const phraseLists = [
     ...Object.values(grammar).flat(),
+    ORDINARY_WORDS,
     ...Object.values(PREPARATIONS).map(({ names }) => names),
   ];
   expect(

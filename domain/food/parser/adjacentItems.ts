@@ -1,4 +1,5 @@
 import { applyPreparation, isMixedDish } from '../catalogue/components';
+import type { Food } from '../catalogue/food.type';
 import { PREPARATIONS, UNKNOWN_RECIPE, type Preparation } from '../catalogue/preparations';
 import { isProtein, replaceDefault } from './defaultIngredients';
 import { prepareItem, type MealItem } from './mealItem';
@@ -31,6 +32,11 @@ const GENERIC_DISH_NAMES = [
 const FLAVOURED_FOOD_PATTERN = /(milk|yogurt|kefir|porridge|oats|oil|vinegar|salt|sugar|honey)$/;
 const RAW_DISH_NAMES = ['sashimi', 'steak tartare', 'carpaccio'];
 
+/** After a dish, pulses are a side and replace nothing: "tacos beans", but "korma paneer". */
+function isMainProtein(food: Food): boolean {
+  return food.name === 'paneer' || (isProtein(food) && !food.attributes.includes('pulse'));
+}
+
 /** True when the two foods name a dish that has more in it: "lemon shrimp" has butter. */
 function isUnknownRecipe(first: MealItem, second: MealItem): boolean {
   if (GENERIC_DISH_NAMES.includes(second.name)) return true;
@@ -44,9 +50,7 @@ function isUnknownRecipe(first: MealItem, second: MealItem): boolean {
 export function combineAdjacentItems(first: MealItem, second: MealItem): void {
   // "Spinach meatballs" are still made of meat.
   if (second.food.group !== 'meat' || isProtein(first.food)) replaceDefault(second, first.food);
-  if (isProtein(second.food) && !second.food.attributes.includes('pulse')) {
-    replaceDefault(first, second.food);
-  }
+  if (isMainProtein(second.food)) replaceDefault(first, second.food);
   second.components = applyPreparation(second.components, { names: '', removes: ['unspecified'] });
   if (isUnknownRecipe(first, second)) prepareItem(second, UNKNOWN_RECIPE);
   if (RAW_DISH_NAMES.includes(second.food.name)) prepareItem(first, PREPARATIONS.raw);

@@ -12,7 +12,6 @@ import {
   FRIED_CHICKEN_CHAINS,
   NEGATIONS,
   NON_FOOD_WORDS,
-  ORDINARY_WORDS,
   PREPOSITIONS,
   PRODUCT_SHAPES,
   QUALIFIERS,
@@ -20,6 +19,7 @@ import {
   SPICED_CUISINES,
 } from './grammar';
 import { Lexicon, toLexiconEntries } from './lexicon';
+import { ORDINARY_WORDS } from './ordinaryWords';
 import { splitPhrases, toPhraseKey } from './words';
 
 export type Separator = 'comma' | 'and' | 'or' | 'with' | 'negation';

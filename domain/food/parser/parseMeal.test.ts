@@ -37,6 +37,8 @@ test.each([
   'bear',
   'tank',
   'better',
+  'insulin',
+  'coal',
   'theme',
   'dishwater',
   'khachapuri',

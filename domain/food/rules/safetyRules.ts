@@ -105,7 +105,7 @@ export const SAFETY_RULES: FoodRule[] = [
   {
     attributes: ['rawStarch'],
     ratings: { always: 'caution' },
-    reason: 'raw flour and raw pulses can cause food poisoning.',
+    reason: 'raw flour, pulses and potato can make you ill.',
     guidance: GUIDANCE.practice,
     gentlerTip: 'Have it cooked right through.',
   },

@@ -63,6 +63,7 @@ export const FRUIT: CatalogueSection[] = [
     ['tamarillo|tree tomato', '~tomato', 'pips'],
     ['umeboshi', 'plum'],
     ['preserved lemon', 'lemon', 'skin'],
+    ['green papaya|unripe papaya|raw papaya', 'papaya', 'fibrous'],
     ['ripe banana|overripe banana', 'banana', 'fructans', 'low:a third of a fruit'],
     ['candied peel|mixed peel|orange zest|zest', '~orange', 'skin'],
     ['fruit salad|fruit|mixed fruit|fruit cup|fruit bowl|fruity|fruit kabob|fruit kebab|fruit skewer', 'apple, grapes, cantaloupe, ?pineapple, ?strawberries, ?kiwi, ?orange, ?banana', 'variableFruit'],

@@ -43,7 +43,7 @@ export const GRAINS: CatalogueSection[] = [
     ['mixed grains|grains|grain bowl', 'brown rice, quinoa, spelt'],
   ] },
   { portion: 'two slices, or one roll', swaps: 'white bread, sourdough, rice cakes, gluten-free bread, white rice', dishes: [
-    ['white bread|bread|toast|white toast|loaf|wonder bread|hovis|warburtons|kingsmill', '~flour, yeast', 'fructans', 'highFodmap', 'low:1 slice', 'may:soy'],
+    ['white bread|bread|toast|white toast|sliced white|loaf|wonder bread|hovis|warburtons|kingsmill', '~flour, yeast', 'fructans', 'highFodmap', 'low:1 slice', 'may:soy'],
     ['wholemeal bread|whole wheat bread|wheat bread|wheat toast|brown bread|brown toast|on wheat|on whole wheat|brown roll|brown bun|brown bap|brown pitta|brown wrap|wheat roll|wheat bagel|wheat bun|ww bread|ww toast', 'wholemeal flour, yeast', 'may:soy'],
     ['seeded bread|multigrain bread|granary bread|granary toast|multigrain toast|daves killer bread|grain bread|seed bread', 'wholemeal flour, yeast, mixed seeds, ?~oats', 'may:soy', 'may:treeNut', 'may:milk', 'may:sesame'],
     ['Ezekiel bread|ezekiel|ezekiel toast', 'wholemeal flour, barley, ~soybeans, ~lentils, yeast', 'may:sesame'],

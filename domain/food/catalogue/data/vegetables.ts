@@ -16,7 +16,7 @@ export const VEGETABLES: CatalogueSection[] = [
     ['beetroot|beet|chukandar', 'oftenRaw', 'fructans', 'gos', 'low:2 slices'],
     ['celeriac|celery root', 'celery'],
     ['pumpkin|kaddu|kabocha|kabocha squash|calabaza|zapallo|kent pumpkin'],
-    ['butternut squash|butternut|squash|acorn squash|delicata squash|butter nut squash|delicata', 'gos', 'mannitol', 'low:45 g'],
+    ['butternut squash|butternut|squash|acorn squash|delicata squash|butter nut squash|buttercup squash|delicata', 'gos', 'mannitol', 'low:45 g'],
     ['spaghetti squash', 'fibrous'],
     ['courgette|zucchini|summer squash|marrow|zoodles|zucchini noodles|courgetti|yellow squash|pattypan|calabacitas|baby marrow|gem squash|calabacin', 'skin', 'fructans', 'low:65 g'],
     ['aubergine|eggplant|egg plant|brinjal|baingan|japanese eggplant|chinese eggplant|eggplant steak|berenjena|vankaya|kathirikai|baigan|nasu', 'skin'],
@@ -135,6 +135,7 @@ export const VEGETABLES: CatalogueSection[] = [
     ['truffle fries', 'fries, parmesan, ~mushroom'],
     ['sweet potato casserole|candied yams', 'sweet potato, butter, marshmallow, ?pecans', 'sugary'],
     ['twice-baked potato', 'baked potato, cheese, sour cream, ?bacon'],
+    ['raw potato', 'raw:potato', 'rawStarch'],
     ['mashed cauliflower|cauliflower mash', 'mashed:cauliflower, ?butter'],
   ] },
 ];
