@@ -25,6 +25,7 @@ test.each([
 const SHARED_FILES = [
   ['numbered users', 'Date,User,kg\n2025-03-04,1,70\n2025-03-21,2,71', ['1', '2']],
   ['a name only on the guest', 'Date,User,kg\n2025-03-04,,70\n2025-03-21,Guest,71', ['', 'Guest']],
+  ['a weight for only one of two people', 'Date,User,kg\n2025-03-04,Bo,70\n2025-03-21,Al,n/a', ['Bo', 'Al']],
   ['an id that repeats once', 'ID,Date,kg\n7,2025-03-04,70\n8,2025-03-05,71\n8,2025-03-21,71', ['7', '8']],
   ['one id for each of three people', 'ID,Date,kg\n1,2025-03-04,70\n2,2025-03-04,91\n3,2025-03-04,55', ['1', '2', '3']],
   ['a shared first name', 'First name,Last name,Date,kg\nAl,Lee,2025-03-04,70\nAl,Roy,2025-03-05,71\nBo,Lee,2025-03-06,72', ['Al · Lee', 'Al · Roy', 'Bo · Lee']],
@@ -63,6 +64,7 @@ test("a row with only a time takes the date of another person's row above it", (
 // prettier-ignore
 test.each([
   ['one name', createTwoRowFile('Name', ['Bo', 'Bo'])],
+  ['one name in two spellings', createTwoRowFile('Name', ['Zo\u00eb', 'ZOE\u0308.'])],
   ['one name and a footer', `${createTwoRowFile('Name', ['Bo', 'Bo'])}\nMean,,70.1`],
   ['several lines about one person', `Name: Bo\nUser ID: 7\n${createTwoRowFile('Note')}`],
   ['two devices', createTwoRowFile('Device name')],

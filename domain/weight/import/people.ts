@@ -78,28 +78,41 @@ function mapRowsToHeadings({ titleRows, rows }: Table): Map<Row, string> {
   return headingByRow;
 }
 
+/** Replaces each label with the first one that differs only in case, encoding or a final point. */
+function unifySpellings(labels: string[]): string[] {
+  const spellingByKey = new Map<string, string>();
+  return labels.map(label => {
+    const key = label.normalize('NFKC').toLowerCase().replace(/\.$/, '');
+    const spelling = spellingByKey.get(key) ?? label;
+    spellingByKey.set(key, spelling);
+    return spelling;
+  });
+}
+
 /**
- * Maps each row that has a date and a weight to a label that tells the file's people apart.
+ * Maps each dated row that has a weight or a name to a label that tells the file's people apart.
  * The label is empty where the file names nobody.
  */
 export function mapReadingsToPeople(
   table: Table,
   { rows, columns, date, weight }: Sources,
 ): Map<Row, string> {
+  const namedColumns = columns.filter(column => isPersonName(column.header));
   const readings = rows.filter(
     row =>
-      /[1-9]/.test(getWeightText(row, weight)) &&
-      /\d/.test(getDateText(row, date) + getCell(row, date.timeColumn)),
+      /\d/.test(getDateText(row, date) + getCell(row, date.timeColumn)) &&
+      (/[1-9]/.test(getWeightText(row, weight)) ||
+        namedColumns.some(column => getCell(row, column))),
   );
   const personColumns = columns.filter(column => identifiesPeople(column, readings, weight));
   const headingByRow = mapRowsToHeadings(table);
-  return new Map(
-    readings.map(row => [
-      row,
+  const labels = unifySpellings(
+    readings.map(row =>
       joinLabels([
         headingByRow.get(row) ?? '',
         ...personColumns.map(column => getCell(row, column)),
       ]),
-    ]),
+    ),
   );
+  return new Map(readings.map((row, index) => [row, labels[index]]));
 }
