@@ -21,6 +21,18 @@ const definitions = {
 export type RecordKind = keyof typeof definitions;
 export type RecordData<Kind extends RecordKind> = z.infer<(typeof definitions)[Kind]['schema']>;
 
+type IndexedField<Kind extends RecordKind> = (typeof definitions)[Kind] extends {
+  indexedFields: readonly (infer Field)[];
+}
+  ? Field
+  : never;
+
+/** The part of a record that the local index holds. */
+export type IndexedData<Kind extends RecordKind> = Pick<
+  RecordData<Kind>,
+  ('at' | IndexedField<Kind>) & keyof RecordData<Kind>
+>;
+
 export const KIND_DEFINITIONS: Record<RecordKind, KindDefinition> = definitions;
 export const RECORD_KINDS = Object.keys(definitions) as RecordKind[];
 export const ESSENTIAL_KINDS = RECORD_KINDS.filter(kind => KIND_DEFINITIONS[kind].isEssential);

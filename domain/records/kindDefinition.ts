@@ -7,6 +7,8 @@ export interface KindDefinition {
   setFields?: readonly string[];
   /** Field that partitions the local index. Defaults to the month of the `at` field. */
   partitionField?: string;
+  /** Small fields copied into the local index. They are stored by position, so never change the list. */
+  indexedFields?: readonly string[];
   /** Downloaded before the history on a new phone. Only for kinds with few records. */
   isEssential?: boolean;
   /** Condition under which an active caregiver may read the kind. Private when omitted. */

@@ -1,4 +1,4 @@
-import type { WeightEntry } from '../records/kinds/weight';
+import type { IndexedData } from '../records';
 import { getDatePart, toDayNumber, type LocalDateTime } from '../time/localTime';
 import { getExactKg, roundToDecimals } from './units';
 
@@ -16,7 +16,7 @@ export interface Reading extends WeightPoint {
   isConfirmed?: boolean;
 }
 
-export function toReading({ id, data }: { id: string; data: WeightEntry }): Reading {
+export function toReading({ id, data }: { id: string; data: IndexedData<'weight'> }): Reading {
   return { id, at: data.at, kg: getExactKg(data), isConfirmed: data.isConfirmed };
 }
 

@@ -38,7 +38,7 @@ export function createMeasurement(amount: number, unit: WeightUnit): Measurement
   };
 }
 
-export function getExactKg({ enteredValue, enteredUnit }: Measurement): number {
+export function getExactKg({ enteredValue, enteredUnit }: Omit<Measurement, 'kg'>): number {
   return convertToKg(enteredValue, enteredUnit);
 }
 

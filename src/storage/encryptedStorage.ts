@@ -5,7 +5,9 @@ import type { KeyValueStore } from '../ports/keyValueStore';
 import type { Cipher } from './cipher';
 
 // Older Android versions allow 999 keys in one SQLite query.
-export const MAX_KEYS_PER_QUERY = 500;
+const MAX_KEYS_PER_QUERY = 500;
+// About 25 ms of decryption on a phone. The JS thread is free while the next chunk is fetched.
+const READ_CHUNK_SIZE = 50;
 const CACHE_SIZE = 8000;
 
 /** `record` and `index` belong to the record table; `local` holds values that never sync. */
@@ -34,7 +36,7 @@ export class EncryptedStorage {
   async readMany<Value>(names: StorageName[]): Promise<(Value | undefined)[]> {
     const values = new Map(names.map(name => [name, this.cache.get(name)]));
     const uncachedNames = names.filter(name => !this.cache.has(name));
-    for (const chunk of splitIntoChunks(uncachedNames, MAX_KEYS_PER_QUERY)) {
+    for (const chunk of splitIntoChunks(uncachedNames, READ_CHUNK_SIZE)) {
       const keys = chunk.map(name => this.getKey(name));
       const ciphertexts = await this.keyValueStore.getMany(keys);
       chunk.forEach((name, index) => {
@@ -69,7 +71,7 @@ export class EncryptedStorage {
     this.cache.clear();
     const values: Value[] = [];
     const corruptKeys: string[] = [];
-    for (const keys of splitIntoChunks(await this.listKeys(area), MAX_KEYS_PER_QUERY)) {
+    for (const keys of splitIntoChunks(await this.listKeys(area), READ_CHUNK_SIZE)) {
       const ciphertexts = await this.keyValueStore.getMany(keys);
       for (const key of keys) {
         try {

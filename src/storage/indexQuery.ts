@@ -6,12 +6,12 @@ import {
   getMonthPartition,
   getPageName,
   getPartitionListName,
+  type IndexEntry,
   type IndexPage,
 } from './recordLayout';
 
-export interface IndexMatch {
+export interface IndexMatch extends Pick<IndexEntry, 'at' | 'values'> {
   id: string;
-  at: string;
 }
 
 /** Both bounds are inclusive prefixes: `to: '2026-03-01'` includes that whole day. */
@@ -54,8 +54,8 @@ export async function queryIndex(
   for (const partition of partitions) {
     if (isPartitionedByMonth && matches.length >= limit) break;
     const page = await readIndexPage(storage, getPageName(kind, partition));
-    for (const [id, { at, deleted }] of Object.entries(page)) {
-      if (!deleted && isWithinRange(at, from, to)) matches.push({ id, at });
+    for (const [id, { at, deleted, values }] of Object.entries(page)) {
+      if (!deleted && isWithinRange(at, from, to)) matches.push({ id, at, values });
     }
   }
   matches.sort(

@@ -16,6 +16,8 @@ export interface IndexEntry {
   at: string;
   unsynced?: UnsyncedState;
   deleted?: true;
+  /** The kind's `indexedFields`, in order. Absent in entries that version 1.0.0 wrote. */
+  values?: unknown[];
 }
 
 /** The entries of one partition of one kind, by record id. Synced tombstones have no entry. */
@@ -58,4 +60,10 @@ export function getPartition(envelope: RecordEnvelope): string {
   return partitionField
     ? String(envelope.data[partitionField])
     : getMonthPartition(getRecordTime(envelope));
+}
+
+/** Undefined for a tombstone, and for a kind without `indexedFields`. */
+export function getIndexedValues({ kind, deleted, data }: RecordEnvelope): unknown[] | undefined {
+  if (deleted) return undefined;
+  return findKindDefinition(kind)?.indexedFields?.map(field => data[field] ?? null);
 }

@@ -74,3 +74,13 @@ test('a partition query returns one thread in creation order', async () => {
   const messages = await store.list('chatMessage', { partition: 'a', order: 'oldestFirst' });
   expect(messages.map(message => message.data.text)).toEqual(['first', 'second']);
 });
+
+test('a long list is fetched and decrypted 50 values at a time', async () => {
+  const device = await openTestDevice();
+  await device.store.createMany('symptom', Array(120).fill({ data: createSymptomData() }));
+  const { store, ports } = await openTestDevice(device);
+  const getMany = jest.spyOn(ports.keyValueStore, 'getMany');
+
+  await store.list('symptom');
+  expect(getMany.mock.calls.slice(-3).map(([keys]) => keys.length)).toEqual([50, 50, 20]);
+});

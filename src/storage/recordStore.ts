@@ -11,7 +11,8 @@ import {
 } from '../../domain/records/mutations';
 import { validateFields } from '../../domain/records/validation';
 import type { Clock } from '../ports/clock';
-import type { RecordQuery, StoredRecord } from '../types/record.type';
+import type { IndexedRecord, RecordQuery, StoredRecord } from '../types/record.type';
+import { listIndexedRecords } from './indexedRecords';
 import { queryIndex, type IndexMatch } from './indexQuery';
 import type { RecordRow } from './recordLayout';
 import type { RecordTable, StoreChange } from './recordTable';
@@ -81,6 +82,14 @@ export class RecordStore {
   /** Lists ids and times without decrypting the records. */
   listIndex(kind: RecordKind, query: RecordQuery = {}): Promise<IndexMatch[]> {
     return this.table.runExclusive(() => queryIndex(this.table.storage, kind, query));
+  }
+
+  /** Like `list` with only the kind's `indexedFields`, which makes it several times faster. */
+  listIndexed<Kind extends RecordKind>(
+    kind: Kind,
+    query: RecordQuery = {},
+  ): Promise<IndexedRecord<Kind>[]> {
+    return listIndexedRecords(this.table, kind, query);
   }
 
   /** Ids are unique across kinds, so a caller-chosen `id` must start with the kind. */

@@ -3,6 +3,7 @@ import type { StorageName } from './encryptedStorage';
 import {
   CURSOR_NAME,
   OUTBOX_NAME,
+  getIndexedValues,
   getPageName,
   getPartition,
   getPartitionListName,
@@ -46,6 +47,7 @@ export class WriteBatch {
       at: getRecordTime(envelope),
       unsynced,
       deleted: envelope.deleted || undefined,
+      values: getIndexedValues(envelope),
     };
     if (unsynced) await this.adjustOutbox(pageName, unsynced, 1);
 
@@ -53,6 +55,11 @@ export class WriteBatch {
     const partitions = (await this.read<string[]>(listName)) ?? [];
     if (!partitions.includes(partition))
       this.entries.set(listName, [...partitions, partition].sort());
+  }
+
+  async rewriteIndexEntry(row: RecordRow): Promise<void> {
+    await this.removeFromIndex(row);
+    await this.addToIndex(row);
   }
 
   private async removeFromIndex({ envelope, partition, unsynced }: RecordRow): Promise<void> {

@@ -1,10 +1,15 @@
-import type { RecordData, RecordKind } from '../../domain/records';
+import type { IndexedData, RecordData, RecordKind } from '../../domain/records';
 
 export interface StoredRecord<Kind extends RecordKind> {
   id: string;
   kind: Kind;
   data: RecordData<Kind>;
   syncState: 'synced' | 'pending' | 'refused';
+}
+
+export interface IndexedRecord<Kind extends RecordKind> {
+  id: string;
+  data: IndexedData<Kind>;
 }
 
 export interface RecordQuery {

@@ -49,7 +49,10 @@ const weightSettingsSchema = z.object({
 });
 
 export const weightKinds = {
-  weight: { schema: weightSchema },
+  weight: {
+    schema: weightSchema,
+    indexedFields: ['enteredValue', 'enteredUnit', 'isConfirmed'] as const,
+  },
   // Essential, so that a new phone knows to hide the numbers before any reading arrives.
   weightSettings: { schema: weightSettingsSchema, isEssential: true },
 } satisfies KindDefinitions;

@@ -34,12 +34,15 @@ export async function listWeightRecords(
   return [...recordsById.values()];
 }
 
+async function listReadings(store: RecordStore, from: LocalDate): Promise<Reading[]> {
+  return (await store.listIndexed('weight', { from, order: 'oldestFirst' })).map(toReading);
+}
+
 /** Loads the months before the latest reading, so the cost does not grow with the history. */
 export async function loadRecentReadings(store: RecordStore): Promise<Reading[]> {
   const [latest] = await store.listIndex('weight', { limit: 1 });
   if (!latest) return [];
-  const from = addLocalMonths(getDatePart(latest.at), -SUMMARY_WINDOW_MONTHS);
-  return (await listWeightRecords(store, { from })).map(toReading);
+  return listReadings(store, addLocalMonths(getDatePart(latest.at), -SUMMARY_WINDOW_MONTHS));
 }
 
 /** Resolves to undefined when there are no readings. */
@@ -54,8 +57,7 @@ export async function loadWeightSeries(
   from: LocalDate,
   today: LocalDate,
 ): Promise<WeightSeries> {
-  const records = await listWeightRecords(store, { from: addLocalDays(from, -TREND_WARM_UP_DAYS) });
-  const readings = records.map(toReading);
+  const readings = await listReadings(store, addLocalDays(from, -TREND_WARM_UP_DAYS));
   // After travel to the west, the latest reading can be dated tomorrow.
   const latestDate = getDatePart(readings[readings.length - 1]?.at ?? today);
   return {
