@@ -37,6 +37,8 @@ test.each([
   ['rhubarb leaves', {}, 'avoid'],
   ['rice and zorblax', {}, 'caution'],
   ['egg timer', {}, 'unknown'],
+  ['bread board', {}, 'unknown'],
+  ['rice, a ladle of stock', {}, 'safe'],
 ])('"%s" for %j is %s', (query, overrides, expectedRating) => {
   expect(getRating(query, overrides)).toBe(expectedRating);
 });

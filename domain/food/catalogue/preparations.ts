@@ -50,7 +50,7 @@ export const PREPARATIONS = {
   farmFresh: { names: 'farm-fresh|from farm|from the farm|from a farm', derives: { milk: 'undercooked' } },
   unpasteurised: { names: 'unpasteurised|unpasteurized|not pasteurised|not pasteurized', adds: ['highInfectionRisk'] },
   spoiled: { names: 'spoiled|spoilt|gone bad|curdled|mouldy|moldy|rotten|rancid|expired|gone off|out of date', adds: ['highInfectionRisk'] },
-  tough: { names: 'tough|gristly|gristle|sinewy|chewy', derives: { meat: 'gristle' } },
+  tough: { names: 'tough|gristly|gristle|cartilage|sinewy|chewy', derives: { meat: 'gristle' } },
   curried: { names: 'curried', adds: ['mildSpice', 'fructans', 'substitutes'] },
   smoked: { names: 'smoked|cured|cold smoked', derives: { fish: 'undercooked', egg: 'undercooked', redMeat: 'processedMeat' } },
   pickled: { names: 'pickled|fermented', adds: ['substitutes'], derives: { vegetable: 'raw', fish: 'undercooked' } },

@@ -29,7 +29,7 @@ export const FILLERS = `
   eat|ate|eating|have|had|having|can i drink|to drink|drank|drinking|got|made|served|ordered|just|only|very|really|more|less|too
   today|tonight|yesterday|now|morning|afternoon|evening|night|breakfast|brunch|lunch|supper|snack|for dessert
   one|two|three|four|five|six|seven|eight|nine|ten|twelve|dozen|half|quarter|third|couple|few|several|lot|little|bit|x|approx
-  g|gm|gram|kg|mg|mcg|iu|ml|l|litre|liter|oz|ounce|fl|lb|pound|inch|c|tsp|tbsp|tbs|teaspoon|tablespoon|spoon|spoonful|percent|cal|calorie
+  g|gm|gram|kg|mg|mcg|iu|ml|l|litre|liter|oz|ounce|fl|lb|pound|inch|c|tsp|tbsp|tbs|teaspoon|tablespoon|spoonful|percent|cal|calorie
   mug|glass|bottle|carton|jar|tin|tub|pack|packet|package|pouch|bag|box|plate|container
   slice|piece|pc|serving|portion|helping|handful|sip|scoop|splash|dash|pinch|drizzle|dollop|cube|chunk|stick|strip
   side|on the side|on top|bunch|head|stalk|spear|floret|leaf|leaves|halves|segment|flake|sheet
@@ -40,16 +40,21 @@ export const FILLERS = `
   sliced|chopped|diced|cubed|crushed|cut|cut up|slivered|shaved|crumbled|melted|toasted|pan seared|browned|layered|smoky|smokey|sticky|hearty|fragrant|mixed|assorted|topped|covered|coated|dipped|pulled|caramelized|caramelised|heated|pitted|shelled|rinsed|drained|infused
   low fat|reduced fat|full fat|fat free|non fat|no fat|skim|skimmed|semi skimmed|skinny|diet|zero|low sodium|low salt|low sugar|low calorie|no added sugar|no sugar added|unsweetened|unsweet|unsalted|salted|salty|sweet|sour|savory|savoury|sharp|mature|aged|no bake|no pulp|pulp free|without pulp
   pasteurised|pasteurized|extra virgin|grass fed|free range|wild|wild caught|farmed|atlantic|alaskan|sockeye|flavored|flavoured|flavor|flavour|extract|fortified|heirloom|fuji|gala|hass|jasmine|black|yellow|golden|purple
-  hour|minute|min|ago|pm|noon|day|earlier|later|late|before|after|during|last|again|another|each|total|around|roughly|approximately|many|much|full|rest|second|work|bed|workout|shared|sample|taste|nibble|mouthful|sprinkle of|squeeze|sleeve|sachet|tray|rack|ear|pat|knob|sprig|quart|gallon|cl|pcs|lrg|sml|xl
-  low cal|lo cal|high protein|reduced sodium|reduced sugar|less sugar|half caf|nitro|concentrate|decent|delicious|tasty|yummy|juicy|crusty|both|granules|usual|normal|real|pure|young|new|nice|quick|easy|various|variety|brand|type|rich|fluffy|crumbly|spongy|soggy|watery|sprinkled|flaked|flaky|rolled|puffed|popped|air popped|butterflied|cracked|halved|soaked|steeped|charred|reheated|microwave|oven|pan|grill|kettle|open faced|deep dish|personal|artisan|gourmet|rustic|country|farm|garden|summer|winter|tropical|rainbow|himalayan|kosher|halal|yukon|yukon gold|vidalia|bartlett|valencia|meyer|concord
+  hour|minute|min|ago|pm|noon|day|earlier|later|late|before|after|during|last|again|another|each|total|around|roughly|approximately|many|much|full|rest|second|work|bed|workout|shared|sample|taste|nibble|mouthful|sprinkle of|squeeze|sleeve|sachet|ear|pat|knob|sprig|quart|gallon|cl|pcs|lrg|sml|xl
+  low cal|lo cal|high protein|reduced sodium|reduced sugar|less sugar|half caf|nitro|concentrate|decent|delicious|tasty|yummy|juicy|crusty|both|granules|usual|normal|real|pure|young|new|nice|quick|easy|various|variety|brand|type|rich|fluffy|crumbly|spongy|soggy|watery|sprinkled|flaked|flaky|rolled|puffed|popped|air popped|butterflied|cracked|halved|soaked|steeped|charred|reheated|microwave|grill|open faced|deep dish|personal|artisan|gourmet|rustic|country|summer|winter|tropical|rainbow|himalayan|kosher|halal|yukon|yukon gold|vidalia|bartlett|valencia|meyer|concord
   our|your|his|her|their|they|you|he|she|mom|mum|dad|grandma|wife|husband|friend|family|daughter|son|were|been|has|did|get|took|take|taken|tried|finished|grabbed|bought|make|making|going to|gonna|so|up|out|off|all|most|other|same|own|as well|as usual|kind of|kinda|sort of|maybe|probably|mostly|about to|etc|ish|pls|hi|hello|when|while|which|there|these|those|allowed|suitable|craving|hungry|consumed|forgot|log|add|containing|including|inside|into|per|via
-  monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend|week|daily|midnight|midday|mid|early|bedtime|teatime|lunchtime|time|hr|pre|post|first|next|overnight|holiday|christmas|xmas|thanksgiving|easter|halloween|birthday|bday|wedding|party|picnic|potluck|office|school|cafeteria|canteen|hospital|hotel|airport|plane|gym|game|movie|theater|cinema|meeting|to go|on the go|appetizer|appetiser|starter|entree|main|course|order|snacking|food|item|recipe
-  eleven|fifteen|twenty|thirty|fourth|eighth|hundred|pair|ct|count|qt|gr|grm|cc|cm|ltr|tbl|pkt|pkg|pk|btl|heaped|heaping|level|scant|generous|amount|partial|smidge|tad|touch|hint|swig|gulp|lick|sliver|slab|block|round|lump|blob|smear|dab|pile|bowlful|cupful|teacup|jug|pitcher|flask|thermos|tumbler|ladle|basket|board|kit|pod|k cup|bulb|stem|tip|crown|clove of|shred|crumb|duo|trio|sampler|selection|assortment|bite size|bitesize|share size|king size|snack size|smaller|larger|bigger|smallish|petite|junior|jr|short|long|mega|super|trenta|standard|average
+  monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend|week|daily|midnight|midday|mid|early|bedtime|teatime|lunchtime|time|hr|pre|post|first|next|overnight|holiday|christmas|xmas|thanksgiving|easter|halloween|birthday|bday|wedding|picnic|potluck|cafeteria|canteen|hospital|airport|plane|gym|theater|cinema|meeting|to go|on the go|appetizer|appetiser|starter|entree|main|course|order|snacking|food|item|recipe
+  eleven|fifteen|twenty|thirty|fourth|eighth|hundred|pair|ct|count|qt|gr|grm|cc|cm|ltr|tbl|pkt|pkg|pk|btl|heaped|heaping|level|scant|generous|amount|partial|smidge|tad|touch|hint|swig|gulp|lick|sliver|slab|block|round|lump|blob|smear|dab|pile|bowlful|cupful|teacup|tumbler|kit|pod|k cup|bulb|stem|tip|crown|clove of|shred|crumb|duo|trio|sampler|selection|assortment|bite size|bitesize|share size|king size|snack size|smaller|larger|bigger|smallish|petite|junior|jr|short|long|mega|super|trenta|standard|average
   lukewarm|room temperature|room temp|thawed|defrosted|warmed|prepared|premade|pre made|ready made|packaged|boxed|jarred|bagged|homegrown|home grown|home cooked|handmade|homestyle|local|seasonal|craft|draft|draught|tap|purified|distilled|alkaline|diluted|frothed|foamed|shaken|stirred|on the rocks|neat|straight|finely|thinly|slightly|well|fully|spiralized|riced|quartered|torn|trimmed|cored|deboned|unflavored|unseasoned|bland|moist|tangy|mellow|bold|blonde|blonde roast|light roast|french roast|breakfast blend|colombian|sumatra|arabica|loose leaf|long grain|short grain|thin crust|stone ground|all natural|cage free|non gmo|uncured|lowfat|nonfat|semi|semi sweet|unsweetend|no salt added|less salt|reduced|enriched|cultured|active|uht|lighter|favorite|favourite|best|great|lovely|perfect|amazing|awesome|authentic|healthier|fancy|cheap|generic|typical|different|multi|org
   envy|jazz|mcintosh|bosc|anjou|navel|cara cara|bing|alphonso|idaho|maris piper|curly|vine|pacific|norwegian|vermont|wisconsin
-  tender|wood fired|stone baked|fire roasted|brick oven|toaster|stovetop|instant pot|vending machine|food truck|drive thru|zero sugar|zero calorie|zero cal|bkfst|bfast|brekkie|din|grnd|otherwise|though|because|actually|almost|nearly|entire|whole thing|remaining|worth|ready|yum|oops|lol
+  tender|wood fired|stone baked|fire roasted|brick oven|stovetop|instant pot|vending machine|food truck|drive thru|zero sugar|zero calorie|zero cal|bkfst|bfast|brekkie|din|grnd|otherwise|though|because|actually|almost|nearly|entire|whole thing|remaining|worth|ready|yum|oops|lol
   molten|go
   consume|from scratch|heavy|leafy|cooking|dipping|for dipping|open`;
+
+/** Fillers that name an object or a place when they follow a food, as in "soup ladle". */
+export const OBJECT_WORDS = `
+  ladle|spoon|jug|pitcher|flask|thermos|basket|board|rack|tray|pan|kettle|oven|toaster
+  farm|garden|office|school|hotel|game|movie|party|company|kitchen|bakery|market|key|rod|pro|max`;
 
 /** Quantities that name a product when they follow a food, as in "lemon squares". */
 export const PRODUCT_SHAPES =
@@ -65,9 +70,9 @@ export const QUALIFIERS = `
   quaker|kraft|heinz|nestle|muller|smuckers|tyson|oscar mayer|jimmy dean|sargento|tillamook|kerrygold|barilla|dole|welchs|minute maid|ocean spray|amul|sunbelt|bobs red mill|natures path|kodiak|thomas|boars head|hormel|applegate|birds eye|uncle bens|raos|newmans|horizon|snyders|stacys|vital proteins|bigelow|celestial seasonings|einstein|7 eleven
   root|heart|neck|belly|rump|chuck|flank|tail|claw|medallion|capsule|tablet|softgel|pill|isolate|liquid|harvest|autumn|fall|spring|forest|sunrise|western|texas|chicago|boston|new england|canadian|belgian|dutch|russian|hungarian|portuguese|icelandic|australian|european|superfood|power|wellness|immunity|recovery|ancient
   great value|target|publix|wegmans|heb|sams club|m and s|del monte|green giant|goya|motts|sun maid|ore ida|mccain|organic valley|mission|old el paso|cape cod|utz|hunts|frenchs|braggs|sunkist|dutch bros|caribou|philz|stok|illy|lavazza|teavana|yorkshire|pukka|honest|garden of life|nature made|ghost
-  famous|smart|lyte|fuego|dq|auntie annes|nothing bundt|fit|naturals|select|farms|kitchen|bakery|market|meal deal|value|corner|flat|roaster
-  elite|ultra|max|pro|gold|wholly|smokehouse|dots|york|arizona|company|groats|kernel|shape|key|al carbon|mysore|zaru
-  sbux|jamba|rod|flip|cliff|half shell
+  famous|smart|lyte|fuego|dq|auntie annes|nothing bundt|fit|naturals|select|meal deal|value|corner|flat|roaster
+  elite|ultra|gold|wholly|smokehouse|dots|york|arizona|groats|kernel|shape|al carbon|mysore|zaru
+  sbux|jamba|flip|cliff|half shell
   starch|spray|essence|brew|infusion|shoot
   cap|especial`;
 

@@ -12,6 +12,7 @@ import {
   FRIED_CHICKEN_CHAINS,
   NEGATIONS,
   NON_FOOD_WORDS,
+  OBJECT_WORDS,
   PREPOSITIONS,
   PRODUCT_SHAPES,
   QUALIFIERS,
@@ -24,12 +25,14 @@ import { splitPhrases, toPhraseKey } from './words';
 
 export type Separator = 'comma' | 'and' | 'or' | 'with' | 'negation';
 
+export type FillerSense = 'product' | 'object';
+
 export type MealTerm =
   | ({ kind: 'food' } & NamedFood)
   | { kind: 'preparation'; preparation: Preparation }
   | { kind: 'separator'; separator: Separator }
   | { kind: 'qualifier'; preparation?: Preparation }
-  | { kind: 'filler'; isProductShape?: boolean }
+  | { kind: 'filler'; senseAfterFood?: FillerSense }
   | { kind: 'freeSuffix' | 'nonFood' | 'ordinaryWord' };
 
 function toSeparatorEntries(phrases: string, separator: Separator): [string, MealTerm][] {
@@ -50,7 +53,11 @@ export const getMealLexicon = createLazyValue(
       [
         ...toLexiconEntries<MealTerm>(ORDINARY_WORDS, { kind: 'ordinaryWord' }),
         ...toLexiconEntries<MealTerm>(FILLERS, { kind: 'filler' }),
-        ...toLexiconEntries<MealTerm>(PRODUCT_SHAPES, { kind: 'filler', isProductShape: true }),
+        ...toLexiconEntries<MealTerm>(PRODUCT_SHAPES, {
+          kind: 'filler',
+          senseAfterFood: 'product',
+        }),
+        ...toLexiconEntries<MealTerm>(OBJECT_WORDS, { kind: 'filler', senseAfterFood: 'object' }),
         ...toLexiconEntries<MealTerm>(QUALIFIERS, { kind: 'qualifier' }),
         ...toQualifierEntries(CUISINES, { adds: ['seasoned'] }),
         ...toQualifierEntries(SPICED_CUISINES, { adds: ['seasoned', 'mildSpice'] }),

@@ -2,7 +2,7 @@ import type { Food, NamedFood } from '../catalogue/food.type';
 import { UNKNOWN_RECIPE, type Preparation } from '../catalogue/preparations';
 import { ARTICLES } from './grammar';
 import type { Token } from './lexicon';
-import { getMealLexicon, type MealTerm, type Separator } from './mealLexicon';
+import { getMealLexicon, type FillerSense, type MealTerm, type Separator } from './mealLexicon';
 
 export interface FoodMention extends NamedFood {
   token: Token<MealTerm>;
@@ -28,13 +28,12 @@ export interface Phrase {
 const EXCLUSION_PATTERN = /^(no|without) /;
 const GUESSED_SPELLING: Preparation = { names: '', adds: ['guessedSpelling'] };
 
-/** "Lemon squares" are a product, but "lemon, a square of chocolate" has only a quantity. */
-function isProductName([shapeToken, nextToken]: Token<MealTerm>[]): boolean {
-  return (
-    shapeToken?.term?.kind === 'filler' &&
-    Boolean(shapeToken.term.isProductShape) &&
-    nextToken?.text !== 'of'
-  );
+/** "Lemon squares" are a product and "soup ladle" an object, but "a ladle of soup" is a quantity. */
+function getSenseAfterFood(tokens: Token<MealTerm>[], index: number): FillerSense | undefined {
+  const term = tokens[index]?.term;
+  const followsFood = tokens[index - 1]?.term?.kind === 'food';
+  const isQuantity = tokens[index + 1]?.text === 'of';
+  return term?.kind === 'filler' && followsFood && !isQuantity ? term.senseAfterFood : undefined;
 }
 
 function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
@@ -69,6 +68,8 @@ function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
       phrase.unknownWords.push(token.text);
       // The pending preparations may describe the unknown food, so only the stricter ones are kept.
       phrase.trailingPreparations = phrase.trailingPreparations.filter(({ removes }) => !removes);
+    } else if (getSenseAfterFood(tokens, index) === 'object') {
+      phrase.unknownWords.push(token.text);
     } else if ((term.kind === 'preparation' || term.kind === 'qualifier') && term.preparation) {
       phrase.trailingPreparations.push(term.preparation);
     } else if (term.kind === 'food' && tokens[index + 1]?.term?.kind === 'freeSuffix') {
@@ -83,7 +84,7 @@ function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
         preparations: [
           ...inherited,
           ...phrase.trailingPreparations,
-          ...(isProductName(tokens.slice(index + 1)) ? [UNKNOWN_RECIPE] : []),
+          ...(getSenseAfterFood(tokens, index + 1) === 'product' ? [UNKNOWN_RECIPE] : []),
           ...(token.isGuessed ? [GUESSED_SPELLING] : []),
         ],
       });

@@ -5,7 +5,7 @@ import type { FoodAttribute } from '../catalogue/food.type';
 export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodWords?: string, suspectedAttributes?: FoodAttribute[]][] = [
   ['milk|dairy|cows milk|milk protein|casein|whey|cmpa|cheese', ['milk'], '', ['possibleDairy']],
   ['lactose|lactase', ['lactose'], '', ['unspecified']],
-  ['egg|egs|egg white|albumin', ['egg']],
+  ['egg|egs|egss|egg white|albumin', ['egg']],
   ['fish|finned fish', ['fish']],
   ['shellfish|shell fish', ['crustacean', 'mollusc']],
   ['seafood|sea food', ['fish', 'crustacean', 'mollusc']],

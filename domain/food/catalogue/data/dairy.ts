@@ -58,8 +58,8 @@ export const DAIRY: CatalogueSection[] = [
   ] },
   { portion: 'a glass (200 ml), or a small pot', swaps: 'rice milk, lactose-free milk, almond milk, oat milk', tags: ['calcium'], dishes: [
     ['almond milk|almond breeze|almond creamer|almond yogurt|almond milk yogurt|almond mylk|almond milk creamer', '~almonds'],
-    ['soy milk|soya milk|soy creamer', '~soybeans', 'gos'],
-    ['oat milk|oatly|oat creamer|oat mylk|oat milk creamer', '~oats', 'fructans', 'low:half a glass'],
+    ['soy milk|soya milk|soy creamer|soy cream|soya cream', '~soybeans', 'gos'],
+    ['oat milk|oatly|oat creamer|oat cream|oat mylk|oat milk creamer', '~oats', 'fructans', 'low:half a glass'],
     ['plant milk|mylk|non-dairy milk|dairy-free milk|plant-based milk|silk|alpro|califia', '?almond milk, ?soy milk, ?oat milk, ?pea protein'],
     ['rice milk', 'white rice'],
     ['cashew milk|nut milk|macadamia milk|hazelnut milk|walnut milk|pistachio milk|cashew yogurt|pecan milk', '~cashews'],

@@ -3,7 +3,7 @@ import type { CatalogueSection } from '../food.type';
 // prettier-ignore
 export const MEAT: CatalogueSection[] = [
   { portion: 'a palm-sized piece (100 g)', swaps: 'chicken, turkey, white fish, egg, tofu', tags: ['meat'], ingredients: [
-    ['chicken|murgh|murg|pollo|poultry|chicken drumstick|drumstick|cornish hen|chix|chkn|hen|capon|chicken meat|chk|ayam|chx|chik|poussin|poulet|chook|spatchcock', 'poultry'],
+    ['chicken|chicken breast|chicken thigh|murgh|murg|pollo|poultry|chicken drumstick|drumstick|cornish hen|chix|chkn|hen|capon|chicken meat|chk|ayam|chx|chik|poussin|poulet|chook|spatchcock', 'poultry'],
     ['turkey|turkey mince|turkey meat|turkey steak', 'poultry'],
     ['duck', 'poultry', 'fatty'],
     ['goose', 'poultry', 'fatty'],

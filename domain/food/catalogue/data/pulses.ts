@@ -24,7 +24,7 @@ export const PULSES: CatalogueSection[] = [
   ] },
   { portion: 'a palm-sized helping (100 g)', swaps: 'tofu, egg, chicken, white fish, white rice', ingredients: [['Quorn|mycoprotein|quorn mince|quorn chicken', 'tenderFibre', 'egg', 'may:wheat', 'may:milk']], dishes: [
     ['Quorn sausage|quorn nuggets', 'Quorn, ~flour, ?onion'],
-    ['tofu|bean curd|firm tofu|tofu scramble|scrambled tofu|tofu steak|yuba|bean curd skin|doufu|dubu|tahu|tokwa', '~soybeans'],
+    ['tofu|bean curd|soybean curd|firm tofu|tofu scramble|scrambled tofu|tofu steak|yuba|bean curd skin|doufu|dubu|tahu|tokwa', '~soybeans'],
     ['tofu puffs|aburaage', 'tofu', 'deepFried'],
     ['silken tofu|soft tofu', '~soybeans', 'gos'],
     ['tempeh', '~soybeans', 'tenderFibre'],
