@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import type { Chat } from '../../hooks/chat/useChat';
+import { useSetAiEnabled } from '../../hooks/useAi';
+import { useAiConsent } from '../../hooks/useAiConsent';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { QueryResult } from '../../hooks/useStoreQuery';
 import Banner from '../Banner';
@@ -14,6 +15,7 @@ import { useScrollProps } from '../Screen/useScrollProps';
 import Stack from '../Stack';
 import ChatBubble from './ChatBubble';
 import ChatComposer, { type ChatComposerProps } from './ChatComposer';
+import ChatStatus from './ChatStatus';
 
 interface Props extends ChatComposerProps, Pick<ScreenFrameProps, 'title' | 'headerAction'> {
   greeting: string;
@@ -24,18 +26,6 @@ interface Props extends ChatComposerProps, Pick<ScreenFrameProps, 'title' | 'hea
   teamAction?: ReactElement;
   /** Shown beneath the suggested prompts until the first message. */
   children?: ReactNode;
-}
-
-function ChatStatus({ chat }: { chat: Chat }): ReactElement {
-  return (
-    <Stack gap="sm" aria-live="polite">
-      {chat.isWaiting && <ChatBubble role="assistant" text="Thinking…" />}
-      <Banner tone="danger" message={chat.error} />
-      {chat.retryMessage && (
-        <Button label="Try again" icon="refresh" variant="secondary" onPress={chat.retryMessage} />
-      )}
-    </Stack>
-  );
 }
 
 /** The whole screen of any chat mode. It needs no patient profile. */
@@ -51,12 +41,19 @@ export default function ChatView({
 }: Props): ReactElement {
   const { chat } = composerProps;
   const isOnline = useIsOnline();
+  const isAiDeclined = useAiConsent() === 'declined';
+  const setAiEnabled = useSetAiEnabled();
   const scrollProps = useScrollProps(false);
 
   const introduction = (
     <ScrollView {...scrollProps}>
       <ChatBubble role="assistant" text={greeting} />
-      {isOnline && (
+      {isAiDeclined && (
+        <Banner icon="creation" message="Replies need AI features, which you have turned off.">
+          <Button label="Turn on AI" onPress={() => setAiEnabled(true)} />
+        </Banner>
+      )}
+      {isOnline && !isAiDeclined && (
         <Stack row wrap gap="none">
           {suggestedPrompts.map(prompt => (
             <Chip key={prompt} label={prompt} onPress={() => chat.sendMessage(prompt)} />

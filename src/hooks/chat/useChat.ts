@@ -8,9 +8,8 @@ import {
 } from '../../../domain/contracts/assistant';
 import type { ChatTurn } from '../../../domain/records/kinds/mind';
 import { screenMessage } from '../../../domain/safety';
-import type { Screening } from '../../../domain/safety/concern';
 import { createGuardReply } from '../../../domain/safety/guardReply';
-import { useHelplines } from '../../context/HelplineContext';
+import { useOpenSheetOnCrisis } from '../mind/useOpenSheetOnCrisis';
 import { useErrorMessage } from '../useErrorMessage';
 
 interface ChatOptions {
@@ -33,7 +32,7 @@ export interface Chat {
 
 /** The conversation logic of every chat mode. A message with a concern is answered on the phone. */
 export function useChat({ turns, appendTurn, requestReply }: ChatOptions): Chat {
-  const { openSheet } = useHelplines();
+  const openSheetOnCrisis = useOpenSheetOnCrisis();
   const toErrorMessage = useErrorMessage();
   const [isWaiting, setIsWaiting] = useState(false);
   const [error, setError] = useState<string>();
@@ -57,10 +56,6 @@ export function useChat({ turns, appendTurn, requestReply }: ChatOptions): Chat 
       if (!signal.aborted) setError(toErrorMessage(cause));
     }
     if (!signal.aborted) stopExchange();
-  }
-
-  function openSheetOnCrisis({ concern, urgency }: Screening): void {
-    if (concern === 'crisis') openSheet(urgency);
   }
 
   async function appendReply(reply: ChatReply): Promise<void> {

@@ -36,6 +36,8 @@ export function useStoredThread(mode: ChatMode, existingThreadId?: string): Stor
   async function appendTurn(turn: ChatTurn): Promise<void> {
     const now = toLocalDateTime(clock.now());
     const thread = (await store.get('chatThread', threadId))?.data;
+    // The thread was deleted while the reply was pending, and the reply must not recreate it.
+    if (!thread && turn.role === 'assistant') return;
     // Local time can go backwards, on a flight or at a clock change, and turns sort by it.
     const at = thread && thread.at > now ? thread.at : now;
     await store.upsert(

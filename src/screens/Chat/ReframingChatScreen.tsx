@@ -50,6 +50,12 @@ export default function ReframingChatScreen({
     >
       <Card variant="rows">
         <ListRow
+          title="Reframe step by step"
+          subtitle="Needs no AI or connection"
+          icon="thought-bubble-outline"
+          onPress={() => navigation.navigate('ThoughtRecord')}
+        />
+        <ListRow
           title="Earlier conversations"
           icon="history"
           onPress={() =>
