@@ -16,3 +16,10 @@ test.each(Object.entries(HELPLINES_BY_COUNTRY))(
 test("Chile's number keeps its star when dialled", () => {
   expect(toDialString(HELPLINES_BY_COUNTRY.CL.lines[0].phone)).toBe('*4141');
 });
+
+test.each(['AU', 'CA', 'GB', 'IE', 'NZ', 'US'])(
+  'the main line of %s is listed as open all night',
+  code => {
+    expect(HELPLINES_BY_COUNTRY[code].lines[0].hours).toBe('24/7');
+  },
+);

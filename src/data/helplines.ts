@@ -124,7 +124,7 @@ export const HELPLINES_BY_COUNTRY: Partial<Record<string, CountryHelplines>> = {
   GB: {
     emergencyNumbers: ['999', '112'],
     lines: [
-      { name: 'Samaritans', phone: '116 123' },
+      { name: 'Samaritans', phone: '116 123', hours: '24/7' },
       { name: 'Shout', sms: '85258', smsKeyword: 'SHOUT', hours: '24/7' },
     ],
   },
@@ -143,7 +143,7 @@ export const HELPLINES_BY_COUNTRY: Partial<Record<string, CountryHelplines>> = {
   IE: {
     emergencyNumbers: ['112', '999'],
     lines: [
-      { name: 'Samaritans', phone: '116 123' },
+      { name: 'Samaritans', phone: '116 123', hours: '24/7' },
       { name: 'Pieta', phone: '1800 247 247', sms: '51444', smsKeyword: 'HELP', hours: '24/7' },
       { name: 'Text About It', sms: '50808', smsKeyword: 'HELLO', hours: '24/7' },
     ],
@@ -254,7 +254,10 @@ export const HELPLINES_BY_COUNTRY: Partial<Record<string, CountryHelplines>> = {
     emergencyNumbers: ['102'],
     lines: [{ name: 'National Suicide Prevention Helpline', phone: '1166' }],
   },
-  NZ: { emergencyNumbers: ['111'], lines: [{ name: '1737 Need to talk?', phone: '1737' }] },
+  NZ: {
+    emergencyNumbers: ['111'],
+    lines: [{ name: '1737 Need to talk?', phone: '1737', sms: '1737', hours: '24/7' }],
+  },
   PE: {
     emergencyNumbers: ['106', '911'],
     lines: [{ name: 'Línea 113 Salud', phone: '113', note: 'Press 5 once connected.' }],
@@ -325,8 +328,9 @@ export const HELPLINES_BY_COUNTRY: Partial<Record<string, CountryHelplines>> = {
         phone: '988',
         sms: '988',
         chatUrl: 'https://988lifeline.org',
+        hours: '24/7',
       },
-      { name: 'Crisis Text Line', sms: '741741', smsKeyword: 'HOME' },
+      { name: 'Crisis Text Line', sms: '741741', smsKeyword: 'HOME', hours: '24/7' },
     ],
   },
   UY: {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import type { Screening } from '../../../domain/safety/concern';
 import { getGuardText } from '../../../domain/safety/guardReply';
 import Banner from '../Banner';
-import Card from '../Card';
 import ConcernActions from './ConcernActions';
 
 /** The fixed answer to a concern and its actions, outside a chat. Renders nothing without a concern. */
@@ -10,9 +9,8 @@ export default function ConcernCard({ screening }: { screening: Screening }): Re
   if (screening.concern === 'none') return null;
   const isAlarming = screening.concern === 'urgent' || screening.urgency === 'now';
   return (
-    <Card gap="sm">
-      <Banner tone={isAlarming ? 'danger' : 'info'} message={getGuardText(screening)} />
+    <Banner tone={isAlarming ? 'danger' : 'info'} message={getGuardText(screening)}>
       <ConcernActions screening={screening} />
-    </Card>
+    </Banner>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactElement } from 'react';
 import { ProfileContext } from '../../context/AccountContext';
 import { getCountryName } from '../../helpers/country.helper';
+import Badge from '../Badge';
 import Card from '../Card';
 import ListRow from '../ListRow';
 import Sheet from '../Sheet';
@@ -34,6 +35,7 @@ export default function HelplineSheet({
       isOpen={isOpen}
       onClose={onClose}
     >
+      <Badge label={getCountryName(country)} icon="earth" />
       <HelplineList country={country} isEmergency={isEmergency}>
         <Card variant="rows">
           {isPatient && (
@@ -43,12 +45,7 @@ export default function HelplineSheet({
               onPress={() => openScreen('SafetyPlan')}
             />
           )}
-          <ListRow
-            title="Change country"
-            subtitle={getCountryName(country)}
-            icon="earth"
-            onPress={() => openScreen('Helplines')}
-          />
+          <ListRow title="Change country" icon="earth" onPress={() => openScreen('Helplines')} />
         </Card>
       </HelplineList>
     </Sheet>
