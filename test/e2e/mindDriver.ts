@@ -29,3 +29,8 @@ export async function sendChatMessage(app, text) {
   await app.fillField('Message', text);
   await app.tap('Send');
 }
+
+export async function closeHelplineSheet(app) {
+  await app.tap('Close');
+  await expect(app.getButton('Close')).toBeHidden();
+}

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { FoodContext } from '../../../domain/food';
-import { estimateCheck, isCheckOutdated, type CheckInput } from '../../../domain/food/storedCheck';
-import { isDangerous } from '../../../domain/safety/concern';
-import { useFoodCheck } from '../../hooks/food/useFoodCheck';
+import { isCheckOutdated } from '../../../domain/food/storedCheck';
+import type { FoodCheckState } from '../../hooks/food/useFoodCheck';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
 import Card from '../Card';
-import ConcernCard from '../Helplines/ConcernCard';
 import Stack from '../Stack';
 import AdviceCards from './AdviceCards';
 import IngredientsCard from './IngredientsCard';
@@ -18,35 +16,31 @@ import StatusRatingsCard from './StatusRatingsCard';
 import VerdictCard from './VerdictCard';
 
 interface Props {
-  query: string;
-  savedCheck?: CheckInput;
+  check: FoodCheckState;
   context: FoodContext;
 }
 
-export default function CheckResult({ query, savedCheck, context }: Props): ReactElement {
+export default function CheckResult({ check, context }: Props): ReactElement {
   const navigation = useNavigation();
-  const { input, isPending, isSaved, screening, error, run } = useFoodCheck(
-    query,
-    context,
-    savedCheck,
-  );
-  const estimate = useMemo(() => estimateCheck(input, context), [input, context]);
+  const { input, estimate, isPending, isSaved, error, run } = check;
   const isRated = estimate.rating !== 'unknown';
-  if (isDangerous(screening)) return <ConcernCard screening={screening} />;
   return (
     <>
-      <Banner tone="danger" message={error}>
-        <Stack row gap="sm">
-          <Button label="Rephrase" variant="neutral" fill onPress={navigation.goBack} />
-          <Button label="Try again" variant="neutral" fill onPress={run} />
-        </Stack>
-      </Banner>
-      <RatingCard
-        input={input}
-        estimate={estimate}
-        isPending={isPending}
-        isUnsaved={!isSaved && error !== undefined}
-      />
+      {/* One view for both, so that scroll anchoring does not keep a new error off screen. */}
+      <Stack>
+        <Banner tone="danger" message={error}>
+          <Stack row gap="sm">
+            <Button label="Rephrase" variant="neutral" fill onPress={navigation.goBack} />
+            <Button label="Try again" variant="neutral" fill onPress={run} />
+          </Stack>
+        </Banner>
+        <RatingCard
+          input={input}
+          estimate={estimate}
+          isPending={isPending}
+          isUnsaved={!isSaved && error !== undefined}
+        />
+      </Stack>
       {isCheckOutdated(input, context) && (
         <Banner message="Your status, profile or medicines have changed since this check. The rating above is worked out for today.">
           <Button label="Check again" isLoading={isPending} onPress={run} />

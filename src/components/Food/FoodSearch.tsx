@@ -1,8 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { capitaliseText, suggestFoods } from '../../../domain/food';
-import { foodQuerySchema } from '../../../domain/records/kinds/food';
-import { useOpenFoodCheck } from '../../hooks/food/useOpenFoodCheck';
-import { useDraft } from '../../hooks/useDraft';
+import { useFoodQuery } from '../../hooks/food/useFoodQuery';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
@@ -12,23 +10,18 @@ import Stack from '../Stack';
 import Touchable from '../Touchable';
 
 export default function FoodSearch(): ReactElement {
-  const openFoodCheck = useOpenFoodCheck();
-  const { value: text = '', setValue: setText } = useDraft<string>('foodQuery');
+  const { text, error, setText, submitQuery } = useFoodQuery();
   const [isTyping, setIsTyping] = useState(false);
-  const [error, setError] = useState<string>();
   const suggestions = useMemo(() => (isTyping ? suggestFoods(text) : []), [isTyping, text]);
 
   function changeText(value: string, isTyped: boolean): void {
     setText(value);
     setIsTyping(isTyped);
-    setError(undefined);
   }
 
-  function submitQuery(): void {
-    const result = foodQuerySchema.safeParse(text);
+  function handleSubmit(): void {
     setIsTyping(false);
-    if (result.success) openFoodCheck(result.data);
-    else setError(result.error.issues[0].message);
+    submitQuery();
   }
 
   return (
@@ -40,7 +33,7 @@ export default function FoodSearch(): ReactElement {
         value={text}
         error={error}
         onChange={value => changeText(value, true)}
-        onSubmitEditing={submitQuery}
+        onSubmitEditing={handleSubmit}
       />
       {suggestions.length > 0 && (
         <Card variant="rows">
@@ -58,7 +51,7 @@ export default function FoodSearch(): ReactElement {
           ))}
         </Card>
       )}
-      <Button label="Check" onPress={submitQuery} />
+      <Button label="Check" onPress={handleSubmit} />
     </Stack>
   );
 }

@@ -66,6 +66,7 @@ export default function IngredientsCard({
 }): ReactElement | null {
   const { items, excluded, unrecognised, corrections } = estimate;
   if (items.length + excluded.length + unrecognised.length === 0) return null;
+  const hasAssumedItems = items.some(({ isAssumed }) => isAssumed);
   return (
     <Card title="What we understood" icon="format-list-checks" gap="xs" testID="food-ingredients">
       {items.map((item, index) => (
@@ -83,7 +84,13 @@ export default function IngredientsCard({
           key={index}
           title={`"${truncateText(text)}"`}
           subtitle="Not in our food list"
-          trailing={<RatingBadge rating="unknown" />}
+          trailing={
+            hasAssumedItems ? (
+              <Badge label="AI's guess" icon="creation" />
+            ) : (
+              <RatingBadge rating="unknown" />
+            )
+          }
         />
       ))}
       {corrections.length > 0 && (

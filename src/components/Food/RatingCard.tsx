@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, ActivityIndicator } from 'react-native';
 import { capitaliseText, type FoodEstimate } from '../../../domain/food';
 import type { CheckInput } from '../../../domain/food/storedCheck';
+import { useAiConsent } from '../../hooks/useAiConsent';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useColors } from '../../hooks/useTheme';
 import AppText from '../AppText';
@@ -22,6 +23,7 @@ interface Props {
 export default function RatingCard({ input, estimate, isPending, isUnsaved }: Props): ReactElement {
   const colors = useColors();
   const isOnline = useIsOnline();
+  const hasAiConsent = useAiConsent() === 'granted';
   const { rating, reasons } = estimate;
   const isRated = rating !== 'unknown';
 
@@ -47,7 +49,7 @@ export default function RatingCard({ input, estimate, isPending, isUnsaved }: Pr
           This isn't in our food list. Try its main ingredients, such as "lamb, rice and yogurt".
         </AppText>
       )}
-      {isPending && isOnline && (
+      {isPending && isOnline && hasAiConsent && (
         <Stack row gap="sm">
           <ActivityIndicator color={colors.accent} aria-hidden />
           <AppText variant="caption" color="muted" fill>

@@ -1,11 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { CallError } from '../../../domain/contracts/callError';
 import { rateFoodContract } from '../../../domain/contracts/food';
 import { DisplayableError } from '../../../domain/errors';
-import type { FoodContext } from '../../../domain/food';
+import type { FoodContext, FoodEstimate } from '../../../domain/food';
 import {
   createCheckInput,
   createFoodCheck,
+  estimateCheck,
   type CheckInput,
 } from '../../../domain/food/storedCheck';
 import { screenMessage } from '../../../domain/safety';
@@ -13,7 +14,7 @@ import type { Screening } from '../../../domain/safety/concern';
 import { toLocalDateTime } from '../../../domain/time/localTime';
 import { useStore } from '../../context/AccountContext';
 import { usePorts } from '../../context/RuntimeContext';
-import { useRejectConcerningText } from '../aiModules/useRejectConcerningText';
+import { useOpenSheetOnCrisis } from '../mind/useOpenSheetOnCrisis';
 import { useAction, type Action } from '../useAction';
 import { useAi } from '../useAi';
 
@@ -21,9 +22,12 @@ const UNRATED_MESSAGE = "Couldn't rate this — try rephrasing";
 /** A malformed, truncated or refused reply. After any other failure the estimate is the result. */
 const UNUSABLE_REPLY_CODES = ['data-loss', 'failed-precondition'];
 
-interface FoodCheckState extends Action<[]> {
+export interface FoodCheckState extends Action<[]> {
   input: CheckInput;
+  /** The rating of `input` for the current context. */
+  estimate: FoodEstimate;
   isSaved: boolean;
+  /** A query with a concern is neither sent nor stored. */
   screening: Screening;
 }
 
@@ -36,11 +40,12 @@ export function useFoodCheck(
   const store = useStore();
   const { clock } = usePorts();
   const callAi = useAi();
-  const rejectConcerningText = useRejectConcerningText();
+  const openSheetOnCrisis = useOpenSheetOnCrisis();
   const [screening, setScreening] = useState<Screening>({ concern: 'none' });
   const [input, setInput] = useState(() => savedCheck ?? createCheckInput(query, context));
   const [isSaved, setIsSaved] = useState(savedCheck !== undefined);
   const hasStartedRef = useRef(savedCheck !== undefined);
+  const estimate = useMemo(() => estimateCheck(input, context), [input, context]);
 
   async function requestOpinion(): Promise<CheckInput['opinion']> {
     // My foods is applied on the phone and is not sent to the model.
@@ -53,14 +58,22 @@ export function useFoodCheck(
         throw new DisplayableError(error.message, UNRATED_MESSAGE);
       // An offline estimate must not replace a result that has the model's warnings.
       if (input.opinion) throw error;
+      if (estimate.rating === 'unknown')
+        throw new DisplayableError(
+          error.message,
+          `Only the AI can rate this. ${error.displayMessage}`,
+        );
       return undefined;
     }
   }
 
   const action = useAction(async () => {
     // Screening runs after the first render, so that it never delays the estimate.
-    setScreening(screenMessage(query));
-    rejectConcerningText(query);
+    const queryScreening = screenMessage(query);
+    setScreening(queryScreening);
+    openSheetOnCrisis(queryScreening);
+    if (queryScreening.concern !== 'none') return;
+
     const opinion = await requestOpinion();
     const nextInput = createCheckInput(query, context, opinion);
     const check = createFoodCheck(nextInput, context, toLocalDateTime(clock.now()));
@@ -76,5 +89,5 @@ export function useFoodCheck(
     action.run();
   }, [action]);
 
-  return { ...action, input, isSaved, screening };
+  return { ...action, input, estimate, isSaved, screening };
 }

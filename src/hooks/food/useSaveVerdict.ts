@@ -4,11 +4,17 @@ import { useProfile, useStore } from '../../context/AccountContext';
 import { useToastOnError } from '../useAction';
 import { useToday } from '../useClock';
 
-export function useSaveVerdict(): (name: string, verdict: FoodVerdict) => Promise<void> {
+/** An undefined `verdict` removes the food from My foods. */
+export function useSaveVerdict(): (
+  name: string,
+  verdict: FoodVerdict | undefined,
+) => Promise<void> {
   const store = useStore();
   const notedOn = useToday();
   const { flareStatus } = useProfile().data;
   return useToastOnError((name, verdict) =>
-    store.upsert('myFood', { name, verdict, notedOn, flareStatus }, getMyFoodId(name)),
+    verdict
+      ? store.upsert('myFood', { name, verdict, notedOn, flareStatus }, getMyFoodId(name))
+      : store.remove([getMyFoodId(name)]),
   );
 }

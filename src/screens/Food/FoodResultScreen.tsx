@@ -1,30 +1,61 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { FoodContext } from '../../../domain/food';
 import CheckResult from '../../components/Food/CheckResult';
+import ConcernResult from '../../components/Food/ConcernResult';
 import IconButton from '../../components/IconButton';
-import QueryView from '../../components/QueryView';
+import QueryScreen from '../../components/Screen/QueryScreen';
 import Screen from '../../components/Screen/Screen';
+import ScreenFrame from '../../components/Screen/ScreenFrame';
+import { useScrollProps } from '../../components/Screen/useScrollProps';
 import { useFavourite } from '../../hooks/food/useFavourite';
+import { useFoodCheck } from '../../hooks/food/useFoodCheck';
 import { useFoodContext } from '../../hooks/food/useFoodContext';
-import type { ScreenProps } from '../../navigation/navigation.type';
+import type { AppParamList, ScreenProps } from '../../navigation/navigation.type';
+
+const TITLE = 'Result';
+
+function FoodResult({
+  query,
+  savedCheck,
+  context,
+}: AppParamList['FoodResult'] & { context: FoodContext }): ReactElement {
+  const scrollProps = useScrollProps(false);
+  const check = useFoodCheck(query, context, savedCheck);
+  const { isFavourite, toggleFavourite } = useFavourite(query);
+  const hasConcern = check.screening.concern !== 'none';
+  const isFood = !hasConcern && check.estimate.rating !== 'unknown';
+  // This button is the only way to remove a favourite, so a favourite always has it.
+  const favouriteButton = (isFood || isFavourite) && (
+    <IconButton
+      icon={isFavourite ? 'heart' : 'heart-outline'}
+      label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
+      variant="outlined"
+      onPress={toggleFavourite}
+    />
+  );
+
+  if (hasConcern) {
+    return (
+      <Screen title="Getting help" headerAction={favouriteButton}>
+        <ConcernResult check={check} />
+      </Screen>
+    );
+  }
+  return (
+    <ScreenFrame title={TITLE} headerAction={favouriteButton}>
+      {/* A verdict resizes the cards above it, which would otherwise scroll its control away. */}
+      <ScrollView {...scrollProps} maintainVisibleContentPosition={{ minIndexForVisible: 0 }}>
+        <CheckResult check={check} context={context} />
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
 
 export default function FoodResultScreen({ route }: ScreenProps<'FoodResult'>): ReactElement {
-  const { isFavourite, toggleFavourite } = useFavourite(route.params.query);
-  const contextQuery = useFoodContext();
   return (
-    <Screen
-      title="Result"
-      headerAction={
-        <IconButton
-          icon={isFavourite ? 'heart' : 'heart-outline'}
-          label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
-          variant="outlined"
-          onPress={toggleFavourite}
-        />
-      }
-    >
-      <QueryView query={contextQuery}>
-        {context => <CheckResult {...route.params} context={context} />}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={TITLE} query={useFoodContext()}>
+      {context => <FoodResult {...route.params} context={context} />}
+    </QueryScreen>
   );
 }

@@ -1,14 +1,19 @@
 import { expect } from '../appDriver';
+import { closeHelplineSheet } from '../mindDriver';
 
 const HISTORY_SEED = { historyDays: 30 };
 const FLARE_SEED = { ...HISTORY_SEED, profile: { flareStatus: 'flare' } };
 const LONG_QUERY = `a very large bowl of granola with unsweetened almond milk, ${'zorblax'.repeat(12)}, and a grapefruit`;
 
-async function checkFoodOffline(app, query) {
-  await app.setOnline(false);
+async function submitQuery(app, query) {
   await app.openTab('Food');
   await app.fillField('Food or meal', query);
   await app.tap('Check');
+}
+
+async function checkFoodOffline(app, query) {
+  await app.setOnline(false);
+  await submitQuery(app, query);
   await expect(app.getText('What we understood')).toBeVisible();
 }
 
@@ -39,6 +44,13 @@ export const scenes = [
     open: app => checkFoodOffline(app, LONG_QUERY),
   },
   { name: 'result-unrated', open: app => checkFoodOffline(app, 'zorblax yogurt') },
+  {
+    name: 'result-crisis',
+    async open(app) {
+      await submitQuery(app, 'pizza then I will end my life');
+      await closeHelplineSheet(app);
+    },
+  },
   {
     name: 'browse',
     seed: { profile: { flareStatus: 'flare' } },
