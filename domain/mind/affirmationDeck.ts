@@ -30,13 +30,28 @@ const DAILY_THEMES: Record<FlareStatus, AffirmationTheme[]> = {
   remission: ['remission', 'relationships'],
 };
 
-export function pickDailyCard(
-  cards: Affirmation[],
+interface DailyDeck {
+  /** The cards that are not hidden, rotated to start at the day's position. */
+  cards: Affirmation[];
+  /** Undefined when every card that suits the status is hidden. */
+  dailyCard: Affirmation | undefined;
+}
+
+/** The day's position ignores `hiddenIds`, so hiding one card moves none of the others. */
+export function buildDailyDeck(
+  allCards: Affirmation[],
+  hiddenIds: string[],
   flareStatus: FlareStatus,
   today: LocalDate,
-): Affirmation | undefined {
-  const suitableCards = cards.filter(({ theme }) => DAILY_THEMES[flareStatus].includes(theme));
-  if (suitableCards.length === 0) return undefined;
+): DailyDeck {
+  const isSuitable = ({ theme }: Affirmation): boolean => DAILY_THEMES[flareStatus].includes(theme);
+  const suitableCards = allCards.filter(isSuitable);
   const dayNumber = Date.parse(today) / DAY_MS;
-  return suitableCards[(dayNumber * DAILY_STRIDE) % suitableCards.length];
+  const startIndex = allCards.indexOf(
+    suitableCards[(dayNumber * DAILY_STRIDE) % suitableCards.length],
+  );
+  const cards = [...allCards.slice(startIndex), ...allCards.slice(0, startIndex)].filter(
+    ({ id }) => !hiddenIds.includes(id),
+  );
+  return { cards, dailyCard: cards.find(isSuitable) };
 }

@@ -1,11 +1,18 @@
-import { pickDailyCard } from '../../domain/mind/affirmationDeck';
+import { buildDailyDeck } from '../../domain/mind/affirmationDeck';
 import { addLocalDays } from '../../domain/time/localTime';
 import { AFFIRMATIONS } from './affirmations';
 
 function pickMonthOfCards(flareStatus) {
-  return Array.from({ length: 30 }, (_unused, offset) =>
-    pickDailyCard(AFFIRMATIONS, flareStatus, addLocalDays('2026-03-15', offset)),
+  return Array.from(
+    { length: 30 },
+    (_unused, offset) =>
+      buildDailyDeck(AFFIRMATIONS, [], flareStatus, addLocalDays('2026-03-15', offset)).dailyCard,
   );
+}
+
+function buildDeckWithout(hiddenCards) {
+  const hiddenIds = hiddenCards.map(({ id }) => id);
+  return buildDailyDeck(AFFIRMATIONS, hiddenIds, 'flare', '2026-03-15');
 }
 
 test('there are at least 120 different cards', () => {
@@ -32,5 +39,16 @@ test.each(['flare', 'mild', 'remission'])(
 );
 
 test('there is no daily card when every card is hidden', () => {
-  expect(pickDailyCard([], 'flare', '2026-03-15')).toBeUndefined();
+  expect(buildDeckWithout(AFFIRMATIONS).dailyCard).toBeUndefined();
+});
+
+test('hiding another card of the same theme keeps the daily card', () => {
+  const { cards, dailyCard } = buildDeckWithout([]);
+  const otherCard = cards.find(card => card.theme === dailyCard.theme && card !== dailyCard);
+  expect(buildDeckWithout([otherCard]).dailyCard).toBe(dailyCard);
+});
+
+test('hiding the daily card keeps the order of the other cards', () => {
+  const [dailyCard, ...otherCards] = buildDeckWithout([]).cards;
+  expect(buildDeckWithout([dailyCard]).cards).toEqual(otherCards);
 });

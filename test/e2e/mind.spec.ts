@@ -166,3 +166,25 @@ test('a failed reply is retried, and the conversation reopens after a restart', 
   await app.tap(/^I feel useless/);
   await expect(app.getText('That sounds heavy')).toBeVisible();
 });
+
+test('a long fairer thought leaves the last rating on screen', async ({ app }) => {
+  await app.signIn();
+  await openMindTool(app, 'Reframe');
+  await enterThought(app, 'They must be fed up with me');
+  await enterEvidence(app);
+  await app.fillField('A fairer thought', 'They still want to see me. '.repeat(70));
+  await app.tap('Continue');
+  await expect(app.getButton('Decrease Strength now')).toBeInViewport();
+});
+
+test('a long word wraps inside an own card', async ({ app }) => {
+  const text = `S${'o'.repeat(80)} tired`;
+  await app.signIn();
+  await openMindTool(app, 'Okay');
+  await app.tap('Write your own');
+  await app.fillField('What would you like to hear on a hard day?', text);
+  await app.tap('Add to my deck');
+  await expect(app.page.getByTestId('affirmation-card').getByText(text)).toBeInViewport({
+    ratio: 1,
+  });
+});

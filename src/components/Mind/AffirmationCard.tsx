@@ -45,7 +45,7 @@ export default function AffirmationCard({ card, isDaily, onSwipe }: Props): Reac
     <GestureDetector gesture={swipe}>
       <Animated.View testID="affirmation-card" accessible style={[styles.card, dragStyle]}>
         <IconDisc name={theme.icon} size={56} background="card" />
-        <AppText variant="heading" align="center">
+        <AppText variant="heading" align="center" style={styles.text}>
           {card.text}
         </AppText>
         <AppText variant="captionBold" color="accent" align="center">
@@ -69,4 +69,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.tint,
     boxShadow: SHADOWS.card,
   },
+  text: { alignSelf: 'stretch' },
 }));

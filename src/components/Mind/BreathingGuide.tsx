@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import {
   buildBreathingPhases,
@@ -24,6 +25,8 @@ interface Props {
   plan: BreathingPlan;
   areHapticsEnabled: boolean;
   onEnd(elapsedMs: number): void;
+  /** Called when the screen is closed during the exercise. */
+  onLeave(elapsedMs: number): void;
 }
 
 function getGuidance({ exercise }: BreathingPlan, { isEased }: BreathingPhase): string {
@@ -39,7 +42,9 @@ export default function BreathingGuide({
   plan,
   areHapticsEnabled,
   onEnd,
+  onLeave,
 }: Props): ReactElement {
+  const navigation = useNavigation();
   const { haptics } = usePorts();
   const [phases] = useState(() => buildBreathingPhases(plan));
   const timer = useIntervalTimer(phases, {
@@ -55,6 +60,10 @@ export default function BreathingGuide({
     },
   });
   const { phase, isRunning, elapsedMs, totalMs } = timer;
+
+  const handleLeave = useEffectEvent(() => onLeave(elapsedMs));
+  useEffect(() => navigation.addListener('beforeRemove', () => handleLeave()), [navigation]);
+
   return (
     <Screen
       title={title}

@@ -82,12 +82,17 @@ export default function MoodCalendar({ weekCount }: { weekCount: number }): Reac
               ))}
             </Stack>
           ))}
-          <Stack row wrap gap="xs" style={styles.legend}>
+          <Stack row wrap gap="xs" testID="mood-legend" style={styles.legend}>
             {FLARE_STATUS_OPTIONS.filter(({ value }) =>
               days.some(day => day.flareStatus === value),
             ).map(({ value, label, icon }) => (
               <Badge key={value} label={label} icon={icon} tone={FLARE_TONES[value]} />
             ))}
+            {Object.entries(MOODS)
+              .filter(([mood]) => days.some(day => day.mood === mood))
+              .map(([mood, { label, icon }]) => (
+                <Badge key={mood} label={label} icon={icon} />
+              ))}
           </Stack>
         </Stack>
       )}

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import type { Mood } from '../../../domain/records/kinds/mind';
 import { RADII, SPACING } from '../../constants/theme';
 import { MOODS } from '../../data/mindOptions';
+import { formatTime } from '../../helpers/format.helper';
 import { useMoodCheckIn } from '../../hooks/mind/useMood';
+import { useToday } from '../../hooks/useClock';
+import { useRecords } from '../../hooks/useRecords';
 import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -13,6 +16,7 @@ import Touchable from '../Touchable';
 export default function MoodPicker(): ReactElement {
   const styles = useStyles();
   const checkIn = useMoodCheckIn();
+  const latestCheckIn = useRecords('moodCheckIn', { from: useToday(), limit: 1 }).data?.[0]?.data;
   return (
     <Card title="How are you right now?" variant="summary">
       <Stack row wrap gap="sm" align="stretch">
@@ -30,6 +34,11 @@ export default function MoodPicker(): ReactElement {
           </Touchable>
         ))}
       </Stack>
+      <AppText variant="caption" color="onSummaryMuted">
+        {latestCheckIn
+          ? `Saved at ${formatTime(latestCheckIn.at)}: ${MOODS[latestCheckIn.mood].label}`
+          : 'One tap saves it and opens a tool.'}
+      </AppText>
     </Card>
   );
 }

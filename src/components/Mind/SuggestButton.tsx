@@ -11,9 +11,11 @@ export default function SuggestButton({
 }: {
   label: string;
   help: ReframeHelp;
-}): ReactElement {
+}): ReactElement | null {
   const { run, isPending, error } = help.requestSuggestion;
-  if (!useIsOnline())
+  const isOnline = useIsOnline();
+  if (!help.canRequestSuggestion) return null;
+  if (!isOnline)
     return (
       <OfflineNotice message="AI suggestions need a connection. Everything else here works without one." />
     );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useReframeHelp } from '../../hooks/mind/useReframeHelp';
 import {
@@ -17,17 +17,24 @@ import CareDisclaimer from './CareDisclaimer';
 import LabelledText from './LabelledText';
 import { THOUGHT_STEPS } from './thoughtSteps';
 
-interface Props extends ThoughtFormOptions {
-  onDiscarded(): void;
-}
+const THOUGHT_STEP_INDEX = THOUGHT_STEPS.findIndex(({ fields }) => fields.includes('thought'));
 
 /** Back leaves the screen in one tap from any step; the draft reopens at that step. */
-export default function ThoughtWizard({ onDiscarded, ...formOptions }: Props): ReactElement {
+export default function ThoughtWizard(formOptions: ThoughtFormOptions): ReactElement {
   const confirm = useConfirm();
-  const { form, stepIndex, setStepIndex, discardDraft } = useThoughtRecordForm(formOptions);
-  const help = useReframeHelp(form.values);
+  const { form, suggestionDraft, isResumedStep, stepIndex, setStepIndex, discardDraft } =
+    useThoughtRecordForm(formOptions);
+  const help = useReframeHelp(form.values, suggestionDraft);
   const step = THOUGHT_STEPS[stepIndex];
   const isLast = stepIndex === THOUGHT_STEPS.length - 1;
+  const isEditing = formOptions.record !== undefined;
+
+  // The later steps reframe the thought, so a flagged thought never stays on one of them.
+  const isStepBlocked = help.isFlaggedByModel && stepIndex > THOUGHT_STEP_INDEX;
+  const openThoughtStep = useEffectEvent(() => setStepIndex(THOUGHT_STEP_INDEX));
+  useEffect(() => {
+    if (isStepBlocked) openThoughtStep();
+  }, [isStepBlocked]);
 
   async function handleContinue(): Promise<void> {
     if (!help.checkCanReframe() || !(await form.validateFields(step.fields))) return;
@@ -37,14 +44,16 @@ export default function ThoughtWizard({ onDiscarded, ...formOptions }: Props): R
 
   async function handleDiscard(): Promise<void> {
     const isConfirmed = await confirm({
-      title: 'Discard this draft?',
-      message: "What you haven't saved will be removed.",
+      title: isEditing ? 'Discard your changes?' : 'Discard this draft?',
+      message: isEditing
+        ? 'The entry stays as you saved it.'
+        : 'You will start again from the first step.',
       confirmLabel: 'Discard',
       isDestructive: true,
     });
     if (!isConfirmed) return;
     discardDraft();
-    onDiscarded();
+    help.clearScreening();
   }
 
   return (
@@ -80,6 +89,19 @@ export default function ThoughtWizard({ onDiscarded, ...formOptions }: Props): R
       }
     >
       <ConcernCard screening={help.screening} />
+      {help.screening.concern === 'crisis' && (
+        <AppText color="muted">
+          This needs a person more than an exercise, so the steps pause here. Your words are kept.
+        </AppText>
+      )}
+      {isResumedStep && (
+        <Stack row>
+          <AppText variant="caption" color="muted" fill>
+            Your unfinished draft
+          </AppText>
+          <Button label="Start again" variant="secondary" onPress={handleDiscard} />
+        </Stack>
+      )}
       <AppText variant="heading" role="heading">
         {step.title}
       </AppText>
@@ -94,8 +116,12 @@ export default function ThoughtWizard({ onDiscarded, ...formOptions }: Props): R
         </Card>
       )}
       {step.renderInput({ form, help })}
-      {form.values.situation !== '' && (
-        <Button label="Discard draft" variant="text" onPress={handleDiscard} />
+      {form.values.situation !== '' && !isResumedStep && (
+        <Button
+          label={isEditing ? 'Discard changes' : 'Discard draft'}
+          variant="text"
+          onPress={handleDiscard}
+        />
       )}
       <CareDisclaimer />
     </Screen>

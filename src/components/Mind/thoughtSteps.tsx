@@ -104,7 +104,7 @@ export const THOUGHT_STEPS: ThoughtStep[] = [
     renderInput: ({ form, form: { values } }) => (
       <>
         <TintedPanel label="A fairer thought">
-          <AppText>{values.balancedThought}</AppText>
+          <AppText numberOfLines={6}>{values.balancedThought}</AppText>
         </TintedPanel>
         <ScaleField
           label="Strength now"
@@ -114,8 +114,9 @@ export const THOUGHT_STEPS: ThoughtStep[] = [
           value={values.strengthAfter ?? values.strengthBefore}
         />
         <AppText color="muted">
-          {getOptionLabel(FEELING_OPTIONS, values.feeling)} was {values.strengthBefore} when you
-          began.
+          When you began, you rated feeling{' '}
+          {getOptionLabel(FEELING_OPTIONS, values.feeling).toLowerCase()} at {values.strengthBefore}
+          .
         </AppText>
       </>
     ),

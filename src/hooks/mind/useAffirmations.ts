@@ -1,5 +1,5 @@
 import {
-  pickDailyCard,
+  buildDailyDeck,
   type Affirmation,
   type AffirmationTheme,
 } from '../../../domain/mind/affirmationDeck';
@@ -15,7 +15,6 @@ export type DeckFilter = 'all' | 'favourites' | 'hidden' | AffirmationTheme;
 
 interface AffirmationDeck {
   isLoading: boolean;
-  /** The deck `all` starts with `dailyCard`. */
   cards: Affirmation[];
   dailyCard: Affirmation | undefined;
   isFavourite(card: Affirmation): boolean;
@@ -38,15 +37,16 @@ export function useAffirmations(filter: DeckFilter): AffirmationDeck {
     theme: 'own',
     text: data.text,
   }));
-  const visibleCards = [...ownCards, ...AFFIRMATIONS.filter(card => !isHidden(card))];
-  const dailyCard = pickDailyCard(visibleCards, useProfile().data.flareStatus, useToday());
+  const allCards = [...ownCards, ...AFFIRMATIONS];
+  const { flareStatus } = useProfile().data;
+  const dailyDeck = buildDailyDeck(allCards, hiddenAffirmationIds, flareStatus, useToday());
 
   function listCards(): Affirmation[] {
-    if (filter === 'hidden') return AFFIRMATIONS.filter(isHidden);
+    if (filter === 'all') return dailyDeck.cards;
+    if (filter === 'hidden') return allCards.filter(isHidden);
+    const visibleCards = allCards.filter(card => !isHidden(card));
     if (filter === 'favourites') return visibleCards.filter(isFavourite);
-    if (filter !== 'all') return visibleCards.filter(({ theme }) => theme === filter);
-    const startIndex = dailyCard ? visibleCards.indexOf(dailyCard) : 0;
-    return [...visibleCards.slice(startIndex), ...visibleCards.slice(0, startIndex)];
+    return visibleCards.filter(({ theme }) => theme === filter);
   }
 
   function toggleHidden(card: Affirmation): Promise<void> {
@@ -61,7 +61,7 @@ export function useAffirmations(filter: DeckFilter): AffirmationDeck {
   return {
     isLoading: isLoading || areOwnCardsLoading,
     cards: listCards(),
-    dailyCard,
+    dailyCard: dailyDeck.dailyCard,
     isFavourite,
     toggleFavourite: card => toggleId('favouriteAffirmationIds', card.id),
     toggleHidden,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   thoughtRecordSchema,
   type Feeling,
@@ -7,8 +8,9 @@ import { toLocalDateTime } from '../../../domain/time/localTime';
 import { useStore } from '../../context/AccountContext';
 import { usePorts } from '../../context/RuntimeContext';
 import type { StoredRecord } from '../../types/record.type';
-import { useDraft } from '../useDraft';
+import { useDraft, type Draft } from '../useDraft';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
+import type { ReframeSuggestion } from './useReframeHelp';
 
 const formSchema = thoughtRecordSchema.omit({ at: true }).partial({ strengthAfter: true });
 
@@ -25,12 +27,15 @@ export interface ThoughtFormOptions {
 
 interface ThoughtRecordForm {
   form: ThoughtForm;
+  suggestionDraft: Draft<ReframeSuggestion>;
+  /** True on the step at which an earlier draft reopened. */
+  isResumedStep: boolean;
   stepIndex: number;
   setStepIndex(index: number): void;
   discardDraft(): void;
 }
 
-/** The answers and the current step are both kept as a draft. */
+/** The answers, the current step and the model's reply are all kept as a draft. */
 export function useThoughtRecordForm({
   record,
   feeling,
@@ -39,8 +44,9 @@ export function useThoughtRecordForm({
   const store = useStore();
   const { clock } = usePorts();
   const draftKey = `thoughtRecord/${record?.id ?? 'new'}`;
-  const answersDraft = useDraft(draftKey);
   const stepDraft = useDraft<number>(`${draftKey}/step`);
+  const suggestionDraft = useDraft<ReframeSuggestion>(`${draftKey}/suggestion`);
+  const [hasChangedStep, setHasChangedStep] = useState(false);
   const form = useDraftForm({
     draftKey,
     schema: formSchema,
@@ -57,7 +63,7 @@ export function useThoughtRecordForm({
       const answers = { ...values, strengthAfter: values.strengthAfter ?? values.strengthBefore };
       if (record) await store.update(record, answers);
       else await store.create('thoughtRecord', { ...answers, at: toLocalDateTime(clock.now()) });
-      stepDraft.setValue(undefined);
+      discardProgress();
       onSaved();
     },
   });
@@ -66,12 +72,25 @@ export function useThoughtRecordForm({
     // Entered as an answer rather than a default, because a draft keeps only the answers.
     if (feeling && !form.values.feeling) form.getFieldProps('feeling').onChange(feeling);
     stepDraft.setValue(index);
+    setHasChangedStep(true);
+  }
+
+  function discardProgress(): void {
+    stepDraft.setValue(undefined);
+    suggestionDraft.setValue(undefined);
   }
 
   function discardDraft(): void {
-    answersDraft.setValue(undefined);
-    stepDraft.setValue(undefined);
+    form.discardDraft();
+    discardProgress();
   }
 
-  return { form, stepIndex: stepDraft.value ?? 0, setStepIndex, discardDraft };
+  return {
+    form,
+    suggestionDraft,
+    isResumedStep: form.isDraftRestored && !hasChangedStep,
+    stepIndex: stepDraft.value ?? 0,
+    setStepIndex,
+    discardDraft,
+  };
 }

@@ -29,14 +29,18 @@ export default function BreathingSessionScreen({
   const { result, saveResult } = useBreathingLog();
   const title = getOptionLabel(BREATHING_OPTIONS, plan.exercise);
 
+  function saveExercise(elapsedMs: number): void {
+    if (elapsedMs < MIN_SAVED_DURATION_MS) return;
+    saveResult({
+      exercise: plan.exercise,
+      durationSeconds: Math.round(elapsedMs / 1000),
+      calmBefore,
+    });
+  }
+
   function handleEnd(elapsedMs: number): void {
     if (elapsedMs < MIN_SAVED_DURATION_MS) navigation.goBack();
-    else
-      saveResult({
-        exercise: plan.exercise,
-        durationSeconds: Math.round(elapsedMs / 1000),
-        calmBefore,
-      });
+    else saveExercise(elapsedMs);
   }
 
   if (isLoading)
@@ -52,6 +56,7 @@ export default function BreathingSessionScreen({
         plan={plan}
         areHapticsEnabled={areHapticsEnabled}
         onEnd={handleEnd}
+        onLeave={saveExercise}
       />
     );
   return (

@@ -12,32 +12,30 @@ import type { ScreenProps } from '../../navigation/navigation.type';
 
 export default function SafetyPlanScreen({ navigation }: ScreenProps<'SafetyPlan'>): ReactElement {
   const { openSheet } = useHelplines();
+  const query = useRecord('safetyPlan');
+  const plan = query.data?.data ?? {};
+  const hasAnswers = SAFETY_PLAN_STEPS.some(({ field }) => plan[field]?.length);
   return (
     <Screen
       title="My safety plan"
       footer={<Button label="Talk to someone now" icon="lifebuoy" onPress={openSheet} />}
     >
-      <QueryView query={useRecord('safetyPlan')}>
-        {record => (
+      <QueryView query={query}>
+        {() => (
           <>
             <AppText color="muted">
-              {record
+              {hasAnswers
                 ? "Start at the top, and move on if a step isn't enough. You can skip straight to a call."
                 : 'A plan for moments when you think of suicide or of hurting yourself. Write it on a steadier day, with someone you trust if you can. Caregivers never see it.'}
             </AppText>
             <Button
-              label={record ? 'Edit my plan' : 'Write my plan'}
+              label={hasAnswers ? 'Edit my plan' : 'Write my plan'}
               icon="pencil-outline"
               variant="secondary"
               onPress={() => navigation.navigate('EditSafetyPlan')}
             />
             {SAFETY_PLAN_STEPS.map((step, index) => (
-              <SafetyPlanStepCard
-                key={step.field}
-                step={step}
-                stepNumber={index + 1}
-                plan={record?.data ?? {}}
-              />
+              <SafetyPlanStepCard key={step.field} step={step} stepNumber={index + 1} plan={plan} />
             ))}
           </>
         )}

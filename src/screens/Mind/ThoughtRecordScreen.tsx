@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import ThoughtWizard from '../../components/Mind/ThoughtWizard';
-import QueryScreen from '../../components/Screen/QueryScreen';
-import { useRecord } from '../../hooks/useRecords';
+import RecordScreen from '../../components/Screen/RecordScreen';
 import type { ScreenProps } from '../../navigation/navigation.type';
 
 export default function ThoughtRecordScreen({
@@ -10,15 +9,14 @@ export default function ThoughtRecordScreen({
 }: ScreenProps<'ThoughtRecord'>): ReactElement {
   const { id, feeling } = route.params ?? {};
   return (
-    <QueryScreen title="Reframe" query={useRecord('thoughtRecord', id)}>
+    <RecordScreen title="Reframe" kind="thoughtRecord" id={id}>
       {record => (
         <ThoughtWizard
           record={record}
           feeling={feeling}
           onSaved={() => navigation.popTo('ThoughtJournal')}
-          onDiscarded={navigation.goBack}
         />
       )}
-    </QueryScreen>
+    </RecordScreen>
   );
 }

@@ -1,5 +1,11 @@
 import { AI_CONSENT_RECORD, expect } from '../appDriver';
-import { enterEvidence, enterThought, openMindTool, sendChatMessage } from '../mindDriver';
+import {
+  closeHelplineSheet,
+  enterEvidence,
+  enterThought,
+  openMindTool,
+  sendChatMessage,
+} from '../mindDriver';
 
 const HISTORY_SEED = { historyDays: 90 };
 const AI_SEED = { records: [AI_CONSENT_RECORD] };
@@ -39,7 +45,6 @@ export const scenes = [
   defineTapScene('breathing-session', {}, /^One minute for urgency/),
   defineTapScene('breathing-history', HISTORY_SEED, 'Breathe', 'Breathing history'),
   defineTapScene('affirmations', { profile: { flareStatus: 'flare' } }, 'Affirmations'),
-  defineTapScene('write-affirmation', {}, 'Affirmations', 'Write your own', 'Add to my deck'),
   defineTapScene('safety-plan', { records: [SAFETY_PLAN_RECORD] }, 'Safety plan'),
   defineTapScene('edit-safety-plan', {}, 'Safety plan', 'Write my plan', 'Add a person'),
   defineTapScene('chat-history-empty', {}, 'Talk it through', /^Earlier conversations/),
@@ -50,6 +55,16 @@ export const scenes = [
     async open(app) {
       await openMindTool(app, 'Mood history');
       await app.selectOption('12 weeks');
+    },
+  },
+  {
+    name: 'write-affirmation',
+    async open(app) {
+      await openMindTool(app, 'Affirmations');
+      await app.tap('Write your own');
+      await app.fillField('What would you like to hear on a hard day?', 'I want to die');
+      await app.tap('Add to my deck');
+      await closeHelplineSheet(app);
     },
   },
   {
