@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   fillField,
   openScreen,
@@ -69,6 +70,12 @@ describe('a mood check-in', () => {
   test("the calendar's legend names its icon", () => {
     expect(screen.getByTestId('mood-legend')).toHaveTextContent(/Worn out/);
   });
+});
+
+test('a breathing phase is announced to screen readers', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await openMindScreen('BreathingSession', { exercise: 'box', minutes: 1 });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Breathe in');
 });
 
 describe('leaving a breathing exercise with Back', () => {
