@@ -50,3 +50,8 @@ export async function checkAttachment(
   }
   return { format, mimeType: FILE_FORMATS[format].mimeType, sizeBytes };
 }
+
+/** The draft that owns an unsaved photo. `recordId` is empty or undefined for a new entry. */
+export function getEimDraftKey(recordId: string | undefined): string {
+  return `eim/${recordId || 'new'}`;
+}

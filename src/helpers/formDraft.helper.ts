@@ -10,6 +10,11 @@ interface FieldEdit {
 /** Holds only changed fields, so a draft never restores a stale default such as the time. */
 export type FormDraft = Record<string, FieldEdit>;
 
+/** The name under which `LocalValues` holds the draft. */
+export function getDraftName(draftKey: string): string {
+  return `draft/${draftKey}`;
+}
+
 export function createFormDraft(values: FormValues, defaults: FormValues): FormDraft {
   const changedNames = Object.keys(values).filter(name => !isEqual(values[name], defaults[name]));
   return Object.fromEntries(

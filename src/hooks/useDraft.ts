@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useAccount } from '../context/AccountContext';
+import { getDraftName } from '../helpers/formDraft.helper';
 
 export interface Draft<Value> {
   /** Undefined until the stored draft has loaded, and when there is none. */
@@ -12,7 +13,7 @@ export interface Draft<Value> {
 /** State that is saved, encrypted, on every change and survives leaving the screen or the app. */
 export function useDraft<Value>(draftKey: string): Draft<Value> {
   const { localValues } = useAccount();
-  const name = `draft/${draftKey}`;
+  const name = getDraftName(draftKey);
   const [state, setState] = useState<{ name: string; value: Value | undefined }>();
 
   useEffect(() => {

@@ -16,8 +16,8 @@ function describeLoss(entryCount: number, fileCount: number): string {
 }
 
 export function useSignOut(): { signOut(): Promise<void>; signOutAndErase(): Promise<void> } {
-  const { session, ports } = useRuntime();
-  const { replica, identity } = useAccount();
+  const { session } = useRuntime();
+  const { replica, attachments } = useAccount();
   const confirm = useConfirm();
 
   const signOut = useToastOnError(async () => {
@@ -33,7 +33,7 @@ export function useSignOut(): { signOut(): Promise<void>; signOutAndErase(): Pro
 
   const signOutAndErase = useToastOnError(async () => {
     const { pending, refused } = await replica.countUnsynced();
-    const fileKeys = await ports.fileStore.listKeys(identity.uid);
+    const fileKeys = await attachments.listKeys('saved');
     const isConfirmed = await confirm({
       title: 'Erase your data from this phone?',
       message: describeLoss(pending + refused, fileKeys.length),

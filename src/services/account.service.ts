@@ -8,6 +8,7 @@ import { RecordStore } from '../storage/recordStore';
 import { RecordTable } from '../storage/recordTable';
 import { Replica } from '../storage/replica';
 import type { SosCard } from '../types/sosCard.type';
+import { AttachmentCleanup } from './attachmentCleanup.service';
 import { ATTACHMENT_KINDS, AttachmentService } from './attachments.service';
 import { exportRecordsAsJson } from './export/recordExport.service';
 import { PatientService } from './patients.service';
@@ -31,6 +32,7 @@ export class Account {
   readonly sync: SyncScheduler;
   readonly reminders: ReminderService;
   readonly attachments: AttachmentService;
+  readonly attachmentCleanup: AttachmentCleanup;
   readonly reports: ReportService;
   readonly role: RoleService;
   readonly patients: PatientService;
@@ -49,7 +51,12 @@ export class Account {
     this.localValues = new LocalValues(storage);
     this.replica = new Replica(this.table);
     this.reminders = new ReminderService(ports, this.store);
-    this.attachments = new AttachmentService(ports.fileStore, this.store, identity.uid);
+    this.attachments = new AttachmentService(
+      ports.fileStore,
+      this.store,
+      identity.uid,
+      this.localValues,
+    );
     this.reports = new ReportService(ports, this.store, this.attachments);
     this.role = new RoleService(ports.firebase, this.localValues, identity.uid);
     this.patients = new PatientService(ports.firebase);
@@ -62,6 +69,11 @@ export class Account {
       localValues: this.localValues,
       clock: ports.clock,
     });
+    this.attachmentCleanup = new AttachmentCleanup(
+      this.attachments,
+      this.sync,
+      ports.crashReporter,
+    );
   }
 
   /** Resolves from local data alone; network work continues in the background. */
@@ -74,8 +86,9 @@ export class Account {
         this.runInBackground(() => this.sync.handleLocalChange());
     });
     this.store.subscribe(ATTACHMENT_KINDS, ({ origin }) => {
-      if (origin === 'pull') this.runInBackground(() => this.attachments.deleteUnusedFiles());
+      if (origin !== 'push') this.attachmentCleanup.scheduleCleanup();
     });
+    this.attachmentCleanup.scheduleCleanup();
     this.deriveFromRecords(SOS_CARD_KINDS, () => this.refreshSosCard());
     this.deriveFromRecords(this.reminders.kinds, () => this.reminders.reconcile());
     this.sync.syncNow();
@@ -95,6 +108,7 @@ export class Account {
     this.isClosed = true;
     this.sync.stop();
     this.storage.close();
+    await this.attachmentCleanup.stop();
     await this.reminders.stop();
   }
 

@@ -95,12 +95,6 @@ export class ReportService {
     });
   }
 
-  /** The file goes first: if that fails, the record remains and the user can try again. */
-  async deleteReport(report: ReportRecord): Promise<void> {
-    await this.ports.fileStore.delete(report.data.fileKey);
-    await this.store.remove([report.id]);
-  }
-
   private async extractText(report: ReportRecord, uri: string, profile: Profile): Promise<string> {
     const { textReader } = this.ports;
     const recognisedText =

@@ -50,12 +50,11 @@ test("acceptance 07: a 20 MB PDF is rejected, and a photo's out-of-range values 
   await expect(app.getText('Ready')).toBeVisible();
 
   await app.tap('Delete Photo of a report');
-  await app.tap('Delete');
   await expect(app.getText('No reports yet')).toBeVisible();
-  expect(await listStoredFiles(app, uid)).toEqual([]);
+  await expect.poll(() => listStoredFiles(app, uid)).toEqual([]);
 });
 
-test('a PDF with a text page and a scanned page is read offline, and corrections survive a failure', async ({
+test('a PDF with a text page and a scanned page is read offline, and corrections survive a failure and an undone delete', async ({
   app,
 }) => {
   const { uid } = await app.signIn({ records: [AI_CONSENT_RECORD] });
@@ -76,6 +75,12 @@ test('a PDF with a text page and a scanned page is read offline, and corrections
   await app.fillField('Report text', `Two ulcers. id${uid}`);
   await app.tap('Explain this report');
   await expect(app.getText('The assistant is busy')).toBeVisible();
+  await expect(app.getField('Report text')).toHaveValue(`Two ulcers. id${uid}`);
+
+  await app.tap('Back');
+  await app.tap(`Delete ${pdf.name}`);
+  await app.tap('Undo');
+  await app.tap(new RegExp(`^${pdf.name}`));
   await expect(app.getField('Report text')).toHaveValue(`Two ulcers. id${uid}`);
   await app.tap('Explain this report');
   await expect(app.getText('sores in the lining')).toBeVisible();

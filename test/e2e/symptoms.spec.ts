@@ -59,23 +59,52 @@ test('an edit with a count out of range keeps its other changes until it is corr
   await expect(page.getByTestId('symptom-row')).toContainText(/4 stools, no blood.*After a curry/);
 });
 
-test('an EIM photo is checked, kept on the phone and deleted with its entry', async ({
+function listFileKeys(page, uid) {
+  return page.evaluate(value => window.evengut.ports.fileStore.listKeys(value), uid);
+}
+
+async function openEimForm(app) {
+  await app.tap('Beyond the gut');
+  await app.tap('Add entry');
+}
+
+test('an EIM photo is checked, survives an undone delete and goes when it is removed', async ({
   app,
   page,
 }) => {
   const { uid } = await app.signIn();
-  const listFileKeys = () =>
-    page.evaluate(value => window.evengut.ports.fileStore.listKeys(value), uid);
-  await app.tap('Beyond the gut');
-  await app.tap('Add entry');
+  await openEimForm(app);
   await app.selectOption('Skin');
   await choosePhoto(app, Buffer.from('not a picture'));
   await expect(app.getText('Choose a JPG or PNG.')).toBeVisible();
   await choosePhoto(app, await page.screenshot());
   await expect(app.getButton('Remove photo')).toBeVisible();
   await app.tap('Save');
-  await expect.poll(listFileKeys).toHaveLength(1);
+
   await app.tap(/^Delete ./);
-  await app.tap('Delete');
-  await expect.poll(listFileKeys).toEqual([]);
+  await app.tap('Undo');
+  await app.tap(/^Skin · /);
+  await expect(page.getByLabel('Photo of this entry')).toBeVisible();
+
+  await app.tap('Remove photo');
+  await app.tap('Save');
+  await expect.poll(() => listFileKeys(page, uid)).toEqual([]);
+});
+
+test("an EIM form's photo survives a restart, until its draft is discarded", async ({
+  app,
+  page,
+}) => {
+  const { uid } = await app.signIn();
+  await openEimForm(app);
+  await choosePhoto(app, await page.screenshot());
+  await expect(app.getButton('Remove photo')).toBeVisible();
+
+  await app.launch();
+  await openEimForm(app);
+  await expect(page.getByLabel('Photo of this entry')).toBeVisible();
+
+  await app.tap('Discard');
+  await expect(app.getButton('Camera')).toBeVisible();
+  await expect.poll(() => listFileKeys(page, uid)).toEqual([]);
 });

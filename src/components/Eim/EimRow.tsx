@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { EIM_AREA_OPTIONS } from '../../constants/dailyCareOptions';
 import { formatRelativeDateTime } from '../../helpers/format.helper';
 import { getOptionLabel } from '../../helpers/option.helper';
-import { useDeleteEim } from '../../hooks/dailyCare/useEim';
 import { useToday } from '../../hooks/useClock';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import type { StoredRecord } from '../../types/record.type';
 import AppText from '../AppText';
 import Badge from '../Badge';
@@ -13,7 +13,7 @@ import { EYE_CARE_TEXT } from './EyeCareBanner';
 
 export default function EimRow({ record }: { record: StoredRecord<'eim'> }): ReactElement {
   const navigation = useNavigation();
-  const deleteEntry = useDeleteEim();
+  const deleteWithUndo = useDeleteWithUndo();
   const { at, area, severity, photoKey } = record.data;
   return (
     <RecordRow
@@ -23,7 +23,7 @@ export default function EimRow({ record }: { record: StoredRecord<'eim'> }): Rea
       title={`${getOptionLabel(EIM_AREA_OPTIONS, area)} · ${severity}/10`}
       subtitle={formatRelativeDateTime(at, useToday())}
       onPress={() => navigation.navigate('EimEntry', { id: record.id })}
-      onDelete={() => deleteEntry(record)}
+      onDelete={() => deleteWithUndo([record], 'Entry deleted')}
     >
       {area === 'eyes' && (
         <AppText variant="captionBold" color="caution">

@@ -54,7 +54,7 @@ export function useExport(): ExportActions {
 
   async function shareFiles(): Promise<void> {
     const files: { fileName: string; uri: string }[] = [];
-    for (const key of await fileStore.listKeys(identity.uid)) {
+    for (const key of await account.attachments.listKeys('saved')) {
       const uri = await fileStore.get(key);
       if (uri) files.push({ fileName: key.slice(identity.uid.length + 1), uri });
     }

@@ -1,13 +1,13 @@
 import { explainReportContract } from '../../../domain/contracts/aiModules';
 import { reportReviewSchema, type ReportReview } from '../../../domain/records/kinds/aiModules';
 import { useAccount, useProfile } from '../../context/AccountContext';
-import { useConfirm } from '../../context/ConfirmContext';
 import { usePorts } from '../../context/RuntimeContext';
+import { getDraftName } from '../../helpers/formDraft.helper';
 import type { ReportJob } from '../../services/reports.service';
 import type { StoredRecord } from '../../types/record.type';
 import { useAction, useToastOnError, type Action } from '../useAction';
 import { useAi } from '../useAi';
-import { useDraft } from '../useDraft';
+import { useDeleteWithUndo } from '../useDeleteWithUndo';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
 import { useObservable } from '../useObservable';
 
@@ -74,20 +74,14 @@ export function useReportReviewForm(
   return { ...form, isSubmitting: form.isSubmitting || job !== undefined };
 }
 
-/** Asks first instead of offering an undo, because the file cannot be restored. */
+/** Unsaved corrections hold the report's text, so they are deleted and restored with it. */
 export function useDeleteReport(report: StoredRecord<'report'>): () => Promise<void> {
-  const service = useAccount().reports;
-  const confirm = useConfirm();
-  const draft = useDraft(getDraftKey(report));
+  const { localValues } = useAccount();
+  const deleteWithUndo = useDeleteWithUndo();
+  const draftName = getDraftName(getDraftKey(report));
   return useToastOnError(async () => {
-    const isConfirmed = await confirm({
-      title: 'Delete this report?',
-      message: "Its file, text and explanation will be removed. This can't be undone.",
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await service.deleteReport(report);
-    draft.setValue(undefined);
+    const draft = await localValues.read(draftName);
+    await localValues.clear(draftName);
+    await deleteWithUndo([report], 'Report deleted', () => localValues.write(draftName, draft));
   });
 }

@@ -1,15 +1,10 @@
 import { useEffect, useState } from 'react';
+import { useAccount } from '../../context/AccountContext';
 import { usePorts } from '../../context/RuntimeContext';
-import type { PickedFile } from '../../ports/filePicker';
-import { checkAttachment } from '../../helpers/attachment.helper';
-import { PHOTO_FORMATS } from '../../services/dailyCare/eim.service';
+import type { FieldProps } from '../../types/option.type';
 import { useAction } from '../useAction';
 
 export interface PhotoInput {
-  /** The key of the saved photo, until the user removes it. */
-  photoKey: string | undefined;
-  /** A picked photo, which is stored only when the entry is saved. */
-  newPhoto: PickedFile | undefined;
   uri: string | undefined;
   isOnAnotherPhone: boolean;
   error: string | undefined;
@@ -17,52 +12,48 @@ export interface PhotoInput {
   removePhoto(): void;
 }
 
-// The system clears its cache directory anyway, so a failure needs no handling.
-function releaseFile(file: PickedFile | undefined): void {
-  file?.release().catch(() => undefined);
-}
-
-export function usePhotoInput(savedKey: string | undefined): PhotoInput {
+/** Edits the EIM form's `photoKey` field. `recordId` is undefined for a new entry. */
+export function usePhotoInput(
+  { value: photoKey, onChange }: FieldProps<string | undefined>,
+  recordId: string | undefined,
+): PhotoInput {
   const { filePicker, fileStore, crashReporter } = usePorts();
-  const [photoKey, setPhotoKey] = useState(savedKey);
-  const [savedPhoto, setSavedPhoto] = useState<{ uri: string | undefined }>();
-  const [newPhoto, setNewPhoto] = useState<PickedFile>();
+  const { attachments, attachmentCleanup } = useAccount();
+  const [storedPhoto, setStoredPhoto] = useState<{ uri: string | undefined }>();
 
   useEffect(() => {
-    if (!savedKey) return;
-    fileStore.get(savedKey).then(
-      uri => setSavedPhoto({ uri }),
+    if (!photoKey) return undefined;
+    let isCurrent = true;
+    fileStore.get(photoKey).then(
+      uri => isCurrent && setStoredPhoto({ uri }),
       error => crashReporter.report(error),
     );
-  }, [savedKey, fileStore, crashReporter]);
-
-  useEffect(() => () => releaseFile(newPhoto), [newPhoto]);
+    return () => {
+      isCurrent = false;
+      setStoredPhoto(undefined);
+      // The photo may have been removed, or its draft discarded.
+      attachmentCleanup.scheduleCleanup();
+    };
+  }, [photoKey, fileStore, crashReporter, attachmentCleanup]);
 
   const picking = useAction(async (source: 'camera' | 'library') => {
     const file = await filePicker.pickPhoto(source);
     if (!file) return;
     try {
-      await checkAttachment(file, PHOTO_FORMATS);
-    } catch (error) {
-      releaseFile(file);
-      throw error;
+      // Postpones any cleanup until the draft refers to the new file.
+      attachmentCleanup.scheduleCleanup();
+      onChange(await attachments.storeDraftPhoto(file, recordId));
+    } finally {
+      // The system clears its cache directory anyway, so a failure needs no handling.
+      await file.release().catch(() => undefined);
     }
-    setNewPhoto(file);
   });
 
-  function removePhoto(): void {
-    setPhotoKey(undefined);
-    setSavedPhoto(undefined);
-    setNewPhoto(undefined);
-  }
-
   return {
-    photoKey,
-    newPhoto,
-    uri: newPhoto?.uri ?? savedPhoto?.uri,
-    isOnAnotherPhone: savedPhoto !== undefined && savedPhoto.uri === undefined,
+    uri: storedPhoto?.uri,
+    isOnAnotherPhone: storedPhoto !== undefined && storedPhoto.uri === undefined,
     error: picking.error,
     pickPhoto: picking.run,
-    removePhoto,
+    removePhoto: () => onChange(undefined),
   };
 }

@@ -1,22 +1,13 @@
 import type { Eim } from '../../../domain/records/kinds/dailyCare';
-import type { PickedFile } from '../../ports/filePicker';
 import type { StoredRecord } from '../../types/record.type';
 import type { Account } from '../account.service';
+import { isDraftPhotoKey } from '../attachments.service';
 
-export const PHOTO_FORMATS = ['jpg', 'png'] as const;
-
-type EimStorage = Pick<Account, 'store' | 'attachments'>;
-
-interface EimChange {
-  values: Eim;
-  editedRecord?: StoredRecord<'eim'>;
-  /** Replaces the photo that `values.photoKey` names. */
-  newPhoto?: PickedFile;
-}
-
+/** `values.photoKey` may name a photo from `storeDraftPhoto`. */
 export async function saveEimEntry(
-  { store, attachments }: EimStorage,
-  { values, editedRecord, newPhoto }: EimChange,
+  { store, attachments }: Pick<Account, 'store' | 'attachments'>,
+  values: Eim,
+  editedRecord?: StoredRecord<'eim'>,
 ): Promise<void> {
   const recordId = editedRecord?.id ?? store.generateId();
 
@@ -25,21 +16,8 @@ export async function saveEimEntry(
     else await store.create('eim', { ...values, photoKey }, recordId);
   }
 
-  if (newPhoto) {
-    await attachments.storeFile(
-      { recordId, file: newPhoto, allowedFormats: PHOTO_FORMATS },
-      ({ key }) => saveRecord(key),
-    );
-  } else {
-    await saveRecord(values.photoKey);
-  }
-  if (editedRecord?.data.photoKey) await attachments.deleteUnusedFiles();
-}
-
-export async function deleteEimEntry(
-  { store, attachments }: EimStorage,
-  recordId: string,
-): Promise<void> {
-  await store.remove([recordId]);
-  await attachments.deleteUnusedFiles();
+  const { photoKey } = values;
+  if (photoKey && isDraftPhotoKey(photoKey))
+    await attachments.attachDraftPhoto(photoKey, recordId, saveRecord);
+  else await saveRecord(photoKey);
 }
