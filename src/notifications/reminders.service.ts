@@ -1,9 +1,15 @@
 import type { Ports } from '../ports';
-import type { NotificationEvent } from '../ports/notifier';
+import type { NotificationEvent, Notifier } from '../ports/notifier';
 import type { RecordStore } from '../storage/recordStore';
 import type { Reminder } from './reminder.type';
 import { ReminderReconciler } from './reminderReconciler';
 import { REMINDER_SOURCES } from './reminderSources';
+
+/** For when no account is open. An open account's service has `stop`. */
+export async function cancelAllReminders(notifier: Notifier): Promise<void> {
+  for (const id of await notifier.listScheduledIds()) await notifier.cancel(id);
+  await notifier.dismissDelivered();
+}
 
 /** Keeps one account's notifications scheduled and dispatches their events to the sources. */
 export class ReminderService {

@@ -12,7 +12,7 @@ export class Runtime {
   readonly requestedRoute = new Observable<string | undefined>(undefined);
   /** Hermes caches the UTC offset for the life of the process, which may start in the background. */
   readonly zoneAtStart: { timeZone: string; offsetMinutes: number };
-  private readonly sessionRestored: Promise<void>;
+  private sessionRestored: Promise<void>;
 
   constructor(readonly ports: Ports) {
     this.zoneAtStart = {
@@ -31,12 +31,22 @@ export class Runtime {
     });
   }
 
+  // A process that starts before the phone's first unlock finds the keychain unavailable.
+  private retryFailedRestore(): void {
+    if (this.session.state.get().status === 'unavailable')
+      this.sessionRestored = this.session.restore();
+  }
+
   private handleForeground(): void {
-    if (this.session.state.get().status === 'unavailable') this.session.restore();
+    this.retryFailedRestore();
+    // A restore does all of this itself.
+    if (this.session.state.get().status === 'loading') return;
     this.session.getAccount()?.handleForeground();
+    this.session.checkSignedOutAccounts();
   }
 
   private async handleNotificationEvent(event: NotificationEvent): Promise<void> {
+    this.retryFailedRestore();
     await this.sessionRestored;
     if (event.type === 'pressed') this.requestedRoute.set(event.data.route);
     try {

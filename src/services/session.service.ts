@@ -1,21 +1,20 @@
 import { Mutex } from 'async-mutex';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import pTimeout from 'p-timeout';
-import { deleteAccountContract, getDeletionStatusContract } from '../../domain/contracts/account';
 import { getDisplayMessage } from '../../domain/errors';
 import { Observable } from '../helpers/observable.helper';
+import { cancelAllReminders } from '../notifications/reminders.service';
 import type { Ports } from '../ports';
 import { eraseAccountStorage, openAccountStorage } from '../storage/accountStorage';
+import { addEarlierUid, listEarlierUids, removeEarlierUid } from '../storage/earlierAccounts';
 import type { EncryptedStorage } from '../storage/encryptedStorage';
 import { clearLastSession, readLastSession, writeLastSession } from '../storage/lastSession';
 import { LocalValues } from '../storage/localValues';
 import type { SosCard } from '../types/sosCard.type';
 import { Account, type AccountIdentity } from './account.service';
-import { callFunction } from './callable.service';
+import { isDeletionConfirmed, requestDeletion } from './accountDeletion.service';
 import { readCachedSosCard } from './sosCard.service';
 
 const EMAIL_NAME = 'email';
-const DELETION_CHECK_DELAY_MS = 2000;
 
 export type SessionState =
   | { status: 'loading' }
@@ -30,8 +29,8 @@ export class Session {
   readonly sosCard = new Observable<SosCard | undefined>(undefined);
   /** Firebase Auth's uid: undefined until it has loaded, null when it has no user. */
   readonly authUid = new Observable<string | null | undefined>(undefined);
-  // A failed sync and the delete button can learn of one deletion at the same time.
-  private readonly deletionMutex = new Mutex();
+  // A deletion can be confirmed twice at the same time, or during a sign-in.
+  private readonly mutex = new Mutex();
 
   constructor(private readonly ports: Ports) {
     onAuthStateChanged(ports.firebase.auth, user => this.authUid.set(user?.uid ?? null));
@@ -53,14 +52,14 @@ export class Session {
         const storage = await this.openStorage(lastSession.uid);
         const email = (await new LocalValues(storage).read<string>(EMAIL_NAME)) ?? '';
         await this.startAccount({ uid: lastSession.uid, email }, storage);
-        return;
+      } else {
+        // The last process may have died during its sign-out.
+        this.reportFailure(cancelAllReminders(this.ports.notifier));
+        if (lastSession?.status === 'signedOut') await this.openStorage(lastSession.uid);
+        if (lastSession?.status === 'erasing') await this.eraseLastAccount(lastSession.uid);
+        this.enterSignedOutState();
       }
-      if (lastSession?.status === 'signedOut') await this.openStorage(lastSession.uid);
-      if (lastSession?.status === 'erasing') await this.eraseLocalData(lastSession.uid);
-      this.enterSignedOutState();
-      if (lastSession?.status === 'signedOut') {
-        this.eraseIfDeleted(lastSession.uid).catch(error => this.ports.crashReporter.report(error));
-      }
+      this.checkSignedOutAccounts();
     } catch (error) {
       this.ports.crashReporter.report(error);
       this.state.set({ status: 'unavailable', message: getDisplayMessage(error) });
@@ -69,16 +68,7 @@ export class Session {
 
   async signIn(email: string, customToken: string): Promise<void> {
     const { uid } = (await signInWithCustomToken(this.ports.firebase.auth, customToken)).user;
-    const openAccount = this.getAccount();
-    if (openAccount?.identity.uid === uid) {
-      openAccount.sync.syncNow();
-      return;
-    }
-    const storage = await this.openStorage(uid);
-    await new LocalValues(storage).write(EMAIL_NAME, email);
-    await writeLastSession(this.ports.keyValueStore, { uid, status: 'signedIn' });
-    await openAccount?.close();
-    await this.startAccount({ uid, email }, storage);
+    await this.mutex.runExclusive(() => this.switchAccount({ uid, email }));
   }
 
   async signOut({ shouldErase }: { shouldErase: boolean }): Promise<void> {
@@ -91,8 +81,8 @@ export class Session {
     });
     this.state.set({ status: 'loading' });
     try {
-      await account.close();
-      if (shouldErase) await this.eraseLocalData(uid);
+      await this.reportFailure(account.close());
+      if (shouldErase) await this.eraseLastAccount(uid);
     } finally {
       this.enterSignedOutState();
     }
@@ -100,41 +90,55 @@ export class Session {
 
   /** Erases this phone only once the server has confirmed the deletion. */
   async deleteAccount(uid: string): Promise<void> {
-    const request = callFunction(this.ports.firebase.functions, deleteAccountContract, { uid });
-    try {
-      // Erasing years of records is slow, and the phone need not wait once the deletion has begun.
-      await pTimeout(request, {
-        milliseconds: DELETION_CHECK_DELAY_MS,
-        fallback: async () => (await this.isDeletionConfirmed(uid)) || request,
-      });
-    } catch (error) {
-      // The answer can be lost, or arrive too late, after the server has started the deletion.
-      if (!(await this.isDeletionConfirmed(uid))) throw error;
-    }
+    await requestDeletion(this.ports.firebase.functions, uid);
     await this.eraseDeletedAccount(uid);
   }
 
-  /** False for every failed request, so that no network error can erase a phone. */
-  private isDeletionConfirmed(uid: string): Promise<boolean> {
-    return callFunction(this.ports.firebase.functions, getDeletionStatusContract, { uid }).then(
-      ({ isDeleted }) => isDeleted,
-      () => false,
-    );
+  /** Erases the signed-out accounts on this phone that have been deleted. Never rejects. */
+  async checkSignedOutAccounts(): Promise<void> {
+    const { keyValueStore, crashReporter } = this.ports;
+    try {
+      const lastUid = (await readLastSession(keyValueStore))?.uid;
+      for (const uid of new Set([lastUid, ...(await listEarlierUids(keyValueStore))])) {
+        if (uid && uid !== this.getAccount()?.identity.uid) await this.eraseIfDeleted(uid);
+      }
+    } catch (error) {
+      crashReporter.report(error);
+    }
+  }
+
+  private async switchAccount({ uid, email }: AccountIdentity): Promise<void> {
+    const { keyValueStore } = this.ports;
+    const openAccount = this.getAccount();
+    if (openAccount?.identity.uid === uid) {
+      openAccount.sync.syncNow();
+      return;
+    }
+    const lastSession = await readLastSession(keyValueStore);
+    if (lastSession?.status === 'erasing') await this.eraseLastAccount(lastSession.uid);
+    else if (lastSession && lastSession.uid !== uid)
+      await addEarlierUid(keyValueStore, lastSession.uid);
+
+    const storage = await this.openStorage(uid);
+    await new LocalValues(storage).write(EMAIL_NAME, email);
+    await writeLastSession(keyValueStore, { uid, status: 'signedIn' });
+    await openAccount?.close();
+    await this.startAccount({ uid, email }, storage);
   }
 
   private async eraseIfDeleted(uid: string): Promise<void> {
-    if (await this.isDeletionConfirmed(uid)) await this.eraseDeletedAccount(uid);
+    if (await isDeletionConfirmed(this.ports.firebase.functions, uid))
+      await this.eraseDeletedAccount(uid);
   }
 
   private eraseDeletedAccount(uid: string): Promise<void> {
-    return this.deletionMutex.runExclusive(async () => {
-      // Another account may have signed in while the server was being asked.
+    return this.mutex.runExclusive(async () => {
       if ((await readLastSession(this.ports.keyValueStore))?.uid !== uid) {
-        await eraseAccountStorage(this.ports, uid);
+        await this.eraseLocalData(uid);
         return;
       }
       if (this.getAccount()) await this.signOut({ shouldErase: true });
-      else await this.eraseLocalData(uid);
+      else await this.eraseLastAccount(uid);
       this.state.set({ status: 'deleted' });
     });
   }
@@ -153,16 +157,25 @@ export class Session {
     this.state.set({ status: 'signedIn', account });
   }
 
-  private async eraseLocalData(uid: string): Promise<void> {
+  private async eraseLastAccount(uid: string): Promise<void> {
     this.sosCard.set(undefined);
+    await this.eraseLocalData(uid);
+    await clearLastSession(this.ports.keyValueStore);
+  }
+
+  private async eraseLocalData(uid: string): Promise<void> {
     await this.ports.documentSharer.deleteExports();
     await eraseAccountStorage(this.ports, uid);
-    await clearLastSession(this.ports.keyValueStore);
+    await removeEarlierUid(this.ports.keyValueStore, uid);
   }
 
   // Also runs on a first launch, because the iOS keychain keeps the token across a reinstall.
   private enterSignedOutState(): void {
     this.state.set({ status: 'signedOut' });
-    signOut(this.ports.firebase.auth).catch(error => this.ports.crashReporter.report(error));
+    this.reportFailure(signOut(this.ports.firebase.auth));
+  }
+
+  private reportFailure(task: Promise<void>): Promise<void> {
+    return task.catch(error => this.ports.crashReporter.report(error));
   }
 }

@@ -27,7 +27,7 @@ export function createMemoryFileStore() {
     put: async (key, uri) => void files.set(key, uri),
     get: async key => files.get(key),
     delete: async key => void files.delete(key),
-    listKeys: async () => [...files.keys()],
+    listKeys: async uid => [...files.keys()].filter(key => key.startsWith(`${uid}/`)),
   };
 }
 
