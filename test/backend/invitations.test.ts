@@ -176,3 +176,29 @@ test('a caregiver invited again after a revoke gets only the new switches', asyn
     revokedBy: [],
   });
 });
+
+describe('an invitation whose mail fails', () => {
+  function inviteUndeliverableAddress() {
+    return inviteAddress(createUniqueEmail('undeliverable')).catch(error => error);
+  }
+
+  test('says so', async () => {
+    expect(await inviteUndeliverableAddress()).toMatchObject({
+      displayMessage: "We couldn't send the email. Check the address and try again.",
+    });
+  });
+
+  test('is removed, and the other invitations stay', async () => {
+    await inviteAddress(email);
+    await inviteUndeliverableAddress();
+    expect(await patient.callFunction(listCaregiversContract, {})).toMatchObject({
+      caregivers: [{ email }],
+    });
+  });
+
+  test('does not count towards the daily limit', async () => {
+    for (let index = 0; index < 10; index++) await inviteUndeliverableAddress();
+    await inviteAddress(email);
+    expect(await listStatuses()).toEqual(['invited']);
+  });
+});

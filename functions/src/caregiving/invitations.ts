@@ -5,10 +5,11 @@ import { firestore } from '../admin';
 import { createCallableError } from '../callable';
 import { createDeliveryError } from '../mail/deliveryError';
 import type { Mailer } from '../mail/mailer';
-import { consumeQuotaInTransaction } from '../quota';
+import { consumeQuotaInTransaction, refundDailyQuota } from '../quota';
 import { readCaregivers, revokeAccess } from './caregivers';
 import { buildInvitationDocument, getInvitationReference } from './links';
 
+const QUOTA_NAME = 'invitations';
 const DAILY_INVITATION_LIMIT = 10;
 const MAX_CAREGIVER_COUNT = 20;
 
@@ -65,7 +66,7 @@ function createInvitation(uid: string, invitation: Invitation): Promise<string> 
       );
     }
     assertCanInvite(await readCaregivers(transaction, uid), invitation.email);
-    await consumeQuotaInTransaction(transaction, uid, 'invitations', DAILY_INVITATION_LIMIT);
+    await consumeQuotaInTransaction(transaction, uid, QUOTA_NAME, DAILY_INVITATION_LIMIT);
     transaction.set(
       getInvitationReference(firestore, uid, invitation.email),
       buildInvitationDocument({ uid, email }, invitation),
@@ -84,6 +85,7 @@ export async function sendInvitation(
     await mailer.send(invitation.email, 'An invitation to Evengut', buildMailBody(patientEmail));
   } catch {
     await revokeAccess(uid, invitation.email);
+    await refundDailyQuota(uid, QUOTA_NAME);
     throw createDeliveryError();
   }
 }
