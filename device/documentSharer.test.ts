@@ -1,4 +1,5 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
+import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import { documentSharer } from './documentSharer';
 
@@ -9,7 +10,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   moveFile: jest.fn(),
 }));
 jest.mock('react-native-html-to-pdf', () => ({
-  generatePDF: async () => ({ filePath: '/tmp/card123.pdf' }),
+  generatePDF: jest.fn(async () => ({ filePath: '/tmp/card123.pdf' })),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
@@ -22,4 +23,8 @@ test('a PDF is shared from the cache directory under its own name', () => {
 
 test('cancelling the share sheet is not treated as a failure', () => {
   expect(Share.open.mock.lastCall[0].failOnCancel).toBe(false);
+});
+
+test("the part of the HTML that fits in the library's logcat entry is blank", () => {
+  expect(generatePDF.mock.lastCall[0].html).toMatch(/^ {4096}<p><\/p>$/);
 });

@@ -16,6 +16,10 @@ import { toFilePath, toFileUri } from './fileUri';
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 const A4_PAGE_POINTS = { width: 595, height: 842 };
 
+// On Android the PDF library writes its options to logcat, in release builds too. Logcat truncates
+// an entry below 4096 bytes, so this prefix keeps the document's health data out of the log.
+const LOGCAT_PADDING = ' '.repeat(4096);
+
 async function deleteExports(): Promise<void> {
   if (await exists(EXPORT_DIRECTORY)) await unlink(EXPORT_DIRECTORY);
 }
@@ -39,7 +43,7 @@ async function shareExports(
 export const documentSharer: DocumentSharer = {
   async sharePdf({ baseName, html }) {
     const { filePath } = await generatePDF({
-      html,
+      html: LOGCAT_PADDING + html,
       fileName: baseName,
       ...A4_PAGE_POINTS,
       padding: 32,
