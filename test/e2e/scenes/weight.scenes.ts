@@ -13,7 +13,7 @@ const STONES = createSettingsRecord('preferences', { weightUnit: 'st' });
 const AGREED_RANGE = createSettingsRecord('weightSettings', {
   agreedRange: { minKg: 62, maxKg: 66 },
 });
-const IMPORT_TEXT = `Date,Weight,Note\n2024-03-01,71.2,"${LONG_NOTE}"\n2024-03-08,70.8\n2024-13-40,70`;
+const IMPORT_TEXT = `Date,Weight,Profile,Note\n2024-03-01,71.2,Sam,"${LONG_NOTE}"\n2024-03-08,70.8\n2024-13-40,70`;
 
 async function openChart(app) {
   await app.openTab('Weight');
@@ -23,7 +23,7 @@ async function openChart(app) {
 async function openImportQuestion(app) {
   await openImport(app);
   await chooseImportFile(app, IMPORT_TEXT);
-  await expect(app.getText('Which unit is this file in?')).toBeVisible();
+  await expect(app.getText('Which readings are yours?')).toBeVisible();
 }
 
 export const scenes = [
@@ -74,6 +74,7 @@ export const scenes = [
     name: 'import-preview',
     async open(app) {
       await openImportQuestion(app);
+      await app.tap('They are all mine');
       await app.tap('Kilograms');
       await expect(app.getButton('Add 2 readings')).toBeVisible();
     },
