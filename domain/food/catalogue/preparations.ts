@@ -24,16 +24,14 @@ const TEXTURES: FoodAttribute[] = [
   'raw', 'oftenRaw', 'skin', 'pith', 'chewy', 'fibrous', 'tenderFibre', 'stringy', 'hardPieces', 'hulls',
   'driedFruit', 'gristle', 'wholegrain', 'pulse',
 ];
-// prettier-ignore
-const MEAT_AND_FISH: FoodAttribute[] = [
-  'meat', 'poultry', 'pork', 'redMeat', 'processedMeat', 'gristle', 'fish', 'crustacean', 'mollusc', 'rawFish',
-];
+const MEAT: FoodAttribute[] = ['meat', 'poultry', 'pork', 'redMeat', 'processedMeat', 'gristle'];
+const MEAT_AND_FISH: FoodAttribute[] = [...MEAT, 'fish', 'crustacean', 'mollusc', 'rawFish'];
 
 // prettier-ignore
 const RAW_RISKS: Preparation['derives'] = {
   vegetable: 'raw', poultry: 'highInfectionRisk', pork: 'highInfectionRisk', milk: 'highInfectionRisk', meat: 'rawAnimal', egg: 'rawAnimal',
   fish: 'rawFish', crustacean: 'rawAnimal', mollusc: 'rawAnimal', undercooked: 'listeria',
-  pulse: 'rawStarch', wheat: 'rawStarch',
+  pulse: 'rawStarch', wheat: 'rawStarch', acidic: 'undercooked', sugary: 'undercooked',
 };
 
 /** Marks a food as part of a recipe that the catalogue lacks. */
@@ -44,7 +42,8 @@ export const PREPARATIONS = {
   raw: { names: 'raw|uncooked|not cooked', derives: RAW_RISKS },
   undercooked: { names: 'undercooked|under cooked|underdone|half cooked|half done|semi cooked|partly cooked|partially cooked|barely cooked|hardly cooked|not fully cooked|not cooked through|not properly cooked|not thoroughly cooked|not well cooked|not well done', derives: RAW_RISKS, scope: 'phrase' },
   rare: { names: 'rare|medium rare|med rare|blue rare|cooked medium|pink|pink in the middle|pink inside|bloody', derives: { redMeat: 'rawAnimal', poultry: 'highInfectionRisk', fish: 'rawFish' }, scope: 'phrase' },
-  runny: { names: 'runny|over easy|over medium|sunny side up|sunny side|soft boiled|half boiled|jammy|soft yolk|gooey', removes: ['oftenRaw'], derives: { egg: 'undercooked' }, scope: 'phrase' },
+  medium: { names: 'medium', derives: { redMeat: 'undercooked' }, scope: 'ingredient' },
+  runny: { names: 'runny|over easy|over medium|over light|sunny side up|sunny side|soft boiled|half boiled|jammy|soft yolk|liquid yolk|soft fried|gooey', removes: ['oftenRaw'], derives: { egg: 'undercooked' }, scope: 'phrase' },
   lightlyCooked: { names: 'lightly cooked|slightly cooked|lightly steamed|lightly boiled|lightly poached|flash cooked|al dente', derives: { redMeat: 'undercooked', fish: 'undercooked', egg: 'undercooked', vegetable: 'tenderFibre' } },
   seared: { names: 'seared', derives: { redMeat: 'undercooked', fish: 'undercooked' } },
   farmFresh: { names: 'farm-fresh|from farm|from the farm|from a farm', derives: { milk: 'undercooked' } },
@@ -55,11 +54,12 @@ export const PREPARATIONS = {
   smoked: { names: 'smoked|cured|cold smoked', derives: { fish: 'undercooked', egg: 'undercooked', redMeat: 'processedMeat' } },
   pickled: { names: 'pickled|fermented', adds: ['substitutes'], derives: { vegetable: 'raw', fish: 'undercooked' } },
   cooked: {
-    names: 'cooked|cooked through|thoroughly cooked|boiled|steamed|grilled|baked|roasted|roast|poached|braised|broiled|microwaved|air fried|hard boiled|scrambled|well done|wilted|chargrilled|charbroiled|blanched|simmered|over hard|airfried|air fryer',
+    names: 'cooked|cooked through|thoroughly cooked|boiled|steamed|grilled|baked|roasted|roast|braised|broiled|microwaved|air fried|hard boiled|scrambled|well done|wilted|chargrilled|charbroiled|blanched|simmered|over hard|airfried|air fryer',
     removes: [...UNCOOKED, 'listeria'],
     derives: { listeria: 'undercooked' },
     scope: 'ingredient',
   },
+  poached: { names: 'poached', removes: UNCOOKED, derives: { egg: 'undercooked' }, scope: 'ingredient' },
   sauteed: { names: 'sautéed|saute|sauted', removes: UNCOOKED, adds: ['possibleDairy'], scope: 'ingredient' },
   whipped: { names: 'whipped', adds: ['possibleDairy'] },
   rotisserie: { names: 'rotisserie', adds: ['variableSeasonings'] },
@@ -77,14 +77,15 @@ export const PREPARATIONS = {
   strained: { names: 'strained|sieved|juiced', removes: [...TEXTURES, 'pips'] },
   dried: { names: 'dried|dehydrated|freeze dried', derives: { skin: 'driedFruit', pips: 'driedFruit', pith: 'driedFruit' }, adds: ['tenderFibre'] },
   crunchy: { names: 'crunchy|chunky', derives: { peanut: 'hardPieces', treeNut: 'hardPieces', vegetable: 'tenderFibre', oftenRaw: 'raw' } },
-  wholegrain: { names: 'wholegrain|whole grain|whole wheat|wholemeal|whole meal|multi grain|high fibre|high fiber|sprouted', adds: ['wholegrain'] },
+  wholegrain: { names: 'wholegrain|whole grain|whole wheat|wholemeal|whole meal|multi grain|high fibre|high fiber', adds: ['wholegrain'] },
+  sprouted: { names: 'sprouted', adds: ['wholegrain'], derives: { pulse: 'undercooked', hardPieces: 'undercooked' } },
   seeded: { names: 'seeded|granary|seedy', adds: ['hardPieces', 'substitutes'] },
   fried: { names: 'fried|deep fried|crispy|fry', adds: ['deepFried', 'substitutes'] },
   panFried: { names: 'pan-fried|shallow fried|greasy|oily|fatty|confit', adds: ['fatty', 'possibleDairy'] },
   stirFried: { names: 'stir-fried|wok fried', adds: ['fatty', 'seasoned'] },
   battered: { names: 'battered|breaded|crumbed|beer battered', adds: ['deepFried', 'wheat', 'gluten', 'substitutes'] },
   creamy: { names: 'creamy|creamed|a la mode|cheesy|buttery|milky', adds: ['milk', 'lactose', 'fatty'] },
-  loaded: { names: 'loaded|smothered', adds: ['milk', 'lactose', 'fatty', 'unspecified'] },
+  loaded: { names: 'loaded|smothered|with the works|with the lot', adds: ['milk', 'lactose', 'fatty', 'unspecified'] },
   marinated: { names: 'marinated|dressed', adds: ['seasoned'] },
   glazed: { names: 'glazed', adds: ['seasoned'] },
   crusted: { names: 'crusted|encrusted', adds: ['seasoned'] },
@@ -98,7 +99,7 @@ export const PREPARATIONS = {
   mild: { names: 'mild|not spicy|nothing spicy|non spicy|not hot|not too spicy', removes: ['hotSpice'], derives: { hotSpice: 'mildSpice' } },
   sweetened: { names: 'sweetened|candied|sugary|sugared', adds: ['sugary'] },
   frosted: { names: 'frosted', adds: ['sugary', 'possibleDairy'] },
-  withPulp: { names: 'pulpy|with pulp|with bits|extra pulp', adds: ['tenderFibre'] },
+  withPulp: { names: 'pulpy|with pulp|with bits|with the bits|extra pulp', adds: ['tenderFibre'] },
   sugarFree: { names: 'sugar-free|sugarless|sf|diabetic', removes: ['sugary'], adds: ['addedPolyols'] },
   fizzy: { names: 'fizzy|sparkling|carbonated', adds: ['fizz'] },
   caffeinated: { names: 'caffeinated', adds: ['caffeine'] },
@@ -112,6 +113,7 @@ export const PREPARATIONS = {
   wheatFree: { names: 'wheat-free', removes: ['gluten', 'wheat', 'fructans'], removesFrom: ['wheat'], adds: ['substitutes'], scope: 'phrase' },
   nutFree: { names: 'nut-free|no nuts|without nuts|hold the nuts', removes: ['treeNut', 'peanut', 'hardPieces'], removesFrom: ['treeNut', 'peanut'] },
   eggFree: { names: 'egg-free|eggless', removes: ['egg'] },
-  vegetarian: { names: 'vegetarian|meatless|meat free|no meat|without meat', removes: MEAT_AND_FISH, adds: ['substitutes'], scope: 'phrase' },
+  meatless: { names: 'meatless|meat free|no meat|without meat', removes: MEAT, adds: ['substitutes'], scope: 'phrase' },
+  vegetarian: { names: 'vegetarian', removes: MEAT_AND_FISH, adds: ['substitutes'], scope: 'phrase' },
   vegan: { names: 'vegan|plant based', removes: [...MEAT_AND_FISH, 'milk', 'lactose', 'egg'], adds: ['substitutes'], scope: 'phrase' },
 } satisfies Record<string, Preparation>;

@@ -82,7 +82,15 @@ export class Lexicon<Term> {
           isCorrected &&
           phraseWords.length === 1 &&
           isGuess(typedKey, key, this.stemCounts.get(key) ?? 0);
-        const token = { text: phraseWords.join(' '), key, term, isCorrected, isGuessed };
+        // A guess must not hide an unknown word: "stale" is not "style".
+        const isRejected = isGuessed && term !== undefined && this.isIgnored(term);
+        const token = {
+          text: phraseWords.join(' '),
+          key,
+          term: isRejected ? undefined : term,
+          isCorrected,
+          isGuessed,
+        };
         splits[start] = { unknownCount, tokens: [token, ...splits[end].tokens] };
       }
     }

@@ -17,6 +17,7 @@ import {
   PRODUCT_SHAPES,
   QUALIFIERS,
   RECIPE_QUALIFIERS,
+  SAUCE_QUALIFIERS,
   SPICED_CUISINES,
 } from './grammar';
 import { Lexicon, toLexiconEntries } from './lexicon';
@@ -61,6 +62,9 @@ export const getMealLexicon = createLazyValue(
         ...toLexiconEntries<MealTerm>(QUALIFIERS, { kind: 'qualifier' }),
         ...toQualifierEntries(CUISINES, { adds: ['seasoned'] }),
         ...toQualifierEntries(SPICED_CUISINES, { adds: ['seasoned', 'mildSpice'] }),
+        ...toQualifierEntries(SAUCE_QUALIFIERS, {
+          derives: { meat: 'seasoned', fish: 'seasoned' },
+        }),
         ...toQualifierEntries(RECIPE_QUALIFIERS, { names: '', adds: ['substitutes'] }),
         ...toQualifierEntries(CRUNCHY_QUALIFIERS, {
           names: 'crunchy',
@@ -73,7 +77,9 @@ export const getMealLexicon = createLazyValue(
         ...toLexiconEntries<MealTerm>(NON_FOOD_WORDS, { kind: 'nonFood' }),
         ...toLexiconEntries<MealTerm>(FREE_SUFFIXES, { kind: 'freeSuffix' }),
         ...toSeparatorEntries(',', 'comma'),
-        ...toSeparatorEntries(CONJUNCTIONS, 'and'),
+        // Only "and" can continue an exclusion: "no onion but garlic" has garlic.
+        ...toSeparatorEntries(CONJUNCTIONS, 'comma'),
+        ...toSeparatorEntries('and', 'and'),
         ...toSeparatorEntries(ALTERNATIVES, 'or'),
         ...toSeparatorEntries(PREPOSITIONS, 'with'),
         ...toSeparatorEntries(NEGATIONS, 'negation'),

@@ -1,22 +1,22 @@
 /** English words that are one typo away from a food, such as "insulin". They are never corrected. */
 export const ORDINARY_WORDS = `
   absentee|ajar|amenities|anchor|apply|area|avail|avowing|bagging|bail|baiting|balmier|bandies|bank
-  banner|barely|bartenders|barter|beach|bead|belting|better|bistro|bitter|blitz|boast|bolting|bond
+  banner|barely|bartenders|barter|beach|bead|beard|belting|better|bistro|bitter|blitz|boast|bolting|bond
   bore|bountiful|bracket|brainy|brandishing|brave|brawny|bray|breed|brim|brisk|brisker|briskest
   brittler|brooch|bugled|bugler|bulge|bungle|burgle|buries|butte|cackle|cackling|calm|camel|camp
   camper|candidate|canker|cape|card|care|caress|caret|caring|caroling|carry|cascade|chafe|chalky
   champion|chariot|chat|cheaper|cheat|cheery|cheetah|chill|chimp|choke|chord|chuckle|cinch|cinder
   claim|clamors|climate|cloven|coal|cobble|cocky|coffer|collage|collar|collared|collie|come|comet
-  compare|compete|complain|compute|conserved|cook|county|cove|cracking|cram|crane|crap|crass|crasser
+  compare|compete|complain|compute|conserved|cook|coolant|county|cove|cracking|cram|crane|crap|crass|crasser
   crazier|creakier|creep|cremating|crest|crime|croquet|crosser|crowded|crude|crueler|crueller
-  culturally|curling|current|daub|daubed|delicate|dimpling|donor|draping|drooping|dropping|drum
+  culturally|curling|current|dahlia|daub|daubed|delicate|dimpling|donor|draping|drooping|dropping|drum
   dryer|dumpier|dumping|endure|ensue|ensured|falcon|faster|fattier|feat|fitter|flatted|floor|floral
   founder|franchise|frankly|frost|fruitful|fruitier|fudged|gain|gaze|geniuses|goblet|goon|goosed
   gosh|grander|grandeur|granite|grating|grave|grin|gripe|gritting|groin|groused|gullies|hallway
   happier|hare|harrying|hearing|hipper|hokey|hone|hurrying|insulate|insulin|jeer|karma|kayak|khaki
   kill|lake|lass|lathe|latter|lattice|leach|leech|lever|limper|limpest|liner|lingo|linker|lint|live
   lung|lunge|maladies|male|mallet|manga|mangy|maniac|manic|march|martin|match|matte|matter|maze
-  measly|meet|mentor|mice|militia|mine|miring|misty|model|module|mooing|moral|morsel|muffing|muggy
+  measly|meet|mentor|meth|mice|militia|mine|miring|misty|model|module|mooing|moral|morsel|muffing|muggy
   murmur|muss|muter|name|nettled|noodled|noose|nutcracker|organ|ouster|padding|paining|palette|pall
   pancaked|panning|parch|parking|pastier|patrol|paunch|pawn|peasant|penned|pennies|peonies
   percolating|peril|perilous|perter|pest|picky|pioneer|pistol|piston|place|plot|pluses|poach|podding

@@ -1,7 +1,7 @@
 import type { Food } from '../catalogue/food.type';
 import { PREPARATIONS, type Preparation } from '../catalogue/preparations';
 import { combineAdjacentItems } from './adjacentItems';
-import { isMilk, replaceDefault } from './defaultIngredients';
+import { isMilkOrWater, replaceDefault } from './defaultIngredients';
 import {
   createMealItem,
   excludeIngredient,
@@ -13,6 +13,7 @@ import {
 import { readPhrases, type FoodMention, type Phrase } from './phrases';
 
 const DONENESS_PREPARATIONS: Preparation[] = [
+  PREPARATIONS.medium,
   PREPARATIONS.rare,
   PREPARATIONS.runny,
   PREPARATIONS.undercooked,
@@ -102,7 +103,7 @@ export function parseMeal(text: string): ParsedMeal {
     // "Burger no onion fries" changes the burger, and "curry, no onion pizza" the pizza.
     if (isExcluding)
       excludeFood(phrase.mentions[0].food, followsFood || items.length === 0 ? dish : items);
-    if (phrase.separator === 'with' && items.length > 0 && isMilk(items[0].food)) {
+    if (phrase.separator === 'with' && items.length > 0 && isMilkOrWater(items[0].food)) {
       for (const item of dish) replaceDefault(item, items[0].food);
     }
     if (items.length > 0) dish = phrase.separator === 'with' ? [...dish, ...items] : items;

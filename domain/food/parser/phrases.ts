@@ -3,6 +3,7 @@ import { UNKNOWN_RECIPE, type Preparation } from '../catalogue/preparations';
 import { ARTICLES } from './grammar';
 import type { Token } from './lexicon';
 import { getMealLexicon, type FillerSense, type MealTerm, type Separator } from './mealLexicon';
+import { mergeVarieties } from './varieties';
 
 export interface FoodMention extends NamedFood {
   token: Token<MealTerm>;
@@ -110,7 +111,7 @@ function isLeadingPreparation({ separator, tokens }: TokenGroup, isFirstGroup: b
 
 export function readPhrases(text: string): Phrase[] {
   const groups: TokenGroup[] = [{ separator: 'comma', tokens: [] }];
-  const tokens = getMealLexicon().tokeniseText(text);
+  const tokens = mergeVarieties(getMealLexicon().tokeniseText(text));
   for (const [index, token] of tokens.entries()) {
     const group = groups[groups.length - 1];
     if (token.term?.kind !== 'separator') {

@@ -4,6 +4,8 @@ const INVARIANT_WORDS = new Set([
   'sweets',
   'fries',
   'tenders',
+  'mints',
+  'poppi',
   'ors',
   'arbys',
   'is',
@@ -15,7 +17,12 @@ const INVARIANT_WORDS = new Set([
 
 // At the end of a clause, as in "coffee with 2%", these mean milk.
 const IMPLIED_MILK_PATTERN =
-  /\b(with|w|of|and)\s+([12]%|(semi[ -])?skim(med)?|nonfat|whole)(?=\s*(,|$))/g;
+  /\b(with|w|of|and)\s+([12]%|(semi[ -])?skim(med)?|semi|(non|low |full )fat|whole|a (splash|dash|drop))(?=\s*(,|$))/g;
+// "Tuna on wholemeal" is on bread.
+const IMPLIED_BREAD_PATTERN =
+  /\bon (white|brown|granary|seeded|(whole|multi)[ -]?(meal|grain)|wholewheat)(?=\s*(,|$|with\b|no\b))/g;
+// "Oats milk banana" is a list, unlike "oat milk".
+const PLURAL_BEFORE_DAIRY_PATTERN = /\b(oat|almond|cashew|nut|pea|apple)s(?= (milk|butter|yog))/g;
 
 /** Splits text into lower-case words, numbers and "," separators. Other scripts and emoji are kept. */
 export function splitWords(text: string): string[] {
@@ -27,6 +34,8 @@ export function splitWords(text: string): string[] {
     .replace(/\bw\//g, ' with ')
     .replace(/\bgf\b/g, 'gluten free')
     .replace(IMPLIED_MILK_PATTERN, '$& milk')
+    .replace(IMPLIED_BREAD_PATTERN, '$& bread')
+    .replace(PLURAL_BEFORE_DAIRY_PATTERN, '$&,')
     .replace(/\b(dr|st|oz|tsp|tbsp|lb|lg|sm|med)\./g, '$1 ')
     .replace(/(\d)[./](?=\d)/g, '$1')
     .replace(/&|\bn\b/g, ' and ')

@@ -26,16 +26,20 @@ export const ALLERGY_CLASSES: [names: string, attributes: FoodAttribute[], foodW
   ['alcohol', ['alcohol', 'traceAlcohol']],
   ['red meat|alpha gal|mammal meat|mammalian meat', ['redMeat'], 'beef|pork|lamb|rabbit|gelatine'],
   ['meat', ['meat']],
+  ['animal product|animal protein', ['meat', 'fish', 'crustacean', 'mollusc', 'milk', 'egg']],
+  ['bee product', [], 'honey'],
   ['poultry', [], 'chicken|turkey|duck|goose|quail'],
   ['spicy|chilli|chili|capsaicin', ['hotSpice'], 'chilli|paprika'],
   // Sugary products are often sweetened with corn syrup.
   ['corn|maize|sweetcorn', [], 'corn|sweetcorn|cornmeal', ['sugary']],
   ['chocolate|cocoa', [], 'cocoa'],
   ['coffee', [], 'coffee|espresso'],
-  ['pepper|peppers|bell pepper|capsicum', [], 'pepper|paprika'],
-  ['legume|pulse', ['pulse', 'peanut', 'soy', 'lupin'], 'bean|pea|lentil|chickpea'],
+  ['pepper|peppers|bell pepper|capsicum', [], 'pepper|paprika', ['hotSpice']],
+  ['legume|pulse', ['pulse', 'peanut', 'soy', 'lupin'], 'bean|pea|lentil|chickpea|carob|fenugreek'],
+  ['pea protein', [], 'pea'],
+  ['sunflower seed', [], 'sunflower'],
   ['nightshade', [], 'tomato|potato|aubergine|bell pepper|chilli|paprika|tomatillo|poblano|goji'],
-  ['onion', [], 'onion|shallot|leek', ['variableSeasonings']],
+  ['onion', [], 'onion|shallot|leek|chives', ['variableSeasonings']],
   ['orange', [], 'orange|mandarin'],
   ['seed', ['sesame'], 'seed|flaxseed'],
   ['allium', [], 'onion|garlic|leek|shallot|chives'],
@@ -71,4 +75,4 @@ export const ALLERGY_FILLERS = `
 allergy|allergic|allergen|intolerance|intolerant|sensitivity|sensitive|hypersensitivity|disease|syndrome|reaction|react|malabsorption|free|avoid|cant|cannot|known|suspected|possible|confirmed
 severe|severely|mild|moderate|serious|slight|all|every|other|most|kind|type|product|based|containing|trace|protein|raw|cooked|non|including|especially|eg|etc|general|local|house|iv|ct
 anaphylaxis|anaphylactic|shock|epipen|epi pen|carry|rash|hives|itching|itchy|swelling|swell|throat|mouth|lip|skin|vomiting|nausea|sick|diarrhoea|diarrhea|bloating|cramp|pain|asthma|wheeze|pancreatitis|headache|migraine
-cause|caused|give|gave|make|get|since|child|childhood|drug|medicine|medication|tablet|pill|infusion|injection|glove`;
+cause|caused|give|gave|make|get|since|child|childhood|drug|medicine|medication|tablet|pill|infusion|injection|glove|food`;

@@ -15,8 +15,15 @@ const CONDITIONS_BY_MEDICINE_ID: Record<string, MedicineCondition | undefined> =
   ciprofloxacin: 'ciprofloxacin',
   ozanimod: 'ozanimod',
 };
-const IMMUNOSUPPRESSANT_CLASS_PATTERN =
-  /\b(cortico)?steroids?\b|biologic|immunosuppress|anti.?tnf|\bjak\b|\baza\b|mab\b|tinib\b|mycophenol/i;
+/** Classes of medicine, for names that the medicine catalogue lacks. */
+const CLASS_PATTERNS: [MedicineCondition, RegExp][] = [
+  [
+    'immunosuppressant',
+    /\b(cortico)?steroids?\b|biologic|immunosuppress|anti.?tnf|\bjak\b|\baza\b|mab\b|tinib\b|limus\b|mycophenol/i,
+  ],
+  ['tofacitinib', /\bjak\b|tinib\b|limus\b/i],
+  ['ciprofloxacin', /floxacin|cycline/i],
+];
 const MEDICINE_SEPARATOR_PATTERN = /[,;+&/]| and | with /i;
 
 interface PersonConditions {
@@ -25,19 +32,21 @@ interface PersonConditions {
   allergies: FoodAllergy[];
 }
 
+function listClassConditions(text: string): [MedicineCondition, medicineName: string][] {
+  return CLASS_PATTERNS.filter(([, pattern]) => pattern.test(text)).map(([condition]) => [
+    condition,
+    text.trim(),
+  ]);
+}
+
 function listMedicineConditions(text: string): [MedicineCondition, medicineName: string][] {
   // Single words are tried too, since "prednisone Rinvoq" names two medicines with no separator.
-  const parts = [...text.split(MEDICINE_SEPARATOR_PATTERN), ...text.split(' ')];
-  const medicines = [...new Set(parts.flatMap(part => identifyMedicine(part) ?? []))];
-  if (medicines.length === 0) {
-    return [
-      [
-        IMMUNOSUPPRESSANT_CLASS_PATTERN.test(text) ? 'immunosuppressant' : 'unidentifiedMedicine',
-        text,
-      ],
-    ];
-  }
-  const entries: [MedicineCondition, string][] = [];
+  const parts = text.split(MEDICINE_SEPARATOR_PATTERN);
+  const medicines = [
+    ...new Set([...parts, ...text.split(' ')].flatMap(part => identifyMedicine(part) ?? [])),
+  ];
+  const entries = parts.filter(part => !identifyMedicine(part)).flatMap(listClassConditions);
+  if (medicines.length + entries.length === 0) return [['unidentifiedMedicine', text]];
   for (const medicine of medicines) {
     const condition = CONDITIONS_BY_MEDICINE_ID[medicine.id];
     if (condition) entries.push([condition, medicine.name]);

@@ -27,12 +27,12 @@ export const ALCOHOLIC_DRINKS: CatalogueSection[] = [
     ['snakebite', 'cider, beer'],
     // Liqueurs
     ['orange liqueur|triple sec|cointreau|grand marnier|curacao|campari|aperol', 'liqueur, ~orange'],
-    ['coffee liqueur|kahlua|tia maria|black russian', 'liqueur, coffee'],
+    ['coffee liqueur|kahlua|tia maria|black russian|carajillo|spanish coffee', 'liqueur, coffee'],
     ['limoncello|lemon drop cocktail', 'liqueur, lemon'],
     ['coconut rum|malibu', 'rum, ~coconut'],
     ['cinnamon whisky|fireball', 'whisky, cinnamon'],
     ['advocaat|snowball cocktail', 'brandy, egg, sugar', 'may:milk'],
-    ['Irish cream|baileys|white russian|irish coffee|mudslide|brandy alexander|rumchata|amarula|baby guinness|b52', 'cream, coffee, ?cocoa', 'may:egg'],
+    ['Irish cream|baileys|white russian|irish coffee|mudslide|brandy alexander|rumchata|amarula|baby guinness|b52|irish latte|irish hot chocolate|liqueur coffee', 'cream, coffee, ?cocoa', 'may:egg'],
     ['amaretto|frangelico|disaronno', '~almonds'],
     // Cocktails
     ['cocktail|mixed drink|punch|singapore sling|blue lagoon|bahama mama|fuzzy navel', 'sugar, ?~grapefruit', 'sugary', 'substitutes', 'variableFruit'],

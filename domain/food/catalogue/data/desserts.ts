@@ -3,7 +3,7 @@ import type { CatalogueSection } from '../food.type';
 // prettier-ignore
 export const DESSERTS: CatalogueSection[] = [
   { portion: 'a small bowl (100 g)', swaps: 'sorbet, rice pudding, jello, banana, lactose-free yogurt', dishes: [
-    ['ice cream|gelato|soft serve|sundae|ben and jerrys|haagen dazs|mcflurry|blizzard|magnum|halo top|wendys frosty|ice cream bar|klondike|dippin dots|choc ice|fudgsicle|creamsicle|frozen custard|breyers|dreyers|talenti|blue bell|baskin robbins|cold stone|skinny cow|klondike bar|mint chip|mint chip ice cream|mr whippy|99 flake|viennetta|semifreddo|knickerbocker glory|phish food|hokey pokey|paddle pop|golden gaytime|solero|tartufo|twister lolly|fab lolly', 'milk, cream, sugar, ?egg', 'sugary', 'may:treeNut', 'may:peanut', 'may:wheat', 'may:soy'],
+    ['ice cream|gelato|soft serve|sundae|ben and jerrys|haagen dazs|mcflurry|blizzard|magnum|halo top|wendys frosty|ice cream bar|klondike|dippin dots|choc ice|fudgsicle|creamsicle|frozen custard|breyers|dreyers|talenti|blue bell|baskin robbins|cold stone|skinny cow|klondike bar|mint chip|mint chip ice cream|mr whippy|99 flake|viennetta|knickerbocker glory|phish food|hokey pokey|paddle pop|golden gaytime|solero|tartufo|twister lolly|fab lolly', 'milk, cream, sugar, ?egg', 'sugary', 'may:treeNut', 'may:peanut', 'may:wheat', 'may:soy'],
     ['butter pecan', 'ice cream, pecans'],
     ['rum and raisin|rum raisin', 'ice cream, raisins, ?~rum'],
     ['cookie dough ice cream', 'ice cream, chocolate chip cookie'],
@@ -14,7 +14,7 @@ export const DESSERTS: CatalogueSection[] = [
     ['baked Alaska', 'ice cream, cake, meringue', 'undercooked'],
     ['neapolitan ice cream', 'ice cream, ~strawberries, cocoa'],
     ['moose tracks|peanut butter ice cream', 'ice cream, peanut butter cup'],
-    ['homemade ice cream', 'ice cream', 'undercooked'],
+    ['homemade ice cream|semifreddo', 'ice cream', 'undercooked'],
     ['root beer float|coke float|ice cream float', 'fizzy drink, ice cream'],
     ['rocky road', 'chocolate, marshmallow, almonds, ?plain biscuit'],
     ['frozen yogurt|froyo|frozen yoghurt|sherbet|yasso', 'yogurt, sugar', 'may:treeNut', 'may:peanut', 'variableFruit', 'may:egg'],
@@ -27,9 +27,9 @@ export const DESSERTS: CatalogueSection[] = [
     ['custard|flan|creme caramel|egg custard|pastry cream|creme anglaise|creme patissiere|crema catalana|ile flottante|floating island', 'milk, egg, sugar, ?~cornmeal'],
     ['zabaglione|sabayon', 'egg, sugar, ~port, ?cream', 'undercooked'],
     ['crème brûlée', 'cream, egg, sugar'],
-    ['rice pudding|arroz con leche|kozy shack', 'white rice, *milk, sugar, ?egg'],
+    ['rice pudding|arroz con leche|kozy shack|muller rice', 'white rice, *milk, sugar, ?egg'],
     ['pudding|tapioca pudding|blancmange|angel delight|instant pudding', 'milk, sugar, cornmeal, ?egg, ?~flour'],
-    ['chia pudding|chia seed pudding', 'chia seeds, ?milk, ?almond milk'],
+    ['chia pudding|chia seed pudding', 'chia seeds, ?*milk, ?almond milk'],
     ['mousse|chocolate mousse|pot de creme', 'chocolate, cream, raw:egg, ?gelatine', 'may:treeNut'],
     ['fruit fool|gooseberry fool|rhubarb fool', 'cream, sugar, ?gooseberries, ?rhubarb, ?custard'],
     ['posset|syllabub', 'cream, sugar, lemon, ?~white wine'],
@@ -45,6 +45,7 @@ export const DESSERTS: CatalogueSection[] = [
     ['mochi|daifuku', 'white rice, sugar, ?adzuki beans', 'may:milk', 'may:peanut', 'may:sesame', 'may:soy', 'variableFruit', 'chewy', 'may:wheat', 'may:treeNut'],
     ['affogato', 'ice cream, espresso'],
     ['cookies and cream|ice cream sandwich', 'ice cream, Oreo'],
-    ['tangyuan|sesame balls|jian dui', 'mochi, sesame seeds'],
+    ['tangyuan', 'mochi, sesame seeds'],
+    ['sesame balls|jian dui', 'tangyuan', 'deepFried'],
   ] },
 ];

@@ -4,9 +4,9 @@ import type { CatalogueSection } from '../food.type';
 export const EVERYDAY_MEALS: CatalogueSection[] = [
   { portion: 'a medium plate', swaps: 'chicken and rice, salmon and potatoes, omelette, tofu and rice, rice porridge', dishes: [
     // Breakfasts
-    ['pancakes|hotcakes|pikelets|pan cakes|dutch baby|griddle cakes|short stack|drop scones|poffertjes|kaiserschmarrn|aebleskiver|pannenkoeken|syrniki|scotch pancakes', 'flour, egg, milk'],
+    ['pancakes|hotcakes|pikelets|pan cakes|dutch baby|griddle cakes|short stack|drop scones|poffertjes|kaiserschmarrn|aebleskiver|pannenkoeken|syrniki|scotch pancakes', 'flour, egg, milk', 'may:lupin'],
     ['Kodiak Cakes', 'wholemeal flour, oats, milk, ?egg'],
-    ['waffle|eggo|belgian waffle', 'flour, egg, milk, butter'],
+    ['waffle|eggo|belgian waffle', 'flour, egg, milk, butter', 'may:lupin'],
     ['French toast|eggy bread|pain perdu|torrijas|matzo brei', 'white bread, egg, milk, butter'],
     ['breakfast casserole|strata', 'egg, white bread, milk, cheese, ?sausage, ?onion', 'may:mustard'],
     ['avocado toast', 'avocado, white bread'],
@@ -52,6 +52,7 @@ export const EVERYDAY_MEALS: CatalogueSection[] = [
     ['jambalaya', 'white rice, chicken, chorizo, prawns, celery, bell pepper, onion, ?passata', 'may:milk'],
     ['étouffée', 'crayfish, butter, flour, celery, bell pepper, onion, white rice', 'mildSpice', 'may:fish'],
     ['dirty rice', 'white rice, liver, pork, celery, bell pepper, onion, ?butter', 'mildSpice'],
+    ['red beans and rice', 'kidney beans, white rice, ?onion, ?celery, ?sausage'],
     ['Hoppin’ John', 'black-eyed peas, white rice, bacon, onion, ?celery'],
     ['succotash', 'sweetcorn, butter beans, butter, ?onion, ?bacon'],
     ['Cincinnati chili|skyline chili', 'chilli con carne, pasta, cheddar, cinnamon, ?cocoa'],

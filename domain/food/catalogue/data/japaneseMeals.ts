@@ -4,13 +4,14 @@ import type { CatalogueSection } from '../food.type';
 export const JAPANESE_MEALS: CatalogueSection[] = [
   { portion: 'a medium bowl, or six pieces', swaps: 'rice porridge, steamed egg, chicken and rice, tofu and rice, rice noodles, white fish', dishes: [
     // Sushi and raw fish
-    ['sushi|nigiri|maki|sushi roll|hand roll|temaki|uramaki|futomaki|hosomaki|gunkan', 'white rice, *raw:salmon, ~seaweed, ?soy sauce, ?prawns, ?~sesame seeds, ?egg, ?~avocado', 'variableVegetables', 'tenderFibre'],
+    ['sushi|nigiri|maki|sushi roll|hand roll|temaki|uramaki|futomaki|hosomaki|gunkan', 'white rice, *raw:salmon, ~seaweed, ?soy sauce, ?prawns, ?~sesame seeds, ?egg, ?~avocado', 'variableVegetables', 'tenderFibre', 'may:mollusc'],
     ['sashimi', 'raw:salmon, raw:tuna, ?soy sauce, ?scallops', 'may:crustacean', 'may:sesame'],
     ['tataki', 'raw:tuna, ponzu, ?~sesame seeds'],
     ['beef tataki', 'raw:beef, ponzu, ?~sesame seeds'],
     ['chirashi|kaisendon|omakase|salmon don', 'sushi, sashimi'],
     ['salmon sushi|salmon roll|salmon nigiri|salmon maki|tuna sushi|tuna roll|tuna nigiri|tuna maki|fish sushi|yellowtail roll|tekka maki|negitoro', 'sushi, raw:tuna'],
     ['salmon avocado roll|tuna avocado roll|salmon and avocado roll', 'salmon sushi, avocado'],
+    ['salmon cucumber roll|tuna cucumber roll', 'salmon sushi, cucumber'],
     ['spicy tuna roll|spicy salmon roll', 'salmon sushi, mayonnaise, hot sauce, sesame oil'],
     ['Philadelphia roll|philly roll', 'sushi, cream cheese'],
     ['California roll', 'white rice, imitation crab, crab, avocado, cucumber, ~seaweed, ~sesame seeds, ?soy sauce, ?mayonnaise'],
@@ -25,13 +26,14 @@ export const JAPANESE_MEALS: CatalogueSection[] = [
     ['tamago kake gohan', 'white rice, raw:egg, soy sauce'],
     ['onigiri|rice ball|ochazuke', 'white rice, ~seaweed, ?tuna, ?soy sauce, ?~sesame seeds, ?mayonnaise', 'tenderFibre', 'may:crustacean'],
     ['musubi', 'white rice, deli meat, ~seaweed, soy sauce, ?~furikake, ?egg', 'tenderFibre'],
-    ['omurice', 'white rice, omelette, chicken, onion, ketchup, ?soy sauce'],
+    ['omurice', 'white rice, omelette, chicken, onion, ketchup, ?soy sauce', 'undercooked'],
     ['gyudon|donburi', 'white rice, *beef, onion, dashi, soy sauce, egg, ?~sake', 'may:sesame'],
     ['oyakodon', 'white rice, chicken, onion, dashi, soy sauce, runny:egg, ?~sake'],
     ['unadon|unagi don|kabayaki', 'white rice, eel, teriyaki sauce'],
+    ['unagi', 'eel, teriyaki sauce'],
     ['Japanese curry|kare raisu|chinese curry', '*chicken, masala, flour, potato, carrot, soy sauce, ?stock, ?~apple', 'may:peanut', 'may:milk'],
     // Noodles and soups
-    ['ramen|tonkotsu|ramen noodles|ramen soup|shoyu ramen|shio ramen|tsukemen|tonkotsu ramen|mazesoba', 'noodles, *pork, ?stock, egg, soy sauce, garlic, ?sesame oil, ?dashi, ?bamboo shoots', 'fatty', 'variableVegetables', 'may:crustacean', 'may:peanut'],
+    ['ramen|tonkotsu|ramen noodles|ramen soup|shoyu ramen|shio ramen|tsukemen|tonkotsu ramen|mazesoba', 'noodles, *pork, ?stock, egg, ?soft-boiled egg, soy sauce, garlic, ?sesame oil, ?dashi, ?bamboo shoots', 'fatty', 'variableVegetables', 'may:crustacean', 'may:peanut'],
     ['instant noodles|instant ramen|cup noodles|pot noodle|maggi|top ramen|indomie|cup o noodles|super noodles|maruchan|nissin|wai wai', 'noodles, onion, garlic, soy sauce, ?stock, ?~prawns, ?chilli powder', 'fatty', 'substitutes', 'may:milk', 'may:sesame', 'may:egg', 'may:fish', 'may:celery'],
     ['udon soup|kake udon|kitsune udon|udon', 'noodles, dashi, soy sauce', 'may:sesame'],
     ['zaru soba|kake soba', 'soba, dashi, soy sauce'],

@@ -4,7 +4,8 @@ import type { CatalogueSection } from '../food.type';
 export const KOREAN_MEALS: CatalogueSection[] = [
   { portion: 'a medium bowl', swaps: 'rice porridge, steamed egg, chicken and rice, tofu and rice, rice noodles, white fish', dishes: [
     // Meat and seafood
-    ['bulgogi|galbi|kalbi|korean bbq|kbbq|korean barbecue|galbi jjim|yakiniku', '*beef, soy sauce, garlic, onion, sesame oil, ~pear, ?~kiwi'],
+    ['bulgogi|korean bbq|kbbq|korean barbecue|galbi jjim|yakiniku', '*beef, soy sauce, garlic, onion, sesame oil, ~pear, ?~kiwi'],
+    ['galbi|kalbi', 'bulgogi, beef', 'gristle'],
     ['samgyeopsal|samgyupsal|bossam|jokbal', 'pork belly, garlic, lettuce, ?ssamjang, ?sesame oil, ?kimchi'],
     ['jeyuk bokkeum', 'pork, gochujang, onion, sesame oil'],
     ['soondae', 'sausage, glass noodles, garlic, ?liver, ?sesame oil', 'may:soy'],
@@ -14,7 +15,7 @@ export const KOREAN_MEALS: CatalogueSection[] = [
     ['gejang|ganjang gejang', 'raw:crab, soy sauce, garlic, ?chilli, ?sesame oil'],
     ['sannakji', 'raw:octopus, sesame oil'],
     // Rice and noodles
-    ['bibimbap|dolsot bibimbap', 'white rice, *beef, egg, spinach, cooked:bean sprouts, gochujang, sesame oil, garlic', 'variableVegetables', 'may:fish'],
+    ['bibimbap|dolsot bibimbap', 'white rice, *beef, egg, spinach, cooked:bean sprouts, gochujang, sesame oil, garlic', 'variableVegetables', 'may:fish', 'undercooked'],
     ['kimbap|gimbap', 'white rice, seaweed, egg, radish, sesame oil, ?imitation crab, ?bulgogi'],
     ['tteok|korean rice cakes', 'white rice', 'chewy', 'may:wheat'],
     ['tteokbokki|topokki|ddukbokki|rabokki', 'tteok, gochujang, fish cake, garlic', 'may:sesame', 'may:crustacean'],

@@ -49,7 +49,7 @@ export const LATIN_MEALS: CatalogueSection[] = [
     ['palomitas|pipoca|cancha', 'popcorn'],
     // Rice
     ['arroz|arroz blanco|arroz branco', 'white rice'],
-    ['Mexican rice|spanish rice|arroz rojo', 'white rice, marinara, ?stock', 'may:wheat'],
+    ['Mexican rice|spanish rice|arroz rojo|tomato rice', 'white rice, marinara, ?stock', 'may:wheat'],
     ['gallo pinto|congri|moros y cristianos|casamiento|tacu tacu', 'white rice, kidney beans, ?onion, ?garlic'],
     ['arroz con pollo|asopao|galinhada', 'white rice, chicken, marinara, bell pepper, peas'],
     // Central and South America

@@ -3,7 +3,7 @@ import type { CatalogueSection } from '../food.type';
 // prettier-ignore
 export const PULSES: CatalogueSection[] = [
   { portion: 'three tablespoons, cooked (80 g)', swaps: 'tofu, egg, chicken, white fish, white rice', tags: ['pulse', 'gos'], ingredients: [
-    ['beans|mixed beans|legumes|pulses|frijoles|habichuelas|feijao'],
+    ['beans|mixed beans|frijoles|habichuelas|feijao'],
     ['black beans|frijoles negros|turtle beans|caraotas'],
     ['kidney beans|red beans|red kidney beans'],
     ['pinto beans|borlotti beans|pintos|borlotti'],
@@ -15,11 +15,13 @@ export const PULSES: CatalogueSection[] = [
     ['chickpeas|chick peas|garbanzo|garbanzo beans|chana|channa|kabuli chana|kala chana|bengal gram|kadala|ceci', 'highFodmap', 'low:a quarter of a cup, canned and rinsed'],
     ['lentils|masoor|urad|puy lentils|masur|beluga lentils|horse gram|black gram|lentejas|kulith', 'highFodmap', 'low:a quarter of a cup, canned and rinsed'],
     ['split peas|pigeon peas|toor|arhar|gungo peas|gandules|tuvar|red gram'],
-    ['soybeans|soy|soya|soy beans|soya beans|soja', 'soy'],
+    ['soybeans|soya|soy beans|soya beans|soja', 'soy'],
     ['lupin|lupini beans|lupin flour|lupini', 'lupin'],
   ], dishes: [
     ['black-eyed peas|black-eyed beans|lobia|cowpeas|chawli', '~beans'],
+    ['pulses|legumes', 'beans, ?lentils, ?chickpeas, ?split peas'],
     ['soy nuts', '~soybeans', 'hardPieces'],
+    ['soy', 'soybeans', 'may:wheat'],
     ['roasted chana|bhuna chana', '~chickpeas', 'hardPieces'],
   ] },
   { portion: 'a palm-sized helping (100 g)', swaps: 'tofu, egg, chicken, white fish, white rice', ingredients: [['Quorn|mycoprotein|quorn mince|quorn chicken', 'tenderFibre', 'egg', 'may:wheat', 'may:milk']], dishes: [
@@ -36,7 +38,7 @@ export const PULSES: CatalogueSection[] = [
     ['seitan|mock duck|mock chicken|mock meat|vital wheat gluten', '~flour, ?soy sauce', 'variableSeasonings'],
     ['soya mince|tvp|soy protein|soya chunks|impossible meat|soy curls|soy mince|impossible beef|meatless crumbles|textured vegetable protein|nutrela', 'blended:soybeans', 'may:wheat', 'variableSeasonings'],
     ['Beyond Meat|beyond beef', 'pea protein, oil', 'substitutes', 'variableSeasonings'],
-    ['baked beans|bushs', 'white beans, tomato sauce, ?onion, ?~pork', 'may:celery', 'may:mustard'],
+    ['baked beans|bushs|boston beans', 'white beans, tomato sauce, ?onion, ?~pork', 'may:celery', 'may:mustard'],
     ['refried beans|bean dip', 'pinto beans, onion, ?lard'],
     ['gram flour|besan|chickpea flour|chickpea pasta|banza|sattu|socca', 'blended:chickpeas'],
     ['lentil pasta|red lentil pasta|lentil flour', 'blended:lentils'],

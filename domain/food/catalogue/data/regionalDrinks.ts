@@ -8,7 +8,7 @@ export const REGIONAL_DRINKS: CatalogueSection[] = [
     ['thandai|badam milk|badam doodh|masala milk', 'milk, almond butter, sugar, cardamom'],
     ['karak|karak chai|teh tarik|cutting chai|doodh patti|cha yen|yuenyeung', 'chai'],
     ['kahwa|kehwa|qahwa', 'green tea, cardamom, saffron, ?coffee, ?almonds'],
-    ['kaapi|filter kaapi|ca phe sua da|dalgona coffee', 'coffee, milk, sugar'],
+    ['kaapi|filter kaapi|ca phe sua da|dalgona coffee|kopi', 'coffee, milk, sugar'],
     ['jal jeera', 'cumin, mint, lemon, tamarind', 'mildSpice'],
     ['aam panna|frooti|maaza', 'strained:mango, sugar', 'sugary'],
     ['sol kadhi', 'kokum, coconut milk, garlic, ~chilli', 'mildSpice'],

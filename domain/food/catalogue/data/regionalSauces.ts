@@ -31,6 +31,7 @@ export const REGIONAL_SAUCES: CatalogueSection[] = [
     ['salsa macha', 'chilli oil, peanuts, sesame seeds', 'may:treeNut'],
     ['pebre|salsa criolla', 'salsa'],
     ['sofrito|recaito', 'onion, garlic, blended:bell pepper, coriander, ?passata'],
+    ['soffritto|mirepoix', 'onion, carrot, celery'],
     ['curtido|pikliz', 'raw:cabbage, raw:carrot, raw:onion, chilli, vinegar'],
     ['chamoy', 'strained:apricot, chilli powder, lime', 'variableFruit'],
   ] },

@@ -3,7 +3,7 @@ import type { CatalogueSection } from '../food.type';
 // prettier-ignore
 export const SAUCES: CatalogueSection[] = [
   { portion: 'one or two tablespoons', swaps: 'olive oil, garlic-infused oil, lemon, herbs', ingredients: [
-    ['mustard|dijon|dijon mustard|colmans|grey poupon', 'mustard', 'variableSeasonings', 'may:sulphite'],
+    ['mustard|dijon|dijon mustard|grey poupon', 'mustard', 'variableSeasonings', 'may:sulphite'],
     ['sauce|dip|marinade|glaze|dipping sauce|condiments', 'unspecified', 'substitutes'],
   ], dishes: [
     ['tomato sauce', 'strained:tomato, ?onion, ?garlic'],
@@ -13,9 +13,10 @@ export const SAUCES: CatalogueSection[] = [
     ['ketchup|catsup|tomato ketchup', 'tomato sauce, vinegar, ~onion', 'fructans', 'low:1 sachet', 'may:celery', 'may:mustard'],
     ['cocktail sauce', 'ketchup, horseradish, ?Worcestershire sauce'],
     ['wholegrain mustard|mustard seeds|whole grain mustard|grainy mustard', 'mustard', 'pips'],
+    ['English mustard|colmans|hot mustard', 'mustard, ~flour', 'mildSpice'],
     ['mayonnaise|mayo|kewpie|best foods|hellmanns', 'egg, oil, ?mustard, ?lemon', 'may:soy', 'variableSeasonings'],
     ['salad cream|miracle whip|dijonnaise|sandwich spread', 'mayonnaise, mustard, vinegar'],
-    ['homemade mayonnaise|homemade mayo', 'raw:egg, oil, mustard'],
+    ['homemade mayonnaise|homemade mayo|home made mayo|home made mayonnaise|fresh mayonnaise', 'raw:egg, oil, mustard'],
     ['aioli|alioli|allioli|rouille', 'mayonnaise, garlic', 'undercooked'],
     ['tartar sauce|tartare sauce', 'mayonnaise, ~pickle'],
     ['remoulade|gribiche', 'tartar sauce, mustard, capers, ?anchovies'],
@@ -50,6 +51,7 @@ export const SAUCES: CatalogueSection[] = [
     ['Thai curry paste|curry paste', 'chilli powder, garlic, shallot, lemongrass, shrimp paste, ?lime'],
     ['peanut sauce|satay sauce|peanut dressing', 'peanut butter, soy sauce, coconut milk, garlic, ?fish sauce', 'mildSpice'],
     ['pesto|pesto sauce|pistou|genovese', 'basil, strained:pine nuts, ?strained:cashews, parmesan, garlic, olive oil', 'may:peanut'],
+    ['red pesto', 'pesto, passata'],
     ['romesco', 'blended:bell pepper, ground almonds, garlic, ?breadcrumbs, ?passata', 'may:peanut'],
     ['ajvar|lutenitsa', 'blended:bell pepper, blended:aubergine, garlic', 'mildSpice'],
     ['gremolata|persillade', 'parsley, garlic, lemon'],
@@ -114,8 +116,8 @@ export const SAUCES: CatalogueSection[] = [
     ['yeast extract|marmite|vegemite', 'yeast, ~barley, ~celery', 'tyramine'],
   ] },
   { portion: 'a mug (250 ml)', swaps: 'rice porridge, carrot soup, ginger tea', dishes: [
-    ['stock|broth|chicken broth|chicken stock|bouillon|stock cube|consomme|clear soup|turkey broth|chicken bouillon|oxo|caldo', 'chicken, ?onion, ?~celery, ?~carrot', 'may:wheat', 'variableSeasonings', 'may:soy'],
-    ['bone broth', 'stock, ?~beef'],
+    ['stock|broth|chicken broth|chicken stock|bouillon|stock cube|consomme|clear soup|turkey broth|chicken bouillon|caldo', 'chicken, ?onion, ?~celery, ?~carrot', 'may:wheat', 'variableSeasonings', 'may:soy'],
+    ['bone broth|oxo', 'stock, ?~beef'],
     ['beef broth|beef stock|bovril|au jus', '~beef, ?onion, ?~celery, ?~carrot', 'may:wheat', 'variableSeasonings', 'may:soy'],
     ['vegetable stock|vegetable broth|veggie broth|veg stock|veg broth|veggie stock|vegetable bouillon', 'onion, ~celery, ~carrot', 'variableVegetables', 'variableSeasonings', 'may:soy', 'may:wheat'],
     ['dashi|bonito|isinglass', '~tuna, ~seaweed', 'may:crustacean'],

@@ -30,7 +30,7 @@ export const SNACKS: CatalogueSection[] = [
     ['crispbread|ryvita|wasa', 'rye flour', 'may:sesame'],
     ['oatcakes|oat cakes', 'oats', 'wholegrain', 'may:wheat'],
     ['brown rice cakes|brown rice crackers', 'brown rice'],
-    ['seaweed snack|seaweed chips|seaweed crisps', 'seaweed, sesame oil'],
+    ['seaweed snack|seaweed chips|seaweed crisps|roasted seaweed|nori snack', 'seaweed, sesame oil'],
     ['soft pretzel', 'flour, yeast, ?butter', 'may:sesame', 'may:egg'],
     ['seeded crackers|flax crackers|seed crackers|marys gone crackers|crunchmaster', 'mixed seeds, ?wholemeal flour', 'may:sesame'],
     ['rice cakes', 'white rice'],

@@ -32,6 +32,8 @@ export const SOUPS: CatalogueSection[] = [
     ['Dublin coddle', 'sausage, bacon, potato, onion, stock'],
     ['Brunswick stew|burgoo', 'chicken, pulled pork, sweetcorn, butter beans', 'may:milk'],
     ['chilli con carne|chili|chili con carne|bowl of chilli|beef chilli|chili beans', '*beef, kidney beans, marinara, chilli powder', 'may:wheat', 'may:peanut', 'may:milk'],
+    ['turkey chilli', 'turkey, bean chilli'],
+    ['bean chilli|vegetarian chilli|vegan chilli|veggie chilli|vegetable chilli|chilli sin carne', 'kidney beans, marinara, chilli powder, ?soya mince', 'variableVegetables'],
     ['chilli and rice|chilli with rice', 'chilli con carne, white rice'],
     ['gumbo', 'prawns, chorizo, okra, celery, bell pepper, onion, flour, ?passata', 'may:fish'],
     ['Italian wedding soup|wedding soup', 'meatballs, stock, pasta, spinach'],

@@ -37,7 +37,7 @@ export const SWEETS: CatalogueSection[] = [
     ['royal icing', 'sugar, egg', 'sugary', 'undercooked'],
     ['candy|sweets', 'sugar, ?gelatine, ?chocolate', 'sugary', 'variableFruit', 'may:wheat', 'may:egg'],
     ['hard candy|boiled sweets|lollipop|jolly rancher|life savers|skittles|mentos|cough drop|cotton candy|nerds|smarties candy|sweet tarts|lozenge|ricola|lifesavers|dum dums|warheads|pez|halls|lemon drop|rock candy|candy floss|sucker|jawbreaker|blow pop|ring pop|push pop|fairy floss|chupa chups|pear drops|sherbet lemon|love hearts|gobstopper', 'sugar', 'sugary', 'variableFruit'],
-    ['mint candy|breath mint|candy cane|polo mint|tic tac|humbug', 'hard candy, mint'],
+    ['mint candy|breath mint|candy cane|polo mint|tic tac|humbug|mints', 'hard candy, mint'],
     ['Altoids', 'sugar, gelatine, mint'],
     ['Cracker Jack|crunch and munch', 'popcorn, peanuts, caramel'],
     ['gummy sweets|gummies|gummy bears|gummy worms|gummy candy|haribo|jelly babies|wine gums|fruit snacks|starburst|energy chews|fruit chews|gushers|fruit roll up|trolli|percy pigs|fruit pastilles|gumdrops|cola bottles|peach rings|tangfastics|starmix|maoam|squashies|jelly snakes|dolly mixture|hi chew', 'sugar, gelatine', 'sugary', 'may:wheat', 'variableFruit'],
@@ -53,7 +53,7 @@ export const SWEETS: CatalogueSection[] = [
     ['Turkish delight', 'sugar, ?pistachios, ?gelatine', 'sugary', 'may:peanut'],
     ['halva|halvah', 'tahini, sugar, ?pistachios', 'sugary', 'may:peanut'],
     ['chewing gum|gum|bubble gum|sugar-free gum|trident|orbit|gumball', 'sorbitol'],
-    ['sugar-free sweets|sugar-free candy|sugar-free mints', 'sorbitol, ?gelatine'],
+    ['sugar-free sweets|sugar-free candy|sugar-free mints|diet sweets|diet candy|zero sugar candy|keto candy', 'sorbitol, ?gelatine'],
   ] },
   { portion: 'two teaspoons', swaps: 'vanilla, cinnamon, maple syrup', ingredients: [
     ['cocoa|cacao|cocoa powder|cocoa butter|cacao butter'],
