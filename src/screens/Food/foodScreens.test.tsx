@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getFavouriteId } from '../../../domain/food/recordIds';
+import { getFavouriteId, getMyFoodId } from '../../../domain/food/recordIds';
 import {
   createAiConsentRecord,
   fillField,
@@ -119,4 +119,29 @@ test('a verdict can be cleared on the result', async () => {
   await pressControl('Trigger', 'radio');
   await pressControl('Clear the answer for banana');
   expect(await store.list('myFood')).toEqual([]);
+});
+
+describe('a verdict stored when its food was another name for "cookie"', () => {
+  const storedVerdict = {
+    kind: 'myFood',
+    id: getMyFoodId('cookie'),
+    data: { name: 'snickerdoodle', verdict: 'unsure', notedOn: '2026-01-01', flareStatus: 'mild' },
+  };
+
+  async function listVerdicts(store) {
+    const records = await store.list('myFood');
+    return records.map(({ data }) => `${data.name}: ${data.verdict}`).sort();
+  }
+
+  test('is replaced by a new verdict on that food', async () => {
+    const { store } = await checkFood('snickerdoodle', { records: [storedVerdict] });
+    await pressControl('Trigger', 'radio');
+    expect(await listVerdicts(store)).toEqual(['snickerdoodle: trigger']);
+  });
+
+  test('is kept beside a verdict on "cookie"', async () => {
+    const { store } = await checkFood('cookie', { records: [storedVerdict] });
+    await pressControl('Trigger', 'radio');
+    expect(await listVerdicts(store)).toEqual(['cookie: trigger', 'snickerdoodle: unsure']);
+  });
 });
