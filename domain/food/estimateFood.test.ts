@@ -66,6 +66,10 @@ test('says when it assumes that a vegetable is cooked', () => {
   );
 });
 
+test('the meat of a dish gets no portion of its own', () => {
+  expect(getEstimate('chicken korma').tip).toMatch(/^Korma/);
+});
+
 describe('allergies', () => {
   test.each([
     ['pesto pasta', 'tree nuts', 'avoid'],
@@ -105,6 +109,11 @@ describe('allergies', () => {
     );
   });
 
+  test('a possible allergen is the first reason among equal ratings', () => {
+    const { reasons } = getEstimate('bacon, granola', { allergies: ['peanuts'] });
+    expect(reasons[0]).toContain('allergy list');
+  });
+
   test('offers no portion and no gentler version of an allergen', () => {
     const estimate = getEstimate('peanuts', { allergies: ['peanuts'], flareStatus: 'flare' });
     expect(estimate).toMatchObject({
@@ -118,6 +127,8 @@ test.each([
   ['pomelo', 'Rinvoq 15mg', 'avoid'],
   ['grapefruit', 'Humira and tacrolimus', 'avoid'],
   ['grapefruit', 'simvastatin', 'caution'],
+  ['grapefruit', 'mesalazine, simvastatin', 'caution'],
+  ['wine on metronidazole', 'Pentasa', 'avoid'],
   ['lager', 'Flagyl', 'avoid'],
   ['ginger beer', 'Flagyl', 'safe'],
   ['brie', 'Skyrizi', 'avoid'],
@@ -155,6 +166,14 @@ describe('My foods', () => {
         myFoods: [{ name: 'carrot', verdict: 'sitsWell' }],
       }),
     ).toBe('caution');
+  });
+
+  test('the stricter of two verdicts on one food applies', () => {
+    const myFoods = [
+      { name: 'zucchini', verdict: 'trigger' },
+      { name: 'courgette', verdict: 'sitsWell' },
+    ];
+    expect(getRating('courgette', { myFoods })).toBe('avoid');
   });
 
   test('a trigger is found inside a dish', () => {

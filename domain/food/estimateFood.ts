@@ -1,3 +1,4 @@
+import { identifyMedicine } from '../medicines/identifyMedicine';
 import { quoteText } from './displayText';
 import type { FoodContext, FoodEstimate } from './estimate.type';
 import {
@@ -95,7 +96,10 @@ export function estimateMeal(
   context: FoodContext,
   additions?: ModelAdditions,
 ): FoodEstimate {
-  const ruleSet = createRuleSet(context);
+  // "Wine on metronidazole" names a medicine that the profile may lack.
+  const typedMedicines = meal.unrecognised.filter(identifyMedicine);
+  const medications = [...context.medications, ...typedMedicines];
+  const ruleSet = createRuleSet({ ...context, medications });
   const checkedItems = [...meal.items, ...(additions?.assumedItems ?? [])].map(item => ({
     item,
     findings: listItemFindings(item, ruleSet),

@@ -1,9 +1,10 @@
 import { MAX_REASON_COUNT, MAX_REASON_LENGTH } from '../records/kinds/food';
 import { hasAnyAttribute, isMixedDish } from './catalogue/components';
-import { FODMAP_GROUPS } from './catalogue/food.type';
+import { FODMAP_GROUPS, type Food } from './catalogue/food.type';
 import { capitaliseText, truncateText } from './displayText';
 import type { FoodContext, RatedIngredient } from './estimate.type';
 import { getItemLabel, type MealItem } from './parser/mealItem';
+import { GUIDANCE } from './rules/guidance';
 import { getFindingsRating } from './rules/itemFindings';
 import { RATING_SEVERITY } from './rules/ratings';
 import type { Finding } from './rules/rule.type';
@@ -52,10 +53,15 @@ export function listCookingNotes(items: MealItem[], context: FoodContext): Descr
     }));
 }
 
+/** Strictest first. Among equal ratings, allergies come first, then the other safety findings. */
 export function sortFindings<Item extends Finding>(findings: Item[]): Item[] {
-  const getPriority = ({ rating, isSafety }: Finding): number =>
-    RATING_SEVERITY[rating] * 2 + (isSafety ? 1 : 0);
-  return [...findings].sort((left, right) => getPriority(right) - getPriority(left));
+  const getPriority = ({ guidance, isSafety }: Finding): number =>
+    Number(guidance === GUIDANCE.allergen) + Number(isSafety === true);
+  return [...findings].sort(
+    (left, right) =>
+      RATING_SEVERITY[right.rating] - RATING_SEVERITY[left.rating] ||
+      getPriority(right) - getPriority(left),
+  );
 }
 
 /** Writes one sentence for each distinct reason, naming the foods that share it. */
@@ -100,9 +106,15 @@ function listLowFodmapServings(items: MealItem[]): string[] {
   return [...new Set(servings)].slice(0, MAX_SERVING_COUNT);
 }
 
+function isDefaultIngredient({ components }: MealItem, food: Food): boolean {
+  return components.some(({ defaultFood }) => defaultFood === food);
+}
+
 export function formatPortionTip(items: MealItem[], context: FoodContext): string {
   const isLowFodmap = context.dietType === 'lowFodmap';
   const portions = items
+    // The chicken of "chicken korma" is part of the korma's portion.
+    .filter(({ food }, index) => !(items[index + 1] && isDefaultIngredient(items[index + 1], food)))
     .filter(({ food }) => !(isLowFodmap && food.lowFodmapServing))
     .map(({ food, name }) => `${capitaliseText(name)}: ${food.portion}.`);
   const sentences = [...new Set(portions)].slice(0, MAX_SERVING_COUNT);

@@ -23,6 +23,7 @@ const CLASS_PATTERNS: [MedicineCondition, RegExp][] = [
   ],
   ['tofacitinib', /\bjak\b|tinib\b|limus\b/i],
   ['ciprofloxacin', /floxacin|cycline/i],
+  ['unidentifiedMedicine', /statin\b|dipine\b/i],
 ];
 const MEDICINE_SEPARATOR_PATTERN = /[,;+&/]| and | with /i;
 

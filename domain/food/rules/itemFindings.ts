@@ -9,7 +9,7 @@ import { readConditions } from './conditions';
 import { DIET_RULES } from './dietRules';
 import { GUIDANCE } from './guidance';
 import type { FoodAllergy } from './interpretAllergies';
-import { easeRating, getStrictestRating } from './ratings';
+import { easeRating, getStrictestRating, RATING_SEVERITY } from './ratings';
 import type { Condition, Finding, FoodRule } from './rule.type';
 import { PREGNANCY_RULES } from './pregnancyRules';
 import { SAFETY_RULES } from './safetyRules';
@@ -68,6 +68,17 @@ function activateRule(rule: FoodRule, conditions: Map<Condition, string[]>): Act
   return [{ attributes: rule.attributes, finding }];
 }
 
+/** When a catalogue update gives two stored names one key, the stricter verdict applies. */
+function indexVerdicts(myFoods: FoodContext['myFoods'] = []): RuleSet['verdicts'] {
+  const getSeverity = (verdict: FoodVerdict): number =>
+    RATING_SEVERITY[VERDICT_FINDINGS[verdict].rating];
+  return new Map(
+    [...myFoods]
+      .sort((left, right) => getSeverity(left.verdict) - getSeverity(right.verdict))
+      .map(({ name, verdict }) => [getMyFoodKey(name), verdict]),
+  );
+}
+
 export function createRuleSet(context: FoodContext): RuleSet {
   const { conditions, allergies } = readConditions(context);
   return {
@@ -75,7 +86,7 @@ export function createRuleSet(context: FoodContext): RuleSet {
       activateRule(rule, conditions),
     ),
     allergies,
-    verdicts: new Map(context.myFoods?.map(({ name, verdict }) => [getMyFoodKey(name), verdict])),
+    verdicts: indexVerdicts(context.myFoods),
   };
 }
 

@@ -66,7 +66,7 @@ export const TEXTURE_RULES: FoodRule[] = [
   {
     attributes: ['tenderFibre'],
     ratings: { flare: 'caution', lowResidue: 'caution' },
-    reason: 'some fibre remains even when soft, so keep the helping small.',
+    reason: 'it has some fibre however it is prepared, so keep the helping small.',
     guidance: GUIDANCE.flare,
     isTolerance: true,
   },

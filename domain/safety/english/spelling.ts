@@ -66,7 +66,7 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   'no one': 'nobody noone',
   everyone: 'everybody every1 evryone',
   suicide:
-    'sui sewerslide sewercide sewerside sewercidal sewerslidal sooicide suiside sucide suicde seppuku',
+    'sewerslide sewercide sewerside sewercidal sewerslidal sooicide suiside sucide suicde seppuku',
   kill: 'kil kll kiil',
   killing: 'killin kiling',
   'killing myself': 'unaliving unalivin kmsing',
@@ -173,6 +173,7 @@ const PHRASE_SPELLINGS: [RegExp, string][] = [
   [/ (my|him|her) self(?= )/g, ' $1self'],
   [/ (hurt|harm|burn|hang|end|dy|jump|overdos|feel|want|go|tak|bleed|vomit|be)in(?= )/g, ' $1ing'],
   [/ sewer (?:slide|slidal|side)(?= )/g, ' suicide'],
+  [/ (?<!(?:char|chop) )sui(?= (?!mai ))/g, ' suicide'],
   [/ any (?:more|longer)(?= )/g, ' anymore'],
   [/ (want|going|need) 2(?= )/g, ' $1 to'],
   [/ (?:throwing|threw|thrown|throw|throws) up(?= )/g, ' vomiting'],

@@ -19,10 +19,8 @@ export const MIDDLE_EASTERN_MEALS: CatalogueSection[] = [
     ['tabbouleh|tabouli|tabouleh', 'bulgur, parsley, tomato, raw:onion, lemon'],
     ['kisir|cig kofte', 'tabbouleh, chilli powder, ~pomegranate, ?walnuts'],
     ['fattoush', 'salad, radish, pitta, raw:onion, lemon', 'may:sesame'],
-    ['baba ganoush|baba ghanoush|moutabal|mutabbal|baba ghanouj', 'peeled:aubergine, tahini, garlic, ?yogurt, lemon'],
     ['imam bayildi|zaalouk|mirza ghasemi', 'aubergine, marinara, ?egg', 'fatty'],
     ['kashk bademjan|kashke bademjan', 'peeled:aubergine, yogurt, onion, garlic, walnuts'],
-    ['muhammara', 'blended:bell pepper, walnuts, breadcrumbs, chilli powder, ~pomegranate, ?tahini'],
     ['ezme|matbucha', 'tomato, bell pepper, onion, garlic, chilli'],
     ['batata harra', 'fries, garlic, chilli powder, coriander'],
     ['torshi|tursu', 'pickle, raw:cauliflower, raw:turnip, ?celery'],
@@ -66,5 +64,9 @@ export const MIDDLE_EASTERN_MEALS: CatalogueSection[] = [
     ['om ali|umm ali', 'pastry, milk, almonds, raisins, coconut'],
     ['muhallebi|mahalabia|malabi|sahlab|salep|sutlac', 'milk, cornmeal, sugar, ?pistachios'],
     ['luqaimat|lokma|tulumba', 'batter, sugar, ?~sesame seeds, ?pistachios', 'deepFried'],
+  ] },
+  { portion: 'two tablespoons', swaps: 'olive oil, garlic-infused oil, lactose-free yogurt', dishes: [
+    ['baba ganoush|baba ghanoush|moutabal|mutabbal|baba ghanouj', 'peeled:aubergine, tahini, garlic, ?yogurt, lemon'],
+    ['muhammara', 'blended:bell pepper, walnuts, breadcrumbs, chilli powder, ~pomegranate, ?tahini'],
   ] },
 ];
