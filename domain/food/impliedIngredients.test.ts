@@ -44,6 +44,8 @@ test.each([
   ['white rice not brown', { dietType: 'lowResidue' }, 'safe'],
   ['seedless raspberry jam', { dietType: 'lowResidue' }, 'safe'],
   ['GF pasta', { allergies: ['coeliac'] }, 'safe'],
+  ['latte no foam', { dietType: 'lowFodmap' }, 'avoid'],
+  ['omelette, no yolk', { allergies: ['egg'] }, 'avoid'],
   ['wheat-free rye bread', { allergies: ['coeliac'] }, 'avoid'],
   ['apple no skin and seeds', { gutFactors: ['stricture'] }, 'avoid'],
 ])('an exclusion removes only what it names: "%s" for %j is %s', expectRating);

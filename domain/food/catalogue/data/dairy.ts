@@ -3,7 +3,7 @@ import type { CatalogueSection } from '../food.type';
 // prettier-ignore
 export const DAIRY: CatalogueSection[] = [
   { portion: 'a glass (200 ml), or a small pot', swaps: 'lactose-free milk, lactose-free yogurt, rice milk, almond milk, oat milk', tags: ['milk', 'calcium'], ingredients: [
-    ['milk|cows milk|dairy|doodh|leche|milk powder|a2 milk|full cream milk|milk foam|foam|cold foam', 'lactose'],
+    ['milk|cows milk|dairy|doodh|leche|milk powder|a2 milk|full cream milk', 'lactose'],
     ['goat milk|sheep milk|buffalo milk', 'lactose'],
     ['lactose-free milk|lactaid|lactaid milk|fairlife|fairlife milk'],
     ['buttermilk|chaas|butter milk|chaach', 'lactose'],
@@ -55,6 +55,7 @@ export const DAIRY: CatalogueSection[] = [
     ['sour cream|creme fraiche|crema|soured cream', 'milk', 'lactose', 'low:2 tablespoons', 'calcium'],
     ['half and half|half half|creamer|coffee creamer|coffee mate|single cream|light cream|whitener|coffeemate|international delight', 'milk', 'lactose', 'low:2 tablespoons'],
   ], dishes: [
+    ['milk foam|foam|cold foam', 'milk'],
     ['margarine|spread|earth balance|smart balance|flora|country crock|nuttelex|becel|benecol', 'oil, ?~sunflower seeds', 'may:milk', 'may:soy'],
   ] },
   { portion: 'a glass (200 ml), or a small pot', swaps: 'rice milk, lactose-free milk, almond milk, oat milk', tags: ['calcium'], dishes: [
@@ -70,7 +71,8 @@ export const DAIRY: CatalogueSection[] = [
     ['coconut yogurt|coconut yoghurt|coconut creamer|coconut milk yogurt|cocoyo|coyo|coconut kefir', '~coconut'],
     ['oat yogurt|oat milk yogurt|oat yoghurt', 'oat milk'],
   ] },
-  { portion: 'two eggs', swaps: 'boiled egg, tofu, chicken, porridge, white fish', ingredients: [['egg|anda|huevo|egg yolk|yolk|quail egg|duck egg|hens egg', 'egg']], dishes: [
+  { portion: 'two eggs', swaps: 'boiled egg, tofu, chicken, porridge, white fish', ingredients: [['egg|anda|huevo|quail egg|duck egg|hens egg', 'egg']], dishes: [
+    ['egg yolk|yolk', 'egg'],
     ['egg white|egg beaters', 'egg'],
     ['boiled egg|hard boiled egg|hardboiled egg|hb egg', 'egg'],
     ['poached egg', 'egg', 'undercooked'],

@@ -3,7 +3,7 @@ import type { CatalogueSection } from '../food.type';
 // prettier-ignore
 export const GRAINS: CatalogueSection[] = [
   { portion: 'a cup, cooked (150 g)', swaps: 'white rice, rice noodles, polenta, pasta, potato', ingredients: [
-    ['white rice|rice|basmati|basmati rice|jasmine rice|sticky rice|sushi rice|glutinous rice|chawal|rice flour|rice paper|arborio|arborio rice|carnaroli'],
+    ['white rice|rice|basmati|basmati rice|jasmine rice|sticky rice|sushi rice|glutinous rice|chawal|rice flour|glutinous rice flour|white rice flour|sticky rice flour|rice paper|arborio|arborio rice|carnaroli'],
     ['brown rice|red rice|black rice|purple rice|brown rice pasta|brown rice noodles|brown basmati|brown basmati rice|brown rice flour|forbidden rice|black sticky rice|black glutinous rice|purple sticky rice', 'wholegrain'],
     ['wild rice', 'wholegrain'],
     ['quinoa|quinoa pasta|quinoa flour', 'wholegrain'],
