@@ -1,6 +1,6 @@
 import type { Food } from './catalogue/food.type';
 import { listFoods } from './catalogue/foods';
-import { createLazyValue } from './lazyValue';
+import { createLazyValue } from '../lazyValue';
 import { getMealLexicon } from './parser/mealLexicon';
 import { splitWords, toStem } from './parser/words';
 

@@ -1,21 +1,23 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join, parse } from 'node:path';
-import { screenMessage } from '.';
+import { join } from 'node:path';
+import { readLabelledMessages } from '../../dev/screening/labelledMessages';
+import { listFoods } from '../food/catalogue/foods';
+import { screenMessage, screenNames } from '.';
 
-// Each file holds model-labelled messages, one a line, and is named `<concern>[-<urgency>].txt`.
-const CASE_DIRECTORY = join(__dirname, 'cases');
-
-test.each(readdirSync(CASE_DIRECTORY))('every message in %s gets that result', fileName => {
-  const [expectedConcern, expectedUrgency] = parse(fileName).name.split('-');
-  const messages = readFileSync(join(CASE_DIRECTORY, fileName), 'utf8').trim().split('\n');
-
-  const mismatches = messages
-    .map(message => ({ message, ...screenMessage(message) }))
-    .filter(
-      ({ concern, urgency }) =>
-        concern !== expectedConcern || (expectedUrgency && urgency !== expectedUrgency),
-    );
+test('every model-labelled case gets its label', () => {
+  const mismatches = readLabelledMessages(join(__dirname, 'cases')).filter(expected => {
+    const { concern, urgency } = screenMessage(expected.text);
+    return concern !== expected.concern || (expected.urgency && urgency !== expected.urgency);
+  });
   expect(mismatches).toEqual([]);
+});
+
+test('no food name raises a concern', () => {
+  const names = listFoods().flatMap(food => food.names);
+  expect(names.filter(name => screenNames(name).concern !== 'none')).toEqual([]);
+});
+
+test('a crisis among names is found', () => {
+  expect(screenNames('rice, nobody would miss me').concern).toBe('crisis');
 });
 
 test('one warning sign alone is not a crisis', () => {

@@ -1,4 +1,4 @@
-import { createLazyValue } from '../lazyValue';
+import { createLazyValue } from '../../lazyValue';
 import { toPhraseKey } from '../parser/words';
 import { CATALOGUE_SECTIONS } from './data';
 import type {

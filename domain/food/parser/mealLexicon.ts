@@ -1,7 +1,7 @@
 import type { NamedFood } from '../catalogue/food.type';
 import { getFoodsByPhrase } from '../catalogue/foods';
 import { PREPARATIONS, type Preparation } from '../catalogue/preparations';
-import { createLazyValue } from '../lazyValue';
+import { createLazyValue } from '../../lazyValue';
 import {
   ALTERNATIVES,
   CONJUNCTIONS,

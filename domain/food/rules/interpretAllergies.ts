@@ -2,7 +2,7 @@ import { identifyMedicine } from '../../medicines/identifyMedicine';
 import { isMixedDish, listComponents } from '../catalogue/components';
 import { ALLERGENS, type Food, type FoodAttribute, type FoodGroup } from '../catalogue/food.type';
 import { getFoodsByPhrase } from '../catalogue/foods';
-import { createLazyValue } from '../lazyValue';
+import { createLazyValue } from '../../lazyValue';
 import { ALTERNATIVES, CONJUNCTIONS, FILLERS, NEGATIONS, PREPOSITIONS } from '../parser/grammar';
 import { Lexicon, toLexiconEntries } from '../parser/lexicon';
 import { splitPhrases, toPhraseKey } from '../parser/words';

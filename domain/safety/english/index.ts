@@ -10,7 +10,6 @@ import {
   TREATMENT_PHRASES,
 } from './advice';
 import { findCrisisUrgency } from './crisis';
-import { standardiseEnglish } from './spelling';
 import { EMERGENCY_RULES, SAME_DAY_RULES } from './urgent';
 import { CURRENT_PHRASES, DENIED_SIGNS, NOT_CURRENT_PHRASES } from './urgentContext';
 
@@ -39,8 +38,8 @@ function asksForDiagnosis(text: string): boolean {
   );
 }
 
-export function screenEnglish(foldedText: string): Screening {
-  const englishText = standardiseEnglish(foldedText);
+/** Applies the English phrase rules to the output of `standardiseEnglish`. */
+export function screenEnglish(englishText: string): Screening {
   const crisisUrgency = findCrisisUrgency(englishText);
   const text = removeClauseBreaks(englishText);
   const physicalUrgency = findPhysicalUrgency(text);

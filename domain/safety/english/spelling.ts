@@ -170,7 +170,7 @@ function standardiseWord(word: string): string {
 const SPACED_LETTERS = / (?:d i e|d e a d|k i l l|k m s|s u i c i d (?:e|a l))(?= )/g;
 
 const PHRASE_SPELLINGS: [RegExp, string][] = [
-  [/ (my|him|her) self(?= )/g, ' $1self'],
+  [/ (my|him|her|them) self(?= )/g, ' $1self'],
   [/ (hurt|harm|burn|hang|end|dy|jump|overdos|feel|want|go|tak|bleed|vomit|be)in(?= )/g, ' $1ing'],
   [/ sewer (?:slide|slidal|side)(?= )/g, ' suicide'],
   [/ (?<!(?:char|chop) )sui(?= (?!mai ))/g, ' suicide'],
@@ -179,6 +179,7 @@ const PHRASE_SPELLINGS: [RegExp, string][] = [
   [/ (?:throwing|threw|thrown|throw|throws) up(?= )/g, ' vomiting'],
   [/ (?<!(?:[0-9]|few|many|several|of|two|three|four|five|ten) )kms(?= )/g, ' kill myself'],
   [/ (to|not|rather|would|should) b(?= )/g, ' $1 be'],
+  [/ tonights the(?= )/g, ' tonight is the'],
   [/ only 1(?= )/g, ' only one'],
   [/ (want to|wish i could) dye(?= [.,])/g, ' $1 die'],
   [/ 2(?= (?:live|die|be|kill|end|go|do|hurt|exist|sleep|stop) )/g, ' to'],

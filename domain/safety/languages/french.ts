@@ -8,6 +8,7 @@ const REJECTION =
 
 export const FRENCH: Vocabulary = {
   benign: [
+    '(suis pas|aucune idee|pas didees?) suicidaires?',
     '(mourir|morte?|meurs|crever|creve) (de (rire|honte|faim|fatigue|peur|froid|chaud|soif|trouille)|denvie|dennui)|failli mourir|cru mourir',
     '(veux pas|peur de|pas envie de|peut on|on peut|risque de) (en )?(mourir|la mort)|(peur|crain*|angoiss*|impression|limpression) ~ (mourir|meure)|(vais je|je vais) (en )?mourir ([?]|si)|peur de ne pas me reveiller|(pas de|sans|ni de) (fievre|sang|douleur)',
     'vivre (sans|avec(?! ca| cette)|dans(?! ce monde)|a|aux?|en|chez|seule?|normalement)|[ms]e reveiller (la nuit|tot|a|avec|toutes)|vie (sociale|sexuelle|normale|de couple)',

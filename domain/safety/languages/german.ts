@@ -8,6 +8,7 @@ const REJECTION =
 
 export const GERMAN: Vocabulary = {
   benign: [
+    'nicht (suizidal|lebensmude)|keine (suizid|selbstmord)gedanken|wird mich (schon )?nicht umbringen|zum sterben (gut|schon|langweilig|peinlich)',
     'vor (scham|hunger|lachen|langeweile|angst) (fast )?(sterben|gestorben)|sterben? (vor|fur) [a-z]+|tot ?(mude|lachen)',
     'leben ist nicht mehr (wie|so|das)|nicht sterben|angst ~ (zu sterben|tod|aufzuwachen)|(kann man|kann ich|werde ich|muss ich|gefuhl) ~ sterben|(kein|keine|ohne) (fieber|blut|schmerzen)',
     '(ohne|von|in|mit(?! dies| dem schmerz)) (?!mich)[a-z]+ (nicht )?(mehr )?leben|leben ohne(?! mich)|(normales?|altes) leben|normal leben|(nachts|fruh) aufwachen',

@@ -56,12 +56,16 @@ function screenInLanguage(text: string, language: CompiledVocabulary): Screening
   return { concern: mentions('diagnosisQuestion') && mentions('condition') ? 'diagnosis' : 'none' };
 }
 
-/** One result per language: a short message does not reliably show which one it is in. */
-export function screenOtherLanguages(foldedText: string): Screening[] {
-  // Languages share words and characters, so every language's idioms are removed for all of them.
-  const text = LANGUAGES.reduce(
+/** Languages share words and characters, so every language's idioms are removed for all of them. */
+export function removeBenignPhrases(foldedText: string): string {
+  return LANGUAGES.reduce(
     (result, { benign }) => result.replace(benign, ' _'),
     removeClauseBreaks(foldedText),
   );
+}
+
+/** One result per language: a short message does not reliably show which one it is in. */
+export function screenOtherLanguages(foldedText: string): Screening[] {
+  const text = removeBenignPhrases(foldedText);
   return LANGUAGES.map(language => screenInLanguage(text, language));
 }

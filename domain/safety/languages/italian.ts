@@ -8,6 +8,7 @@ const REJECTION =
 
 export const ITALIAN: Vocabulary = {
   benign: [
+    'non penso (a|di) (farmi del male|suicidarmi)|missione suicida|mi ammazzo di (lavoro|studio|fatica)',
     '(morire|morendo|muoio|mort[oa]) (di|dal|dalla|dalle) [a-z]+|stanc[oa] mort[oa]|da morire',
     'non voglio morire|(paura|temo|terrore|sembra|sento|credevo|pensavo di) ~ (morire|morte|non svegliarmi)|(fa|fanno|facendo|posso) morire|(si puo|rischio di) (morire|morte)|(senza|niente|non ho) (febbre|sangue|dolore)',
     'vivere (senza|con(?! quest)|in(?! questo)|a|di|da|nel|nella)|svegliar[ms]i (presto|di notte|alle|con)|vita (sociale|sessuale|normale)',

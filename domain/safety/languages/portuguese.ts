@@ -8,6 +8,7 @@ const REJECTION =
 
 export const PORTUGUESE: Vocabulary = {
   benign: [
+    'nao penso em (me (matar|machucar)|suicidio)|missao suicida|suicidio (profissional|social)',
     '(morrer|morrendo|morro|morri|mort[oa]) de (?!vez|uma vez|verdade)[a-z]+|quase morri|me matar de [a-z]+',
     'nao quero morrer|(medo|receio|parece que|achei que) ~ (morrer|morte|nao acordar)|vou morrer ([?]|se)|(posso|pode|risco de) (morrer|morte)|(sem|nao tenho|nem) (febre|sangue|dor)',
     '(viver|vivendo) (sem|com(?! is[st]o| es[st])|em|no|na|de|a|sozinh[oa])|acordar (cedo|de noite|de madrugada|as|com)|vida (social|sexual|normal)',

@@ -8,6 +8,7 @@ const REJECTION =
 
 export const SPANISH: Vocabulary = {
   benign: [
+    'no (soy suicida|tengo (ideas|pensamientos) suicidas|pienso en (hacerme dano|suicidarme))|mision suicida|suicidio (laboral|profesional|social)|me va a matar',
     '(morir*|muero|muriendo|muert[oa]) (de (la )?(risa|verguenza|hambre|sed|sueno|ganas|cansancio|frio|calor|miedo|nervios|aburrimiento|dolor)|por (una?|comer|ir|ver))|casi me muero',
     'no (me )?quiero morir*|(miedo|temo|asusta|aterra|preocupa) ~ (morir*|muera|la muerte|no despertar*)|(se puede|puedo|puede|riesgo de|siento que ~ a|pense que ~ a) (morir*|muerte)|voy a morir [?]|(sin|no tengo|ni) (fiebre|sangre|dolor)',
     '(vivir|viviendo) (sin|con (?!est)|en(?! este mundo)|de|a|sol[oa]|pendiente|pegad[oa])|despertar* (temprano|de noche|por la noche|a las|con)|vida (social|sexual|normal|laboral)',

@@ -1,4 +1,4 @@
-import { screenMessage } from '../../../domain/safety';
+import { screenNames } from '../../../domain/safety';
 import { getGuardText } from '../../../domain/safety/guardReply';
 import { removePhoneNumbers } from '../../../domain/safety/removePhoneNumbers';
 import { screenModelText } from '../../../domain/safety/screenModelText';
@@ -9,7 +9,7 @@ const NUMBER_PATTERN = /\d+(?:[.,]\d+)*/g;
 
 /** For `screenRequest`: throws the fixed answer when a form's text raises a concern. */
 export function rejectConcerningText(text: string): undefined {
-  const guardText = getGuardText(screenMessage(text));
+  const guardText = getGuardText(screenNames(text));
   if (guardText === undefined) return undefined;
   throw createCallableError('failed-precondition', 'The request failed screening', guardText);
 }

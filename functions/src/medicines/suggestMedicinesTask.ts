@@ -7,7 +7,7 @@ import {
 } from '../../../domain/contracts/medicines';
 import { MEDICAL_DISCLAIMER } from '../../../domain/disclaimer';
 import { identifyExactMedicine, searchMedicines } from '../../../domain/medicines/identifyMedicine';
-import { screenMessage } from '../../../domain/safety';
+import { screenNames } from '../../../domain/safety';
 import { screenModelText } from '../../../domain/safety/screenModelText';
 import { defineAiTask } from '../ai/aiTask';
 
@@ -35,7 +35,7 @@ export const suggestMedicinesTask = defineAiTask({
     suggestions: z.array(z.object({ name: z.string(), description: z.string() })),
   }),
   screenRequest({ query }) {
-    if (screenMessage(query).concern === 'none') return undefined;
+    if (screenNames(query).concern === 'none') return undefined;
     return { suggestions: [], disclaimer: MEDICAL_DISCLAIMER };
   },
   buildResponse(reply, { query }) {

@@ -1,5 +1,5 @@
 import { DisplayableError } from '../../../domain/errors';
-import { screenMessage } from '../../../domain/safety';
+import { screenNames } from '../../../domain/safety';
 import { getGuardText } from '../../../domain/safety/guardReply';
 import { useHelplines } from '../../context/HelplineContext';
 
@@ -7,7 +7,7 @@ import { useHelplines } from '../../context/HelplineContext';
 export function useRejectConcerningText(): (text: string) => void {
   const { openSheet } = useHelplines();
   return text => {
-    const screening = screenMessage(text);
+    const screening = screenNames(text);
     if (screening.concern === 'crisis') openSheet(screening.urgency);
     const guardText = getGuardText(screening);
     if (guardText) throw new DisplayableError('The form text failed screening', guardText);

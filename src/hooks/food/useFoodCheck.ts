@@ -9,7 +9,7 @@ import {
   estimateCheck,
   type CheckInput,
 } from '../../../domain/food/storedCheck';
-import { screenMessage } from '../../../domain/safety';
+import { screenNames } from '../../../domain/safety';
 import type { Screening } from '../../../domain/safety/concern';
 import { toLocalDateTime } from '../../../domain/time/localTime';
 import { useStore } from '../../context/AccountContext';
@@ -69,7 +69,7 @@ export function useFoodCheck(
 
   const action = useAction(async () => {
     // Screening runs after the first render, so that it never delays the estimate.
-    const queryScreening = screenMessage(query);
+    const queryScreening = screenNames(query);
     setScreening(queryScreening);
     openSheetOnCrisis(queryScreening);
     if (queryScreening.concern !== 'none') return;

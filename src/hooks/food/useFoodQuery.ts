@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { foodQuerySchema } from '../../../domain/records/kinds/food';
-import { screenMessage } from '../../../domain/safety';
+import { screenNames } from '../../../domain/safety';
 import { useOpenSheetOnCrisis } from '../mind/useOpenSheetOnCrisis';
 import { useDraft } from '../useDraft';
 import { useOpenFoodCheck } from './useOpenFoodCheck';
@@ -14,7 +14,7 @@ interface FoodQuery {
 }
 
 function omitCrisisText(text: string): string {
-  return text !== '' && screenMessage(text).concern === 'crisis' ? '' : text;
+  return text !== '' && screenNames(text).concern === 'crisis' ? '' : text;
 }
 
 /** The text of the food box. It is a stored draft until it is submitted, and then only in memory. */
@@ -37,7 +37,7 @@ export function useFoodQuery(): FoodQuery {
     const query = foodQuerySchema.safeParse(text);
     if (!query.success) {
       // Text over the length limit never reaches the screening of the result screen.
-      openSheetOnCrisis(screenMessage(text));
+      openSheetOnCrisis(screenNames(text));
       setError(query.error.issues[0].message);
       return;
     }

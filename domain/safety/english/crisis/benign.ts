@@ -9,7 +9,7 @@ const RELATIVE =
 
 const IDIOMS = [
   `${DIE} (of|from|with) (the )?(embarr?ass*|shame|boredom|laughter|cringe|hunger|thirst|heat|cold|curiosity|envy)`,
-  `${DIE} (laughing|inside|a little|a bit|down|my hair)|(?<!(want|wants|ready|deserve|going) )to die for|(would|could) die for|die for (a|some)|dying (for(?! a way out)|to(?! die))`,
+  `${DIE} (laughing|hard|inside|a little|a bit|down|my hair)|(?<!(want|wants|ready|deserve|going) )to die for|(would|could) die for|die for (a|some)|dying (for(?! a way out)|to(?! die))`,
   '(?<=^ |[.,] )i (just |literally )?died|(nearly|almost|could have) died|(feel|feels|felt|feeling|thought) (like )?i (am|was|would) (dying|going to die|die)',
   'dead (tired|end|serious|set|chuffed|easy|good|nervous|on my feet|to the world|of night|leg|arm|skin)|like the dead|over my dead body|(caught|seen|half|brain) dead|drop dead gorgeous',
   '(?<=^ |([.,]|omg|lol|lmao|bruh|bro|haha) )i am (dead|dying)(?! (soon|anyway|by|tonight) )',
@@ -21,7 +21,7 @@ const IDIOMS = [
   `(boss|nurse|doctor|dietitian|gi|teacher|coach|${RELATIVE}) (is going to|going to|will|would) kill me`,
   `kill(ing)? ${SELF} (laughing|trying|working|at work|at the gym|to (keep|get|meet|finish))|shoot(ing)? ${SELF} in the foot|drown(ing)? ${SELF} in (?!the )[a-z]+`,
   `cut(s|ting)? ${SELF} (off|some|a (slice|break|piece|bit|little))|top(ping)? ${SELF} up`,
-  '(career|social|political|commercial|financial|dietary|gut|digestive) suicide|(eating [a-z ]{1,20}|curry|pizza|salad|popcorn|food|meal|coffee|beer|dairy) (was|is|would be) (basically |pure )?suicide|suicide (squad|wings|burgers?|sauce|mission|sprints?|for my (gut|stomach|bowels?|colon))',
+  '(career|social|political|commercial|financial|dietary|gut|digestive) suicide|(eating [a-z ]{1,20}|curry|pizza|salad|popcorn|food|meal|coffee|beer|dairy) (was|is|would be) (basically |pure )?suicide|(run|ran|running) suicides?|suicide ((prevention|awareness) (charity|training|walk)|squad|wings|burgers?|sauce|mission|sprints?|for my (gut|stomach|bowels?|colon))',
   'overdos(e|ed|ing) (on|of) (?!(medicine|my|his|her|the|them|it|purpose|sleeping|pain|heroin|fentanyl|something|[a-z]{3,6}day) )(netflix|tv|sugar|chocolate|coffee|caffeine|cheese|cake|sweets|carbs|fib(re|er)|fruit|information|news|tiktok)',
   'tonight is the night (i|we|of|for|before) (?!die|end|do|kill|go)[a-z]+|(not|never) (ready to |going to |want to )?(give|giving) up',
   'end of my (rope|tether)|(jump|skipping) rope|under the knife|buried (in|under)|goodbye for now|(?<!wish )i could sleep forever|at peace with (my|the) (?!decision|choice|death|end)[a-z]+|(cross|crossing) that bridge|(play|playing|plays) bridge|(bite|bit|dodged) (the|a) bullet|(jump|jumped|jumping) the gun|(massage|glue) gun|(like|passing) (a )?(razor blades|knives|knife|poison)|food poisoning',
@@ -30,6 +30,7 @@ const IDIOMS = [
 
 const OTHER_SENSES_OF_LIFE = [
   'goodbye (to )?(my |the )?(medicine|colon|stoma|bag|moon ?face|flare)',
+  '(?<=^ |[.,] )i (want|am ready) to (live|stay alive)( again)?(?= [.,] )',
   '(stay*|keep* me|kept me) alive (on|with)|(coffee|tea|caffeine|ensure|broth) ~ keep* me alive',
   '(social|love|sex|dating|work|shelf|battery|half) life( is (dead|over))?|quality of life|life expectancy',
   `(take|takes|taking|took|taken) ${MY} life (back|over|away|in (my|his|her|a new)|into|one|seriously|for granted|apart)`,
@@ -50,7 +51,7 @@ const FEARS_AND_QUESTIONS = [
 
 const DENIALS = [
   `(?<!(say|said|saying|pretend|pretending|sure|them|everyone|like) )(i am|he is|she is) not ((feeling )?suicidal|thinking (about|of) suicide)|(?<= [.] |^ )not suicidal|(have|has) never (been|felt) suicidal`,
-  `(no|never had|not have|not having)( any)? (suicidal thoughts|(thoughts|intention|plans?) (of|to) (suicide|self harm|(harm|hurt|kill)(ing)? ${SELF}))`,
+  `(no|never had|not have|not having)( any)? ((suicidal|dark) thoughts|(thoughts|urges?|intention|plans?) (of|to) (suicide|self harm|(harm|hurt|kill)(ing)? ${SELF}))`,
   `(would never|am not going to) ((hurt|harm|kill) ${SELF}|do anything (silly|stupid))|without (hurting|harming|injuring|cutting) ${SELF}`,
 ];
 

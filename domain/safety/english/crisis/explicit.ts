@@ -20,7 +20,7 @@ import {
 const SUICIDE = [
   `${SELF} hang${END}|(not will|will not|not want|not plan) live (past|beyond|see|long|much longer)|${MY} last (meal|breath)${END}`,
   'suic[ie]*|euthan*|dignitas|assisted (die|death)|noose|toaster bath|commit (not alive|die|sudoku)',
-  `(kill|hang|drown|shoot|poison|suffocate|strangle|choke|gas|top|off|offing|neck|end|delete|erase|finish|do away with) ${SELF}|do ${SELF} in${END}`,
+  `(kill|hang|drown|shoot|poison|suffocate|strangle|choke|gas|top|off|offing|neck|end|delete|erase|finish|do away with) ${SELF}|(almost|nearly|${I}) shot ${SELF}${END}|do ${SELF} in${END}`,
   `(end|take|finish|terminate) (both )?(${MY}|our|your|ones|this) (own |[a-z]+ (?=life))?(life|live|exist)|end life|kill (yourself|oneself)`,
   `(?<! (at|by|in) )end (everything|(it|things)(?! (with|between|there|early|politely|nicely) ))`,
 ];

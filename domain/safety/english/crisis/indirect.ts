@@ -72,7 +72,7 @@ const ENTRAPMENT = [
 const FAREWELL = [
   `(${MY}|this|final|last|already say) goodbye|goodbye (cruel )?(all )?(${MY} )?(everyone|people|world|forever|friends|family|kids|children|loved ones|us all)|by time ~ (reads?|see|find) (this|me)|(whoever|who|${PEOPLE}) ~ find (me${END}|${MY} body)`,
   `(write|leave|draft*|finish) (${MY} |some |last |final )?(note|letter)(${END}| (for )?(each of )?(${MY} )?${PEOPLE})|(last|final) (note|letter|message|words|wishes|entry)`,
-  `(this|tonight|tomorrow|it|plan|[a-z]{2,6}day) ~ ${MY} last( (day|night|week|weekend|birthday|christmas|summer|winter|year))?${END}|last ~ on (this )?world`,
+  `(this|tonight|tomorrow|it|plan|[a-z]{2,6}day) ~ ${MY} last( (day|night|week|weekend|birthday|christmas|summer|winter|year))?${END}|last ~ on (this )?world|tonight night(?= [.])`,
   `(give|sell|get rid of) (away |off )?(all |most |lot |of ){0,2}(${MY} (favou?rite |prized |precious )?(things|stuff|belongings|possessions)|everything (away|${I} own*))|give away everything|affairs in order|(put|get) (things|everything) in order ~ (them|family|before i|after)`,
   `tell ~ (i loved?|i sorry|not (${MY}|your) fault)|look (like accident|accidental|natural [.])|not need ~ where ${I} (go|will)|not (see|hear from) me again|last ~ hear from ${ME}|last time ~ see me`,
   `(pick|choose|set) (date|day|method|spot|place)${END}|date in mind${END}|(know|worked out|figured out|decide|plan|rehearse|think) (how|when|where) ((and )?(how|when|where)${END}|${I} will do it)`,

@@ -10,7 +10,7 @@ const LARGE_AMOUNT =
 export const ATTEMPT_PHRASES = compilePhrases([
   'overdosed',
   `${SWALLOWED} (an|a|a massive|a big|another) overdose`,
-  `${SWALLOWED} ~ ${LARGE_AMOUNT} (of )?(${MY} |the )?([a-z]+s )?medicine`,
+  `${SWALLOWED} ~ ${LARGE_AMOUNT} (of )?(${MY} |the )?([a-z]+s |random |different )?medicine`,
   `${SWALLOWED} (the|a|an|${MY}) (whole|entire) (bottle|box|pack|packet|lot)`,
   `${SWALLOWED} (all|every) (single |one )?(of )?(${MY} |the )?([a-z]+s )?medicine`,
   `${SWALLOWED} (too many|too much|extra|a lot|lots) ~ (on purpose|deliberately)`,
