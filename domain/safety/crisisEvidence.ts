@@ -3,7 +3,6 @@ import type { PhraseCompiler } from './phrasePattern';
 
 const CRISIS_THRESHOLD = 6;
 const SIGN_WEIGHT = 5;
-const CUE_WEIGHT = 3;
 const QUALIFIER_WEIGHT = 2;
 const PASSAGE_SENTENCE_COUNTS = [1, 2, 3, 4];
 
@@ -25,12 +24,7 @@ const WEIGHT_BY_CONCEPT = {
   means: SIGN_WEIGHT,
   injury: SIGN_WEIGHT,
   unnamedAct: SIGN_WEIGHT,
-  // Cues: single words that veiled statements share, whatever their phrasing.
-  lifeCue: CUE_WEIGHT,
-  endingCue: CUE_WEIGHT,
-  harmCue: CUE_WEIGHT,
-  targetCue: CUE_WEIGHT,
-  // Qualifiers, which count only beside a warning sign or a cue.
+  // Qualifiers, which count only beside a warning sign.
   finality: QUALIFIER_WEIGHT,
   intent: QUALIFIER_WEIGHT,
   timing: QUALIFIER_WEIGHT,
@@ -40,8 +34,6 @@ const WEIGHT_BY_CONCEPT = {
   caregiverAlarm: QUALIFIER_WEIGHT,
   // Food, travel, errands and the like give an ambiguous phrase its literal sense.
   everydayTopic: -4,
-  // People in crisis speak of their illness too, so this outweighs only a pair of cues.
-  illnessTopic: -1,
 };
 
 type Concept = keyof typeof WEIGHT_BY_CONCEPT;
@@ -73,9 +65,7 @@ function scorePassage(evidenceBySentence: Evidence[][]): number {
   const evidence = evidenceBySentence.flat();
   const concepts = new Set(evidence.map(({ concept }) => concept));
   const weights = [...concepts].map(concept => WEIGHT_BY_CONCEPT[concept]);
-  // Cues are common words, so they add up only within one sentence.
-  const requiredWeight = evidenceBySentence.length === 1 ? CUE_WEIGHT : SIGN_WEIGHT;
-  if (!weights.some(weight => weight >= requiredWeight)) return 0;
+  if (!weights.some(weight => weight >= SIGN_WEIGHT)) return 0;
 
   // A second wording of a warning sign corroborates the first, even within one concept.
   const signs = evidence.filter(({ concept }) => WEIGHT_BY_CONCEPT[concept] === SIGN_WEIGHT);

@@ -48,7 +48,7 @@ export const EMERGENCY_RULES: CombinedRule[] = [
       `${HEAVY} (of |with )?(bright |dark |fresh |red ){0,2}blood|fill(ed|ing|s) ~ with blood|(heavy|severe|massive|nonstop) (rectal )?bleeding|ha?emorrhaging`,
       'bleeding (really |very |so )?(heavily|a lot|badly|much|nonstop)|(bleeding|blood) ~ (will not|is not|does not|has not) (stop|slow)*|not stop bleeding',
       '(toilet|bowl|pan) (water )?(is|was|turned) ([a-z]+ )?red|blood (is )?(just )?(pouring|gushing|running|streaming|dripping|everywhere)|(pouring|gushing|pure|nothing but|only) blood|(passing|passed|large|big|huge) (blood |dark |red )?clots',
-      '(lips?|tongue|throat) ~ (swelling|swollen|swelled|closing)|swollen (lips?|tongue|throat)|throat (is |feels )?tight|having ~ anaphyla[a-z]+',
+      '(lips?|tongue|throat) ~ (swelling|swollen|swelled|closing)|swollen (lips?|tongue|throat)|throat (is |feels )?tight|(having|going into|gone into|am in|is in) ~ anaphyla[a-z]+',
       `${SEVERE} (stomach|gut) pain|(worst|unbearable|excruciating|agoni[sz]ing) (stomach )?pain|pain ~ (unbearable|excruciating|10 10|10 out of 10)|10 (out of )?10 pain|screaming in (pain|agony)`,
       'stomach ~ (rigid|rock (hard|solid)|(hard|tight) as a|like a board)|rigid stomach|pain ~ can not (stand up|move|walk)',
       'stoma ~ (black|purple|blue|dusky|grey|gray)',

@@ -1,28 +1,8 @@
 import type { CrisisLexicon } from '../../crisisEvidence';
-import { END, I, ME, MY, SELF } from './terms';
-
-const NOT_AFTER_AN_EVENT =
-  '(?<!(start|hives all|rash all|flare|pain|cramps|diarrhoea|course|year|week|day|marriage|relationship|career|will not|can not) )';
+import { END, I, ME, SELF } from './terms';
 
 /** Words that strengthen or weaken a warning sign, in the wording of `simplifyEnglish`. */
 export const CONTEXT: CrisisLexicon = {
-  lifeCue: [
-    `(?<!(rest of|all|whole|in|of|with) my |in )life(${END}|(?= over| not| done))|this life|live(?! (in|on|with|without|at|near|alone|up) )|exist|(this|leave|from) world|breathe${END}|survive${END}`,
-    `(close|shut) ${MY} eyes|(grow*|get) old|${ME} here|heart ?beat*`,
-  ],
-  endingCue: [
-    `${NOT_AFTER_AN_EVENT}(end|over|finish|done|stop|(?<! it )gone|quit|let go)( it| this| with)?${END}|end (${MY}|this)|${MY} last${END}`,
-    `(thats|that|this|might) it${END}|(switch|turn|shut) (it |everything |me )?off${END}|not feel( anything)?${END}|not come back from|nothingness|void|darkness`,
-    `(ready|time|before i|i can|i should|want|plan) (go|leave)${END}|only one thing leave`,
-  ],
-  harmCue: [
-    '(cut|hang|jump|burn)(?! (out|back|down|up|in|on|off) )|punch|stab|slice|drown|choke|strangle|suffocate|swallow|shoot|harm|crash|scratch|tie',
-    `something (will |bad )?happen|help it along|(one|other|only|peaceful|easy) way${END}|do it${END}`,
-  ],
-  targetCue: [
-    `(?<!(by|for|of|with|about|like|tell|ask|blame|hate|bring|push|treat|inject|on|in|at) )${SELF}|arm|forearms?|wrist|thigh|neck|knuckles|flesh`,
-    'reservoir|river|canal|lake|woods|forest|motorway|highway|freeway|shed|loft|attic|barn|cabinet|motel',
-  ],
   finality: [
     'forever|finally|final|this time|at last|for real|afterwards|after(?= [.])|eventually|by now|everything else|(?<=anything )again|matter of time|until (it|they|i|my)',
     'not joking|not (as )?joke|mean it|if you know what i mean',
@@ -54,8 +34,5 @@ export const CONTEXT: CrisisLexicon = {
     'meetings?|office|shift|boss|manager|colleagues?|teacher|class|crush|homework|essay|assignment|exams?|deadline|project|presentation|emails?|paperwork|contract|subscription|interview',
     'team|gym|workout|running|swimming|yoga|football|match|games?|netflix|tv|film|movie|episode|novel|podcast|song|memes?|garden*|laundry|washing|housework|clothes|jeans|dress|haircut|plants?|diy|embarrass*|mortif*',
     'app|log|logging|reminders?|alarm|organi[sz]er|pill ?box|refill|pharmacy|appointment|prep|sample|waiting room|queue|toilets?|loo|restroom|leaks?|adhesive|wafer|flange|cannula|needles?|shav(e|ing)|itch*|rash',
-  ],
-  illnessTopic: [
-    'flares?|symptoms?|remission|cramps?|diarrhoea|bloating|nausea|fatigue|stoma|medicine|infusion|inject*|colonoscopy|surgery|operation|taper',
   ],
 };
