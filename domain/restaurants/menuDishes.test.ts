@@ -1,5 +1,5 @@
 import { createFoodContext } from '../../test/support/foodContext';
-import { rateMenuDish, verifyMenuDishes } from './menuDishes';
+import { listNotedAllergies, rateMenuDish, verifyMenuDishes } from './menuDishes';
 
 /** Rates `menuText` for a peanut allergy, with a model that lists only `names`. */
 function rateMenu(menuText, names) {
@@ -8,7 +8,8 @@ function rateMenu(menuText, names) {
     menuText,
     names.map(name => ({ name, ingredients: [] })),
   );
-  return dishes.map(dish => [dish.name, rateMenuDish(dish, context).rating]);
+  const notedAllergies = listNotedAllergies(menuText, dishes, context.allergies);
+  return dishes.map(dish => [dish.name, rateMenuDish(dish, context, notedAllergies).rating]);
 }
 
 test.each([
@@ -39,5 +40,44 @@ test('a name is not located inside a longer name', () => {
 test('drops dishes that the menu does not contain', () => {
   expect(rateMenu('Steamed rice', ['Lobster', '', 'Steamed rice'])).toEqual([
     ['Steamed rice', 'safe'],
+  ]);
+});
+
+test.each([
+  'Cooked in peanut oil\nSteamed rice\nGrilled salmon',
+  'Steamed rice\nGrilled salmon\nAll dishes may contain traces of peanuts.',
+  'Steamed rice\nGrilled salmon\nPrepared in a kitchen\nthat handles peanuts',
+  'Steamed rice\nGrilled salmon\nWe cannot guarantee that anything is peanut-free',
+  'Steamed rice\nGrilled salmon\nOur food is not guaranteed free from nuts',
+  'Grilled salmon\nSIDES\nAll served with satay sauce\nSteamed rice',
+])('an allergen in a general note is a caution for the other dishes in %j', menuText => {
+  expect(rateMenu(menuText, ['Steamed rice', 'Grilled salmon'])).toContainEqual([
+    'Steamed rice',
+    'caution',
+  ]);
+});
+
+test('a general note about another allergen leaves a dish safe', () => {
+  expect(rateMenu('All dishes may contain celery\nSteamed rice', ['Steamed rice'])).toEqual([
+    ['Steamed rice', 'safe'],
+  ]);
+});
+
+test.each(['(N)', '(v, n)', '(N/GF)', '[V N]'])('the mark %s counts as nuts', mark => {
+  expect(rateMenu(`Steamed rice ${mark} £3`, ['Steamed rice'])).toEqual([
+    ['Steamed rice', 'avoid'],
+  ]);
+});
+
+test.each([' 4,50 €', ' (v)', ' (VG, GF available)', '\n\nDESSERTS'])(
+  'the text %j after a dish is not an ingredient',
+  text => {
+    expect(rateMenu(`Steamed rice${text}`, ['Steamed rice'])).toEqual([['Steamed rice', 'safe']]);
+  },
+);
+
+test.each(['(5)', '(1, 5,14)'])('the allergen numbers %s are a caution', numbers => {
+  expect(rateMenu(`Steamed rice ${numbers} 4,50 €`, ['Steamed rice'])).toEqual([
+    ['Steamed rice', 'caution'],
   ]);
 });

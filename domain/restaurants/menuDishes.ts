@@ -2,6 +2,11 @@ import type { MenuDish } from '../contracts/aiModules';
 import { estimateDish, type FoodContext, type FoodEstimate } from '../food';
 import { getItemLabel } from '../food/parser/mealItem';
 import { parseMeal } from '../food/parser/parseMeal';
+import { mentionsAllergen } from '../mealPlan/mentionsAllergen';
+import { listContentLines, listNoteLines } from './menuText';
+
+// "We cannot guarantee that dishes are nut free" is a warning, so a note's negations are ignored.
+const NEGATION_PATTERN = /\b(?:free|no|not|without)\b/g;
 
 type ModelDish = Pick<MenuDish, 'name' | 'ingredients'>;
 
@@ -47,16 +52,30 @@ function locateDishes(menu: string, dishes: ModelDish[]): LocatedDish[] {
   return located.sort((left, right) => left.startIndex - right.startIndex);
 }
 
+/** `descriptions[index]` is the text from the name of `dishes[index]` to the next dish. */
+function splitMenu(
+  menuText: string,
+  dishes: ModelDish[],
+): { preamble: string; dishes: ModelDish[]; descriptions: string[] } {
+  const menu = normaliseText(menuText);
+  const located = locateDishes(menu, dishes);
+  return {
+    preamble: menu.slice(0, located[0]?.startIndex),
+    dishes: located.map(({ dish }) => dish),
+    descriptions: located.map(({ endIndex }, index) =>
+      menu.slice(endIndex, located[index + 1]?.startIndex),
+    ),
+  };
+}
+
 /**
  * Keeps the model's dishes that `menuText` contains, in menu order. Adds the foods printed after
  * each name, so that an allergen on the menu counts even when the model omits it.
  */
-export function verifyMenuDishes(menuText: string, dishes: ModelDish[]): MenuDish[] {
-  const menu = normaliseText(menuText);
-  const located = locateDishes(menu, dishes);
-  return located.map(({ dish, endIndex }, index) => {
-    const description = menu.slice(endIndex, located[index + 1]?.startIndex);
-    const lines = description.split('\n').map(parseMeal);
+export function verifyMenuDishes(menuText: string, modelDishes: ModelDish[]): MenuDish[] {
+  const { dishes, descriptions } = splitMenu(menuText, modelDishes);
+  return dishes.map((dish, index) => {
+    const lines = listContentLines(descriptions[index]).map(parseMeal);
     const printedFoods = lines.flatMap(({ items }) => items.map(getItemLabel));
     return {
       name: dish.name,
@@ -66,13 +85,40 @@ export function verifyMenuDishes(menuText: string, dishes: ModelDish[]): MenuDis
   });
 }
 
-/** Unknown printed words count as part of the name, so with a food allergy they rule out safe. */
+/** The `allergies` matched above the first dish, or by a note such as "We fry in peanut oil". */
+export function listNotedAllergies(
+  menuText: string,
+  dishes: ModelDish[],
+  allergies: string[],
+): string[] {
+  const { preamble, descriptions } = splitMenu(menuText, dishes);
+  const notes = [...listContentLines(preamble), ...descriptions.flatMap(listNoteLines)].map(line =>
+    line.replace(NEGATION_PATTERN, ','),
+  );
+  return allergies.filter(allergy => notes.some(note => mentionsAllergen(note, [allergy])));
+}
+
+/**
+ * Unknown printed words count as part of the name, so with a food allergy they rule out safe.
+ * So does any entry of `notedAllergies`.
+ */
 export function rateMenuDish(
   { name, ingredients, unknownText }: MenuDish,
   context: FoodContext,
-): FoodEstimate {
-  return estimateDish(
+  notedAllergies: string[],
+): Pick<FoodEstimate, 'rating' | 'reasons' | 'tip'> {
+  const estimate = estimateDish(
     { name: unknownText ? `${name}, ${unknownText}` : name, ingredients },
     context,
   );
+  const { rating, reasons } = estimate;
+  if (notedAllergies.length === 0 || rating === 'avoid' || rating === 'unknown') return estimate;
+  const noteReasons = notedAllergies.map(
+    allergy => `A note on the menu matches "${allergy}" on your allergy list.`,
+  );
+  return {
+    rating: 'caution',
+    reasons: rating === 'caution' ? [...noteReasons, ...reasons] : noteReasons,
+    tip: 'Ask the staff whether the note applies to this dish.',
+  };
 }

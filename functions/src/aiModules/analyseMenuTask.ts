@@ -10,7 +10,8 @@ import { isDisplayableText } from './textChecks';
 export const analyseMenuTask = defineAiTask({
   contract: analyseMenuContract,
   prompt: [
-    `List the first ${MAX_MENU_DISH_COUNT} dishes and drinks of the menu in \`text\`. Copy each \`name\` exactly as printed, even if misspelt, without its price or description.`,
+    // The extra dish marks where the description of the last rated one ends.
+    `List the first ${MAX_MENU_DISH_COUNT + 1} dishes and drinks of the menu in \`text\`. Copy each \`name\` exactly as printed, even if misspelt, without its price or description.`,
     'In `ingredients`, list up to twelve ingredients, printed or usual, including sauces and hidden allergens.',
     'Use one plain English name for each, with its preparation where that matters, such as "raw onion" or "fried chicken".',
   ].join('\n'),

@@ -7,14 +7,14 @@ import BulletList from '../BulletList';
 import Card from '../Card';
 import RatingBadge from '../RatingBadge';
 
-export default function DishCard({
-  dish,
-  context,
-}: {
+interface Props {
   dish: MenuDish;
   context: FoodContext;
-}): ReactElement {
-  const { rating, reasons, tip } = rateMenuDish(dish, context);
+  notedAllergies: string[];
+}
+
+export default function DishCard({ dish, context, notedAllergies }: Props): ReactElement {
+  const { rating, reasons, tip } = rateMenuDish(dish, context, notedAllergies);
   return (
     <Card title={dish.name} accessory={<RatingBadge rating={rating} />} gap="sm" testID="dish">
       {rating === 'unknown' ? (

@@ -35,7 +35,7 @@ export type AiModulesParamList = {
   RestaurantSearch: undefined;
   EditRestaurant: { id: string } | undefined;
   Menu: undefined;
-  MenuResult: { dishes: MenuDish[] };
+  MenuResult: { menuText: string; dishes: MenuDish[] };
   StaffScripts: undefined;
 };
 

@@ -8,22 +8,33 @@ import TextField from '../../components/Form/TextField';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen/Screen';
 import Stack from '../../components/Stack';
+import { useToast } from '../../context/ToastContext';
 import { useAnalyseMenu, useReadMenuPhoto } from '../../hooks/aiModules/useMenuAnalysis';
 import { useDraft } from '../../hooks/useDraft';
 import type { ScreenProps } from '../../navigation/navigation.type';
 
 export default function MenuScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
+  const showToast = useToast();
   const draft = useDraft<string>('menu');
   const text = draft.value ?? '';
   const readPhoto = useReadMenuPhoto(photoText => draft.setValue(`${text}\n\n${photoText}`.trim()));
   const analysis = useAnalyseMenu(dishes => {
-    if (navigation.isFocused()) navigation.navigate('MenuResult', { dishes });
+    if (navigation.isFocused()) navigation.navigate('MenuResult', { menuText: text, dishes });
   });
   const form = {
     submit: () => analysis.run(text),
     isSubmitting: analysis.isPending,
     submitError: analysis.error,
   };
+
+  function clearMenu(): void {
+    draft.setValue(undefined);
+    showToast({
+      message: 'Menu cleared',
+      action: { label: 'Undo', onPress: () => draft.setValue(text) },
+    });
+  }
+
   return (
     <Screen title="Check a menu" footer={<AiSubmitBar form={form} label="Rate the dishes" />}>
       <Stack row gap="sm" align="stretch">
@@ -56,13 +67,7 @@ export default function MenuScreen({ navigation }: ScreenProps<'Menu'>): ReactEl
             value={text}
             onChange={draft.setValue}
           />
-          {text !== '' && (
-            <Button
-              label="Clear the menu"
-              variant="text"
-              onPress={() => draft.setValue(undefined)}
-            />
-          )}
+          {text !== '' && <Button label="Clear the menu" variant="text" onPress={clearMenu} />}
         </>
       )}
     </Screen>
