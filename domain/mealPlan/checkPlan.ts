@@ -1,4 +1,10 @@
-import { estimateFood, type FoodContext, type FoodEstimate } from '../food';
+import {
+  capitaliseText,
+  estimateFood,
+  truncateText,
+  type FoodContext,
+  type FoodEstimate,
+} from '../food';
 import { GUIDANCE } from '../food/rules/guidance';
 import { interpretAllergies } from '../food/rules/interpretAllergies';
 import type { Meal, MealPlan } from '../records/kinds/aiModules';
@@ -42,6 +48,15 @@ export function checkPlan(
   const checkedDays = content.map(({ meals }) => meals.map(meal => checkMeal(meal, context)));
   const isAllowed = content.length === days && checkedDays.flat().every(meal => meal.isAllowed);
   return isAllowed ? checkedDays : undefined;
+}
+
+/** A name such as "Mashed potato" implies an allergen that the listed ingredients can lack. */
+export function renameIfAllergenImplied(meal: Meal, allergies: string[]): Meal {
+  if (!mentionsAllergen(meal.name, allergies)) return meal;
+  return {
+    ...meal,
+    name: capitaliseText(truncateText(meal.ingredients.slice(0, 2).join(' and '))),
+  };
 }
 
 /**

@@ -15,6 +15,7 @@ const RECIPES: Record<Meal['slot'], string[][]> = {
     ['porridge', 'banana'],
     ['scrambled eggs', 'white toast'],
     ['rice cakes', 'banana'],
+    ['rice cakes', 'maple syrup'],
   ],
   lunch: [['white rice', 'cooked carrot'], ['peeled boiled potato'], ['rice noodles']],
   dinner: [['peeled boiled potato', 'cooked carrot'], ['pasta', 'olive oil'], ['white rice']],

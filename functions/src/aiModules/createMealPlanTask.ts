@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { createMealPlanContract } from '../../../domain/contracts/aiModules';
-import { replaceDisallowedMeals } from '../../../domain/mealPlan/checkPlan';
+import {
+  renameIfAllergenImplied,
+  replaceDisallowedMeals,
+} from '../../../domain/mealPlan/checkPlan';
 import { partitionLikedFoods } from '../../../domain/mealPlan/likedFoods';
 import { mealSlotSchema } from '../../../domain/records/kinds/aiModules';
 import { defineAiTask } from '../ai/aiTask';
@@ -38,7 +41,9 @@ export const createMealPlanTask = defineAiTask({
   buildResponse(reply, { days, context }) {
     if (reply.days.length !== days) throw createUnusableReplyError('the day count is wrong');
     const proposal = reply.days.map(day => ({
-      meals: mealSlotSchema.options.map(slot => ({ slot, ...day[slot] })),
+      meals: mealSlotSchema.options.map(slot =>
+        renameIfAllergenImplied({ slot, ...day[slot] }, context.allergies),
+      ),
     }));
     const isDisplayable = proposal
       .flatMap(({ meals }) => meals)

@@ -69,7 +69,7 @@ export default function PlanView({ plan, context }: Props): ReactElement {
         <EmptyState
           icon="food-off-outline"
           title="This plan doesn't suit you today"
-          hint="Your status, profile, medicines or My foods have changed, and it now has food to avoid. Regenerate it for one that fits."
+          hint="It has food that the food check now rules out, usually after a change to your status, profile, medicines or My foods. Regenerate it for one that fits."
         />
       )}
       <Disclaimer />
