@@ -38,24 +38,14 @@ export default function ChatComposer({
           onChange={draft.setValue}
           style={styles.input}
         />
-        {chat.isWaiting ? (
-          <IconButton
-            icon="stop"
-            label="Stop"
-            variant="outlined"
-            color="danger"
-            onPress={chat.stopExchange}
-          />
-        ) : (
-          // Stays enabled offline, so text typed before the signal dropped is still screened.
-          <IconButton
-            icon="send"
-            label="Send"
-            variant="filled"
-            disabled={text.trim() === ''}
-            onPress={() => chat.sendMessage(text, () => draft.setValue(undefined))}
-          />
-        )}
+        {/* Stays enabled offline, so text typed before the signal dropped is still screened. */}
+        <IconButton
+          icon="send"
+          label="Send"
+          variant="filled"
+          disabled={chat.isWaiting || text.trim() === ''}
+          onPress={() => chat.sendMessage(text, () => draft.setValue(undefined))}
+        />
       </Stack>
     </>
   );

@@ -4,6 +4,7 @@ import { useSetAiEnabled } from '../../hooks/useAi';
 import { useAiConsent } from '../../hooks/useAiConsent';
 import Banner from '../Banner';
 import Button from '../Button';
+import IconButton from '../IconButton';
 import Stack from '../Stack';
 import ChatBubble from './ChatBubble';
 
@@ -20,7 +21,21 @@ export default function ChatStatus({ chat }: { chat: Chat }): ReactElement {
 
   return (
     <Stack gap="sm" aria-live="polite">
-      {isWaiting && <ChatBubble role="assistant" text="Thinking…" />}
+      {isWaiting && (
+        <Stack row>
+          <Stack fill>
+            <ChatBubble role="assistant" text="Thinking…" />
+          </Stack>
+          {/* In the position of Send, this would receive the second tap of a double tap. */}
+          <IconButton
+            icon="stop"
+            label="Stop"
+            variant="outlined"
+            color="danger"
+            onPress={chat.stopExchange}
+          />
+        </Stack>
+      )}
       <Banner tone="danger" message={error} />
       {retryMessage && isAiDeclined && (
         <Button label="Turn on AI" icon="creation" variant="secondary" onPress={enableAiAndRetry} />

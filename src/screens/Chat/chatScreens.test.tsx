@@ -64,3 +64,19 @@ test('a slow reply does not recreate a deleted conversation', async () => {
 
   expect(await store.list('chatThread')).toEqual([]);
 });
+
+test('a double tap on Send gets one reply', async () => {
+  let resolveReply;
+  await renderApp({
+    records: [createAiConsentRecord('granted')],
+    callServer: () => new Promise(resolve => (resolveReply = resolve)),
+  });
+  await openScreen('Assistant');
+  await fillField('Message', 'What is fibre?');
+  await pressControl('Send');
+  await pressControl('Send');
+
+  await act(async () => resolveReply(REPLY));
+
+  expect(await screen.findAllByText(REPLY.text)).toHaveLength(1);
+});
