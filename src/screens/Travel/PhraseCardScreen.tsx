@@ -4,23 +4,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText';
 import Screen from '../../components/Screen/Screen';
 import Stack from '../../components/Stack';
-import { SPACING, TEXT_VARIANTS } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { usePorts } from '../../context/RuntimeContext';
+import { getPhraseFontSize } from '../../helpers/phraseCard.helper';
 import type { ScreenProps } from '../../navigation/navigation.type';
 
-// The mean width of a bold letter, as a fraction of the font size.
-const LETTER_WIDTH_RATIO = 0.62;
-const MIN_LINE_LENGTH = 11;
-const TARGET_LINE_COUNT = 6;
 // Arabic needs more leading than Latin text.
 const LINE_HEIGHT_RATIO = 1.45;
-
-/** The largest size at which the longest word stays whole and the text fits on one screen. */
-function getFontSize(text: string, lineWidth: number): number {
-  const wordLengths = text.split(' ').map(word => word.length);
-  const lineLength = Math.max(MIN_LINE_LENGTH, text.length / TARGET_LINE_COUNT, ...wordLengths);
-  return Math.max(lineWidth / (lineLength * LETTER_WIDTH_RATIO), TEXT_VARIANTS.heading.fontSize);
-}
 
 export default function PhraseCardScreen({ route }: ScreenProps<'PhraseCard'>): ReactElement {
   const { title, text, language, pronunciation, english } = route.params;
@@ -28,7 +18,7 @@ export default function PhraseCardScreen({ route }: ScreenProps<'PhraseCard'>): 
   const { width, height } = useWindowDimensions();
   useFocusEffect(useCallback(() => keepAwake.acquire(), [keepAwake]));
 
-  const fontSize = getFontSize(text, Math.min(width, height) - 2 * SPACING.lg);
+  const fontSize = getPhraseFontSize(text, Math.min(width, height) - 2 * SPACING.lg);
   return (
     <Screen title={title}>
       <Stack gap="xl" justify="center" style={styles.content}>
