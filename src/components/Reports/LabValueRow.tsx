@@ -25,17 +25,17 @@ export default function LabValueRow({
   return (
     <Stack gap="xs">
       <Stack row gap="sm" align="flex-start">
-        <Stack fill gap="none">
-          <AppText variant="label">{isParsed ? name : line}</AppText>
-          {isParsed && (
-            <AppText color="muted">
-              {`${reading.value} ${reading.unit.replace(/^x? ?10/i, '× 10')}`.trim()}
-              {reading.range !== undefined && ` (range ${reading.range})`}
-            </AppText>
-          )}
-        </Stack>
+        <AppText variant="label" fill>
+          {isParsed ? name : line}
+        </AppText>
         <Badge {...STATUS_BADGES[status]} />
       </Stack>
+      {isParsed && (
+        <AppText color="muted">
+          {`${reading.value} ${reading.unit.replace(/^x? ?10/i, '× 10')}`.trim()}
+          {reading.range !== undefined && ` (range ${reading.range})`}
+        </AppText>
+      )}
       {meaning !== undefined && <AppText>{meaning}</AppText>}
     </Stack>
   );

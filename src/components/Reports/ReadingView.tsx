@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useReadReport, useReportJob } from '../../hooks/aiModules/useReports';
+import { useDeleteReport, useReadReport, useReportJob } from '../../hooks/aiModules/useReports';
 import type { StoredRecord } from '../../types/record.type';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -9,9 +10,17 @@ import Screen from '../Screen/Screen';
 
 /** A report that has no text yet: it is being read, or its reading failed or was interrupted. */
 export default function ReadingView({ report }: { report: StoredRecord<'report'> }): ReactElement {
+  const navigation = useNavigation();
   const job = useReportJob(report.id);
   const readReport = useReadReport();
+  const deleteReport = useDeleteReport(report);
   const { title, failure } = report.data;
+
+  function discardReport(): void {
+    navigation.goBack();
+    deleteReport();
+  }
+
   if (!job) {
     return (
       <Screen title={title}>
@@ -19,6 +28,9 @@ export default function ReadingView({ report }: { report: StoredRecord<'report'>
           tone={failure ? 'danger' : 'caution'}
           message={failure ?? "Reading didn't finish."}
         />
+        {failure !== undefined && (
+          <Button label="Delete it and add another" onPress={discardReport} />
+        )}
         <Button
           label="Try again"
           icon="refresh"

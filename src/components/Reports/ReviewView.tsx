@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { findLabValues } from '../../../domain/labs/findLabValues';
 import { useReportReviewForm } from '../../hooks/aiModules/useReports';
 import type { StoredRecord } from '../../types/record.type';
 import AiSubmitBar from '../Form/AiSubmitBar';
 import Banner from '../Banner';
+import Disclaimer from '../Disclaimer';
 import TextField from '../Form/TextField';
 import Screen from '../Screen/Screen';
+import OutOfRangeCard from './OutOfRangeCard';
 
 interface Props {
   report: StoredRecord<'report'>;
@@ -15,6 +18,8 @@ interface Props {
 export default function ReviewView({ report, onExplained }: Props): ReactElement {
   const form = useReportReviewForm(report, onExplained);
   const isInterrupted = report.data.status === 'explaining' && !form.isSubmitting;
+  const text = useDeferredValue(form.values.extractedText ?? '');
+  const values = useMemo(() => findLabValues(text), [text]);
   return (
     <Screen title="Check the text" footer={<AiSubmitBar form={form} label="Explain this report" />}>
       {isInterrupted && (
@@ -31,6 +36,8 @@ export default function ReviewView({ report, onExplained }: Props): ReactElement
         style={styles.text}
         {...form.getFieldProps('extractedText')}
       />
+      {values.length > 0 && <OutOfRangeCard values={values} />}
+      <Disclaimer />
     </Screen>
   );
 }

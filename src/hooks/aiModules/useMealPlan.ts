@@ -8,9 +8,9 @@ import { useToast } from '../../context/ToastContext';
 import { requireContext } from '../../helpers/aiRequest.helper';
 import type { StoredRecord } from '../../types/record.type';
 import { useAction, useToastOnError, type Action } from '../useAction';
-import { useAi } from '../useAi';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
 import { useRejectConcerningText } from './useRejectConcerningText';
+import { useRequiredAi } from './useRequiredAi';
 
 type PlanOptions = Pick<MealPlan, 'likedFoods' | 'days'>;
 
@@ -19,7 +19,7 @@ const planOptionsSchema = createMealPlanContract.request.omit({ context: true })
 function useGeneratePlan(
   context: FoodContext | undefined,
 ): (options: PlanOptions) => Promise<MealPlan> {
-  const callAi = useAi();
+  const callAi = useRequiredAi();
   const { clock } = usePorts();
   const rejectConcerningText = useRejectConcerningText();
   return async ({ likedFoods, days }) => {

@@ -4,7 +4,7 @@ import { usePorts } from '../../context/RuntimeContext';
 import { checkAttachment } from '../../helpers/attachment.helper';
 import { readImageText } from '../../services/documentText.service';
 import { useAction, type Action } from '../useAction';
-import { useAi } from '../useAi';
+import { useRequiredAi } from './useRequiredAi';
 
 /** Reads a photo's text on the phone. The photo is neither kept nor sent. */
 export function useReadMenuPhoto(onRead: (text: string) => void): Action<['camera' | 'library']> {
@@ -22,7 +22,7 @@ export function useReadMenuPhoto(onRead: (text: string) => void): Action<['camer
 }
 
 export function useAnalyseMenu(onAnalysed: (dishes: MenuDish[]) => void): Action<[text: string]> {
-  const callAi = useAi();
+  const callAi = useRequiredAi();
   return useAction(async text => {
     Keyboard.dismiss();
     const { dishes } = await callAi(analyseMenuContract, { text });

@@ -6,10 +6,10 @@ import { getDraftName } from '../../helpers/formDraft.helper';
 import type { ReportJob } from '../../services/reports.service';
 import type { StoredRecord } from '../../types/record.type';
 import { useAction, useToastOnError, type Action } from '../useAction';
-import { useAi } from '../useAi';
 import { useDeleteWithUndo } from '../useDeleteWithUndo';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
 import { useObservable } from '../useObservable';
+import { useRequiredAi } from './useRequiredAi';
 
 type ReportSource = 'camera' | 'library' | 'files';
 
@@ -56,7 +56,7 @@ export function useReportReviewForm(
   onExplained: () => void,
 ): DraftForm<ReportReview> {
   const service = useAccount().reports;
-  const callAi = useAi();
+  const callAi = useRequiredAi();
   const { diagnosis } = useProfile().data;
   const { title, extractedText } = report.data;
   const job = useReportJob(report.id);

@@ -5,9 +5,9 @@ import type { ContractResponse } from '../../../domain/contracts/contract';
 import { usePorts } from '../../context/RuntimeContext';
 import { requireContext } from '../../helpers/aiRequest.helper';
 import { useAction, type Action } from '../useAction';
-import { useAi } from '../useAi';
 import { useHealthContext } from '../useHealthContext';
 import { useRejectConcerningText } from './useRejectConcerningText';
+import { useRequiredAi } from './useRequiredAi';
 
 /** `run` searches near the phone when it is given no city. */
 interface RestaurantSearch extends Action<[city?: string]> {
@@ -16,7 +16,7 @@ interface RestaurantSearch extends Action<[city?: string]> {
 
 export function useRestaurantSearch(): RestaurantSearch {
   const { locator } = usePorts();
-  const callAi = useAi();
+  const callAi = useRequiredAi();
   const context = useHealthContext();
   const rejectConcerningText = useRejectConcerningText();
   const [result, setResult] = useState<RestaurantSearch['result']>();

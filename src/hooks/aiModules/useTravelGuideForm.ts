@@ -4,15 +4,15 @@ import { tripSchema, type Trip } from '../../../domain/travel/trip';
 import { useStore } from '../../context/AccountContext';
 import { usePorts } from '../../context/RuntimeContext';
 import { requireContext } from '../../helpers/aiRequest.helper';
-import { useAi } from '../useAi';
 import { useDraftForm, type DraftForm } from '../useDraftForm';
 import { useHealthContext } from '../useHealthContext';
 import { useRejectConcerningText } from './useRejectConcerningText';
+import { useRequiredAi } from './useRequiredAi';
 
 export function useTravelGuideForm(onCreated: (id: string) => void): DraftForm<Trip> {
   const store = useStore();
   const { clock } = usePorts();
-  const callAi = useAi();
+  const callAi = useRequiredAi();
   const context = useHealthContext();
   const rejectConcerningText = useRejectConcerningText();
   return useDraftForm({
