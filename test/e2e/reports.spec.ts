@@ -51,6 +51,9 @@ test("acceptance 07: a 20 MB PDF is rejected, and a photo's out-of-range values 
 
   await app.tap('Delete Photo of a report');
   await expect(app.getText('No reports yet')).toBeVisible();
+  const toastBox = await page.getByTestId('toast').boundingBox();
+  const buttonBox = await app.getButton('Files').boundingBox();
+  expect(buttonBox.y + buttonBox.height, 'the toast covers no button').toBeLessThan(toastBox.y);
   await expect.poll(() => listStoredFiles(app, uid)).toEqual([]);
 });
 

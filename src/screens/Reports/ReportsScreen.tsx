@@ -12,9 +12,19 @@ import type { ScreenProps } from '../../navigation/navigation.type';
 
 export default function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElement {
   const addReport = useAddReport(id => navigation.navigate('Report', { id }));
-  const footer = (
-    <>
-      <Banner tone="danger" message={addReport.error} />
+  return (
+    <ListScreen
+      title="Reports"
+      query={usePagedRecords('report')}
+      emptyState={
+        <EmptyState
+          icon="file-document-outline"
+          title="No reports yet"
+          hint="Add a blood test, colonoscopy report or clinic letter to have it explained in plain words."
+        />
+      }
+      renderItem={report => <ReportRow report={report} />}
+    >
       <Button
         label="Take a photo"
         icon="camera-outline"
@@ -40,21 +50,7 @@ export default function ReportsScreen({ navigation }: ScreenProps<'Reports'>): R
       <AppText variant="caption" color="muted" align="center">
         PDF, JPG or PNG, up to 15 MB and 30 pages. Files stay on this phone only.
       </AppText>
-    </>
-  );
-  return (
-    <ListScreen
-      title="Reports"
-      query={usePagedRecords('report')}
-      footer={footer}
-      emptyState={
-        <EmptyState
-          icon="file-document-outline"
-          title="No reports yet"
-          hint="Add a blood test, colonoscopy report or clinic letter to have it explained in plain words."
-        />
-      }
-      renderItem={report => <ReportRow report={report} />}
-    />
+      <Banner tone="danger" message={addReport.error} />
+    </ListScreen>
   );
 }
