@@ -24,6 +24,7 @@ interface Props {
   icon?: IconName;
   disabled?: boolean;
   isLoading?: boolean;
+  ignoresDoubleTap?: boolean;
   /** Shares a row equally with its siblings. */
   fill?: boolean;
   accessibilityLabel?: string;
@@ -36,6 +37,7 @@ export default function Button({
   icon,
   disabled,
   isLoading,
+  ignoresDoubleTap,
   fill,
   accessibilityLabel,
 }: Props): ReactElement {
@@ -44,6 +46,7 @@ export default function Button({
   return (
     <Touchable
       onPress={onPress}
+      ignoresDoubleTap={ignoresDoubleTap}
       disabled={disabled || isLoading}
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}

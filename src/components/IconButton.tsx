@@ -13,6 +13,8 @@ interface Props {
   variant?: keyof typeof ICON_COLORS;
   color?: ColorName;
   disabled?: boolean;
+  /** Defaults to true for a delete button, since only the last delete can be undone. */
+  ignoresDoubleTap?: boolean;
 }
 
 export default function IconButton({
@@ -22,12 +24,14 @@ export default function IconButton({
   variant = 'plain',
   color,
   disabled,
+  ignoresDoubleTap = icon === 'trash-can-outline',
 }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
+      ignoresDoubleTap={ignoresDoubleTap}
       disabled={disabled}
       style={[styles.plain, styles[variant]]}
     >

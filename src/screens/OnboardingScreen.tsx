@@ -47,6 +47,7 @@ export default function OnboardingScreen(): ReactElement {
           <Button
             label={isLast ? 'Start using Evengut' : 'Continue'}
             isLoading={form.isSubmitting}
+            ignoresDoubleTap
             onPress={handleContinue}
           />
         </>

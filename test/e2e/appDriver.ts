@@ -1,4 +1,5 @@
 import { expect, test as base } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/helpers/doubleTap.helper';
 import { controlApi, createUniqueEmail, readSignInCode } from '../support/controlApi';
 
 // A bare text node inside a View only logs in the browser, but is an error on a phone.
@@ -68,6 +69,11 @@ export class AppDriver {
 
   tap(buttonName) {
     return this.getButton(buttonName).click();
+  }
+
+  /** Holds the press, so that the next tap at the same position is not a double tap. */
+  holdButton(buttonName) {
+    return this.getButton(buttonName).click({ delay: DOUBLE_TAP_INTERVAL_MS });
   }
 
   selectOption(name) {

@@ -3,12 +3,12 @@ import { expect, test } from './appDriver';
 
 async function chooseAndContinue(app, option) {
   await app.selectOption(option);
-  await app.tap('Continue');
+  await app.holdButton('Continue');
 }
 
 async function fillAndContinue(app, field, text) {
   await app.fillField(field, text);
-  await app.tap('Continue');
+  await app.holdButton('Continue');
 }
 
 test('acceptance 01: a new account finishes onboarding and has an empty log and an SOS card', async ({
@@ -25,10 +25,10 @@ test('acceptance 01: a new account finishes onboarding and has an empty log and 
   await fillAndContinue(app, 'Allergies', 'Kiwi');
   await chooseAndContinue(app, 'Female');
   await expect(app.getButton('Country: United Kingdom')).toBeVisible();
-  await app.tap('Continue');
+  await app.holdButton('Continue');
   await app.fillField("Contact's name", 'Mum');
   await fillAndContinue(app, "Contact's phone", '07700 900456');
-  await app.tap('Start using Evengut');
+  await app.holdButton('Start using Evengut');
   await expect(app.getText('Tick the box to continue.')).toBeVisible();
   await app.selectOption('I understand, and I am 16 or over');
   await app.tap('Start using Evengut');

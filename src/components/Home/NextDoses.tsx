@@ -50,6 +50,7 @@ export default function NextDoses({ doses }: { doses: Dose[] }): ReactElement {
               accessibilityLabel={`Taken: ${dose.name}`}
               icon="check"
               variant="secondary"
+              ignoresDoubleTap
               onPress={() => takeDose(dose)}
             />
           )}

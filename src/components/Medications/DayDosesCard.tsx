@@ -40,6 +40,7 @@ function AsNeededRows({
             label="Log dose"
             accessibilityLabel={`Log dose: ${dose.name}`}
             variant="secondary"
+            ignoresDoubleTap
             onPress={() => takeDose({ ...dose, status: 'due' })}
           />
         }

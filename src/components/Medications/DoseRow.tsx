@@ -32,18 +32,30 @@ export default function DoseRow({
       badge={<DoseStatusBadge status={dose.status} />}
       trailing={
         isLogged(dose) && (
-          <Button {...getLabels('Undo')} variant="text" onPress={() => undoDose(dose)} />
+          <Button
+            {...getLabels('Undo')}
+            variant="text"
+            ignoresDoubleTap
+            onPress={() => undoDose(dose)}
+          />
         )
       }
     >
       {!isLogged(dose) && (
         <Stack row gap="sm" align="stretch">
-          <Button {...getLabels('Skip')} fill variant="neutral" onPress={() => skipDose(dose)} />
+          <Button
+            {...getLabels('Skip')}
+            fill
+            variant="neutral"
+            ignoresDoubleTap
+            onPress={() => skipDose(dose)}
+          />
           <Button
             {...getLabels(dose.status === 'missed' ? 'Taken late' : 'Taken')}
             fill
             icon="check"
             variant={dose.status === 'due' ? 'primary' : 'secondary'}
+            ignoresDoubleTap
             onPress={() => takeDose(dose)}
           />
         </Stack>

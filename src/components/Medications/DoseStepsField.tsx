@@ -31,6 +31,7 @@ export default function DoseStepsField({
               trailing={
                 <IconButton
                   icon="close"
+                  ignoresDoubleTap
                   label={`Remove change ${index + 1}`}
                   onPress={() => onChange(removeAtIndex(steps, index))}
                 />

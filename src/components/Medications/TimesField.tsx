@@ -26,6 +26,7 @@ export default function TimesField({
             times.length > 1 && (
               <IconButton
                 icon="close"
+                ignoresDoubleTap
                 label={`Remove time ${index + 1}`}
                 onPress={() => onChange(removeAtIndex(times, index))}
               />

@@ -26,11 +26,11 @@ export const scenes = [
     seed: { profile: null },
     async open(app) {
       await app.fillField('Your name', 'New Patient');
-      await app.tap('Continue');
+      await app.holdButton('Continue');
       await app.selectOption("Crohn's disease");
-      await app.tap('Continue');
+      await app.holdButton('Continue');
       await app.fillField('Year of diagnosis', '2020');
-      await app.tap('Continue');
+      await app.holdButton('Continue');
       await app.selectOption('Mild');
     },
   },
