@@ -10,19 +10,23 @@ import { useRuntime } from '../context/RuntimeContext';
 import { useAction, type Action } from './useAction';
 import { useCallable } from './useCallable';
 
-interface SignInFlow {
-  /** The normalised address, once a code has been sent to it. */
-  codeRecipient: string | undefined;
+interface SentCode {
+  /** The normalised address. */
+  email: string;
+  resendAtMs: number;
+}
+
+export interface CodeRequest {
+  sentCode: SentCode | undefined;
   secondsUntilResend: number;
   sendCode: Action<[email: string]>;
-  verifyCode: Action<[email: string, code: string]>;
   changeAddress(): void;
 }
 
-export function useSignIn(onSignedIn: () => void): SignInFlow {
-  const { session, ports } = useRuntime();
+export function useCodeRequest(): CodeRequest {
+  const { ports } = useRuntime();
   const callServer = useCallable();
-  const [sentCode, setSentCode] = useState<{ email: string; resendAtMs: number }>();
+  const [sentCode, setSentCode] = useState<SentCode>();
   const [secondsUntilResend, setSecondsUntilResend] = useState(0);
 
   // Derived from the clock, because timers pause while the user is in their mail app.
@@ -50,17 +54,15 @@ export function useSignIn(onSignedIn: () => void): SignInFlow {
     });
   });
 
-  const verifyCode = useAction(async (email: string, code: string) => {
+  return { sentCode, secondsUntilResend, sendCode, changeAddress: () => setSentCode(undefined) };
+}
+
+export function useVerifyCode(onSignedIn: () => void): Action<[email: string, code: string]> {
+  const { session } = useRuntime();
+  const callServer = useCallable();
+  return useAction(async (email: string, code: string) => {
     const { customToken } = await callServer(verifyCodeContract, { email, code });
     await session.signIn(email, customToken);
     onSignedIn();
   });
-
-  return {
-    codeRecipient: sentCode?.email,
-    secondsUntilResend,
-    sendCode,
-    verifyCode,
-    changeAddress: () => setSentCode(undefined),
-  };
 }

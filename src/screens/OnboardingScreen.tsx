@@ -24,6 +24,8 @@ export default function OnboardingScreen(): ReactElement {
   const isLast = questionIndex === QUESTION_COUNT - 1;
   const showPreviousQuestion = (): void => setQuestionIndex(questionIndex - 1);
   useHardwareBack(useIsFocused() && !isFirst, showPreviousQuestion);
+  // On a small phone the field's own error can be below the fold.
+  const hasInvalidField = question.fields.some(name => form.getFieldProps(name).error);
 
   async function handleContinue(): Promise<void> {
     if (!(await form.validateFields(question.fields))) return;
@@ -43,7 +45,10 @@ export default function OnboardingScreen(): ReactElement {
       onBack={isFirst ? undefined : showPreviousQuestion}
       footer={
         <>
-          <Banner tone="danger" message={form.submitError} />
+          <Banner
+            tone="danger"
+            message={hasInvalidField ? 'Check your answer to continue.' : form.submitError}
+          />
           <Button
             label={isLast ? 'Start using Evengut' : 'Continue'}
             isLoading={form.isSubmitting}

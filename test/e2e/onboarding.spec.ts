@@ -19,6 +19,9 @@ test('acceptance 01: a new account finishes onboarding and has an empty log and 
   await fillAndContinue(app, 'Your name', 'New Patient');
   await chooseAndContinue(app, 'Ulcerative colitis');
   await fillAndContinue(app, 'Year of diagnosis', '2021');
+  await app.holdButton('Continue');
+  await expect(app.getText('Choose one.')).toBeVisible();
+  await expect(app.getText('Check your answer to continue.')).toBeInViewport();
   await chooseAndContinue(app, 'Remission');
   await chooseAndContinue(app, 'Pouch');
   await chooseAndContinue(app, 'Low-FODMAP');
@@ -58,7 +61,7 @@ test('onboarding resumes at the same question after a restart', async ({ app }) 
   await expect(app.getField('Your name')).toHaveValue('New Patient');
 });
 
-test('a wrong code shows an error and offers a new code after 30 seconds', async ({ app }) => {
+test('a wrong code shows an error until a new code is sent, 30 seconds later', async ({ app }) => {
   const email = createUniqueEmail();
   await app.launch();
   await app.tap('Continue with email');
@@ -73,5 +76,7 @@ test('a wrong code shows an error and offers a new code after 30 seconds', async
 
   await expect(app.getText('That code is wrong or has expired.')).toBeVisible();
   await app.setClock(Date.now() + 31_000);
-  await expect(app.getButton('Send a new code')).toBeEnabled();
+  await app.tap('Send a new code');
+  await expect(app.getField('Six-digit code')).toHaveValue('');
+  await expect(app.getText('That code is wrong or has expired.')).toBeHidden();
 });

@@ -15,7 +15,7 @@ export const dietTypeSchema = z.enum(
   ['none', 'lowFodmap', 'lowResidue', 'vegetarian', 'other'],
   'Choose one.',
 );
-export const flareStatusSchema = z.enum(['remission', 'mild', 'flare']);
+export const flareStatusSchema = z.enum(['remission', 'mild', 'flare'], 'Choose one.');
 export const gutFactorSchema = z.enum(['stricture', 'stoma', 'pouch']);
 export const sexSchema = z.enum(['female', 'male', 'other', 'undisclosed'], 'Choose one.');
 export const countrySchema = z

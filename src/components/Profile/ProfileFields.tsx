@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ProfileForm } from '../../hooks/useProfileForm';
+import PhoneField from '../Form/PhoneField';
 import TagField from '../Form/TagField';
 import TextField from '../Form/TextField';
 
@@ -51,11 +52,7 @@ export function EmergencyContactFields({ form }: Props): ReactElement {
         autoCapitalize="words"
         {...form.getFieldProps('emergencyName')}
       />
-      <TextField
-        label="Contact's phone"
-        inputMode="tel"
-        {...form.getFieldProps('emergencyPhone')}
-      />
+      <PhoneField label="Contact's phone" {...form.getFieldProps('emergencyPhone')} />
     </>
   );
 }
