@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SHADOWS, SPACING, TAB_BAR_HEIGHT } from '../constants/theme';
 import { TONES } from '../constants/tones';
 import { useColors } from '../hooks/useTheme';
+import { navigationRef } from '../navigation/navigationRef';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -25,6 +26,15 @@ export default function Toast({
   const { foreground, background, icon } = TONES[isError ? 'danger' : 'safe'];
   const backgroundColor = useColors()[background];
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACING.xl;
+
+  // A toast from the previous screen would cover the emergency call button.
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () => {
+        if (navigationRef.getCurrentRoute()?.name === 'Sos') onClose();
+      }),
+    [onClose],
+  );
 
   function handleAction(): void {
     onClose();

@@ -22,17 +22,16 @@ function describeInterval(intervalDays: number): string {
   return count === 1 ? `Every ${unit}` : `Every ${formatCount(count, unit)}`;
 }
 
-/** For example "Every day at 08:00, 20:00", "Mon, Thu at 09:00" or "Every 2 weeks at 20:00". */
+/** For example "Every day at 08:00, 20:00", "Every Fri at 09:00" or "Every 2 weeks at 20:00". */
 export function describeSchedule({
   schedule,
   times,
 }: Pick<Medication, 'schedule' | 'times'>): string {
   if (schedule.type === 'asNeeded') return 'As needed';
+  const weekdays = WEEKDAY_OPTIONS.filter(({ value }) => schedule.weekdays?.includes(value));
   const dayTextByType = {
     daily: 'Every day',
-    weekdays: WEEKDAY_OPTIONS.filter(({ value }) => schedule.weekdays?.includes(value))
-      .map(({ label }) => label)
-      .join(', '),
+    weekdays: `Every ${weekdays.map(({ label }) => label).join(', ')}`,
     interval: describeInterval(schedule.intervalDays ?? 1),
   };
   return `${dayTextByType[schedule.type]} at ${times.join(', ')}`;

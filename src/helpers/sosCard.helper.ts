@@ -1,16 +1,25 @@
-import { listCurrentMedicines } from '../../domain/medicines/currentMedicines';
+import {
+  listCurrentMedicines,
+  type CurrentMedicine,
+} from '../../domain/medicines/currentMedicines';
 import type { Profile } from '../../domain/records/kinds/profile';
 import type { LocalDate } from '../../domain/time/localTime';
 import { DIAGNOSIS_OPTIONS, GUT_FACTOR_OPTIONS } from '../constants/profileOptions';
-import type { SosCard } from '../types/sosCard.type';
+import type { SosCard, SosTreatments } from '../types/sosCard.type';
+import { describeSchedule } from './dailyCare.helper';
 import { getOptionLabel } from './option.helper';
 import { renderTable, type PdfDocument } from './pdf.helper';
 
 export const NONE_RECORDED = 'None recorded';
 
+interface SosLine {
+  text: string;
+  detail?: string;
+}
+
 export interface SosSection {
   title: string;
-  lines: string[];
+  lines: SosLine[];
 }
 
 export interface Contact {
@@ -27,17 +36,31 @@ export function describeDiagnosis({
   return diagnosisYear ? `${label}, diagnosed ${diagnosisYear}` : label;
 }
 
+function describeMedicine({ name, dose }: CurrentMedicine): string {
+  return dose ? `${name}, ${dose}` : name;
+}
+
+/** Gives the schedule too, so that a weekly dose is never read as a daily one. */
+function listMedicineLines({ medications, infusions }: SosTreatments, today: LocalDate): SosLine[] {
+  const courses = medications.flatMap(({ schedule, times, ...course }) =>
+    listCurrentMedicines({ medications: [course], infusions: [] }, today).map(medicine => ({
+      text: describeMedicine(medicine),
+      detail: schedule && times && describeSchedule({ schedule, times }),
+    })),
+  );
+  const infusedDrugs = listCurrentMedicines({ medications: [], infusions }, today);
+  return [...courses, ...infusedDrugs.map(drug => ({ text: describeMedicine(drug) }))];
+}
+
 export function listSosSections({ profile, treatments }: SosCard, today: LocalDate): SosSection[] {
   const gutFactors = profile.gutFactors.map(factor => getOptionLabel(GUT_FACTOR_OPTIONS, factor));
   return [
-    { title: 'Allergies', lines: profile.allergies },
+    { title: 'Allergies', lines: profile.allergies.map(text => ({ text })) },
+    { title: 'Medicines', lines: listMedicineLines(treatments, today) },
     {
-      title: 'Medicines',
-      lines: listCurrentMedicines(treatments, today).map(({ name, dose }) =>
-        dose ? `${name}, ${dose}` : name,
-      ),
+      title: 'Surgeries and gut',
+      lines: [...gutFactors, ...profile.surgeries].map(text => ({ text })),
     },
-    { title: 'Surgeries and gut', lines: [...gutFactors, ...profile.surgeries] },
   ];
 }
 
@@ -51,13 +74,14 @@ export function listContacts(
 }
 
 export function buildSosDocument(card: SosCard, today: LocalDate): PdfDocument {
-  const contactSections = listContacts(card.profile).map(({ role, name, phone }) => ({
+  const contactSections: SosSection[] = listContacts(card.profile).map(({ role, name, phone }) => ({
     title: role,
-    lines: [name, phone].filter(Boolean),
+    lines: [name, phone].filter(Boolean).map(text => ({ text })),
   }));
   const rows = [...listSosSections(card, today), ...contactSections].map(({ title, lines }) => [
     title,
-    lines.join('\n') || NONE_RECORDED,
+    lines.map(({ text, detail }) => (detail ? `${text} · ${detail}` : text)).join('\n') ||
+      NONE_RECORDED,
   ]);
   return {
     title: 'Emergency medical card',

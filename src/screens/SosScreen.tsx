@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import Button from '../components/Button';
 import EmergencyCallButton from '../components/Helplines/EmergencyCallButton';
@@ -28,6 +28,8 @@ function ShareCardButton({ card }: { card: SosCard }): ReactElement {
 export default function SosScreen(): ReactElement {
   const navigation = useNavigation();
   const card = useObservable(useRuntime().session.sosCard);
+  // The card also shows after signing out, when the profile cannot be edited.
+  const canEdit = useNavigationState(state => state.routeNames.includes('EditProfile'));
   return (
     <Screen
       title="Emergency card"
@@ -45,6 +47,14 @@ export default function SosScreen(): ReactElement {
     >
       <SosCardView />
       {card && <ShareCardButton card={card} />}
+      {canEdit && (
+        <Button
+          label="Edit my details"
+          icon="pencil-outline"
+          variant="text"
+          onPress={() => navigation.navigate('EditProfile', undefined, { pop: true })}
+        />
+      )}
     </Screen>
   );
 }

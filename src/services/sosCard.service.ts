@@ -1,21 +1,23 @@
-import { getLatestInfusionPerDrug, type Treatments } from '../../domain/medicines/currentMedicines';
+import { getLatestInfusionPerDrug } from '../../domain/medicines/currentMedicines';
 import type { LocalValues } from '../storage/localValues';
 import type { RecordStore } from '../storage/recordStore';
-import type { SosCard } from '../types/sosCard.type';
+import type { SosCard, SosTreatments } from '../types/sosCard.type';
 
 const SOS_CARD_NAME = 'sosCard';
 
 export const SOS_CARD_KINDS = ['profile', 'medication', 'infusion'] as const;
 
-export async function loadTreatments(store: RecordStore): Promise<Treatments> {
+export async function loadTreatments(store: RecordStore): Promise<SosTreatments> {
   const medications = await store.list('medication', { order: 'oldestFirst' });
   const infusions = await store.list('infusion');
   return {
     medications: medications.map(
-      ({ data: { name, dose, doseSteps, active, startDate, endDate } }) => ({
+      ({ data: { name, dose, doseSteps, schedule, times, active, startDate, endDate } }) => ({
         name,
         dose,
         doseSteps,
+        schedule,
+        times,
         active,
         startDate,
         endDate,

@@ -76,6 +76,19 @@ test('a dose taken on Home can be undone and skipped from the centre button', as
   await expect(page.getByTestId('dose-row')).toContainText('Skipped');
 });
 
+test('opening SOS closes a toast, which would cover the emergency call button', async ({
+  app,
+  page,
+}) => {
+  await app.signIn({ records: [createMedicationRecord()] });
+  await app.setClock('2026-06-01T08:10:00');
+  await app.tap('Taken: Azathioprine');
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await app.tap('SOS');
+  // The timeout is shorter than the toast's own duration.
+  await expect(page.getByTestId('toast')).toBeHidden({ timeout: 4000 });
+});
+
 test('stopping a medicine cancels its reminders, and Undo restores them', async ({ app }) => {
   await app.signIn({ records: [createMedicationRecord()] });
   await app.tap('Medications');

@@ -48,6 +48,7 @@ test('acceptance 01: a new account finishes onboarding and has an empty log and 
     await expect(app.getText(text)).toBeVisible();
   }
   await expect(app.getButton('Call Mum')).toBeVisible();
+  await expect(app.getButton('Edit my details')).toBeVisible();
 });
 
 test('onboarding resumes at the same question after a restart', async ({ app }) => {

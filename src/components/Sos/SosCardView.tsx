@@ -44,10 +44,13 @@ export default function SosCardView(): ReactElement {
             <AppText variant="captionBold" color="muted" role="heading">
               {title}
             </AppText>
-            {lines.map((line, index) => (
-              <AppText key={index} variant="subheading" selectable>
-                {line}
-              </AppText>
+            {lines.map(({ text, detail }, index) => (
+              <Stack key={index} gap="none">
+                <AppText variant="subheading" selectable>
+                  {text}
+                </AppText>
+                {detail !== undefined && <AppText>{detail}</AppText>}
+              </Stack>
             ))}
             {lines.length === 0 && <AppText color="muted">{NONE_RECORDED}</AppText>}
           </Stack>
