@@ -91,7 +91,7 @@ export const notifier: Notifier = {
   },
 
   cancel: id => notifee.cancelTriggerNotification(id),
-  dismissDelivered: () => notifee.cancelDisplayedNotifications(),
+  dismissDelivered: ids => notifee.cancelDisplayedNotifications(ids),
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
   getPermissions: async () => toPermissions(await notifee.getNotificationSettings()),
   requestPermissions: async () => toPermissions(await notifee.requestPermission()),

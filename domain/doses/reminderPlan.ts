@@ -1,7 +1,13 @@
 import type { Infusion } from '../records/kinds/dailyCare';
-import { addLocalDays, getDatePart, type LocalDateTime } from '../time/localTime';
+import { addLocalDays, getDatePart, toLocalDate, type LocalDateTime } from '../time/localTime';
+import { CARRY_OVER_DAYS } from './doseStatus';
 import { DOSE_WINDOW_MS, toInstant } from './doseTime';
-import { listUnloggedDoses, type DoseSchedules, type ScheduledDose } from './scheduledDoses';
+import {
+  listScheduledDoses,
+  listUnloggedDoses,
+  type DoseSchedules,
+  type ScheduledDose,
+} from './scheduledDoses';
 
 const INFUSION_REMINDER_TIME = '18:00:00';
 
@@ -20,6 +26,11 @@ interface InfusionReminder {
   at: Date;
   /** True for the next infusion reminder. */
   isReserved: boolean;
+}
+
+function addMissedCheck(reminder: DoseReminder): DoseReminder[] {
+  const at = new Date(reminder.at.getTime() + DOSE_WINDOW_MS);
+  return [reminder, { ...reminder, type: 'missedCheck', at, isReserved: false }];
 }
 
 /** Plans a reminder and a missed-dose check for up to `dosesPerMedication` doses of each medicine. */
@@ -49,10 +60,27 @@ export function planDoseReminders(
       reminderByTimeMs.set(at.getTime(), reminder);
     }
   }
-  return [...reminderByTimeMs].flatMap(([timeMs, reminder]) => [
-    reminder,
-    { ...reminder, type: 'missedCheck', at: new Date(timeMs + DOSE_WINDOW_MS), isReserved: false },
-  ]);
+  return [...reminderByTimeMs.values()].flatMap(addMissedCheck);
+}
+
+/** Lists the recent reminders, and their missed-dose checks, whose doses are all logged. */
+export function listAnsweredReminders(
+  { medications, loggedIds }: DoseSchedules,
+  now: Date,
+): DoseReminder[] {
+  const dosesByTime = new Map<LocalDateTime, ScheduledDose[]>();
+  for (let daysAgo = 0; daysAgo <= CARRY_OVER_DAYS; daysAgo++) {
+    const date = addLocalDays(toLocalDate(now), -daysAgo);
+    const doses = medications.flatMap(medication =>
+      listScheduledDoses(medication, date, loggedIds),
+    );
+    for (const dose of doses) dosesByTime.set(dose.at, [...(dosesByTime.get(dose.at) ?? []), dose]);
+  }
+  return [...dosesByTime]
+    .filter(([, doses]) => doses.every(({ id }) => loggedIds.has(id)))
+    .flatMap(([at, doses]) =>
+      addMissedCheck({ type: 'dose', at: toInstant(at), doses, isReserved: false }),
+    );
 }
 
 export function getInfusionReminderTime(appointmentAt: LocalDateTime): LocalDateTime {

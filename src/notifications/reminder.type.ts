@@ -21,6 +21,8 @@ export interface ReminderSource {
   /** A change to any of these kinds triggers a new plan. */
   kinds: RecordKind[];
   planReminders(context: ReminderContext): Promise<Reminder[]>;
+  /** The ids of past reminders that are answered, and are dismissed if they still show. */
+  listAnsweredIds?(context: ReminderContext): Promise<string[]>;
   /** Receives every notification event, also while the app is in the background. */
   handleEvent?(event: NotificationEvent, context: ReminderContext): Promise<void>;
 }

@@ -24,8 +24,9 @@ export class ReminderService {
     this.reconciler = new ReminderReconciler(ports.notifier, ports.clock);
   }
 
-  reconcile(): Promise<void> {
-    return this.reconciler.reconcile(() => this.planReminders());
+  async reconcile(): Promise<void> {
+    await this.reconciler.reconcile(() => this.planReminders());
+    await this.dismissAnswered();
   }
 
   /** Re-creates every trigger. Needed on foreground and after a permission changes. */
@@ -46,6 +47,15 @@ export class ReminderService {
     this.isStopped = true;
     await this.reconcile();
     await this.ports.notifier.dismissDelivered();
+  }
+
+  private async dismissAnswered(): Promise<void> {
+    if (this.isStopped) return;
+    const context = { store: this.store, now: this.ports.clock.now() };
+    for (const source of REMINDER_SOURCES) {
+      const ids = await source.listAnsweredIds?.(context);
+      if (ids?.length) await this.ports.notifier.dismissDelivered(ids);
+    }
   }
 
   private async planReminders(): Promise<Reminder[]> {

@@ -21,8 +21,8 @@ export interface Notifier {
   /** Replaces any notification with the same `id`. `at` must be in the future. */
   schedule(id: string, at: Date, body: NotificationBody): Promise<void>;
   cancel(id: string): Promise<void>;
-  /** Removes the notifications that are already showing. */
-  dismissDelivered(): Promise<void>;
+  /** Removes notifications that are already showing: those with `ids`, or all when it is omitted. */
+  dismissDelivered(ids?: string[]): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   getPermissions(): Promise<NotificationPermissions>;
   requestPermissions(): Promise<NotificationPermissions>;

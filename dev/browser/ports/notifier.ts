@@ -52,7 +52,8 @@ const port: Notifier = {
   schedule: async (id, at, body) =>
     scheduled.set([...omitById(scheduled.get(), id), { id, timeMs: at.getTime(), body }]),
   cancel: async id => scheduled.set(omitById(scheduled.get(), id)),
-  dismissDelivered: async () => delivered.set([]),
+  dismissDelivered: async ids =>
+    delivered.set(ids ? delivered.get().filter(({ id }) => !ids.includes(id)) : []),
   listScheduledIds: async () => scheduled.get().map(({ id }) => id),
   getPermissions: async () => permissions.get(),
   requestPermissions: async () => permissions.get(),

@@ -1,4 +1,8 @@
-import { planDoseReminders, type DoseReminder } from '../../../domain/doses/reminderPlan';
+import {
+  listAnsweredReminders,
+  planDoseReminders,
+  type DoseReminder,
+} from '../../../domain/doses/reminderPlan';
 import { resolveReminderPreferences } from '../../../domain/doses/reminderPreferences';
 import { listScheduledDoses } from '../../../domain/doses/scheduledDoses';
 import { getDatePart, toLocalDate } from '../../../domain/time/localTime';
@@ -8,6 +12,11 @@ import type { NotificationBody, NotificationEvent } from '../../ports/notifier';
 import { loadDoseSchedules, logDoses } from '../../services/dailyCare/doses.service';
 import type { Reminder, ReminderContext, ReminderSource } from '../reminder.type';
 import { MAX_SCHEDULED_COUNT } from '../reminderReconciler';
+
+// With the instant in the id, a change of time zone cancels the old trigger.
+function getReminderId({ type, at }: DoseReminder): string {
+  return `${type}-${at.getTime()}`;
+}
 
 function createBody({ type, doses }: DoseReminder, showsNames: boolean): NotificationBody {
   const time = formatTime(doses[0].at);
@@ -33,12 +42,17 @@ async function planReminders({ store, now }: ReminderContext): Promise<Reminder[
   const schedules = await loadDoseSchedules(store, toLocalDate(now));
   // A continuing medicine overfills the slots, so that the reconciler adds its refill prompt.
   return planDoseReminders(schedules, now, MAX_SCHEDULED_COUNT).map(reminder => ({
-    // With the instant in the id, a change of time zone cancels the old trigger.
-    id: `${reminder.type}-${reminder.at.getTime()}`,
+    id: getReminderId(reminder),
     at: reminder.at,
     isReserved: reminder.isReserved,
     body: createBody(reminder, preferences.areDrugNamesOnLockScreen),
   }));
+}
+
+/** A notification that still says "due" after its dose is logged could prompt a second dose. */
+async function listAnsweredIds({ store, now }: ReminderContext): Promise<string[]> {
+  const schedules = await loadDoseSchedules(store, toLocalDate(now));
+  return listAnsweredReminders(schedules, now).map(getReminderId);
 }
 
 /** Logs the notification's doses, except those logged or rescheduled since it was shown. */
@@ -58,5 +72,6 @@ async function handleEvent(
 export const doseReminderSource: ReminderSource = {
   kinds: ['medication', 'doseLog', 'preferences'],
   planReminders,
+  listAnsweredIds,
   handleEvent,
 };
