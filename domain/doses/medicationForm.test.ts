@@ -6,6 +6,7 @@ import {
   toMedicationFields,
   toMedicationValues,
 } from './medicationForm';
+import { stopMedication } from './regimen';
 
 const VALUES = createEmptyValues('2026-06-01', 'Humira');
 const INTERVAL = { scheduleType: 'interval', intervalCount: 2, anchorDate: '2026-06-01' };
@@ -36,6 +37,14 @@ test('a hidden field never blocks a save', () => {
   expect(listInvalidFields({ scheduleType: 'asNeeded', times: [''], intervalCount: NaN })).toEqual(
     [],
   );
+});
+
+test('a taper that was stopped before its last step can still be edited', () => {
+  const stopped = stopMedication(
+    createMedicationData({ doseSteps: [STEP] }),
+    '2026-06-02T09:00:00',
+  );
+  expect(listInvalidFields(toMedicationValues(stopped, '2026-06-02'))).toEqual([]);
 });
 
 test('an interval in weeks is stored in days', () => {

@@ -116,7 +116,8 @@ export function toMedicationValues(medication: Medication, today: LocalDate): Me
   return {
     ...createEmptyValues(startDate, name),
     dose,
-    doseSteps,
+    // Stopping a taper early leaves steps that never applied, which would fail validation.
+    doseSteps: doseSteps.filter(({ from }) => !endDate || from <= endDate),
     endDate,
     scheduleType: schedule.type,
     times: times.length > 0 ? times : DEFAULT_TIMES,
