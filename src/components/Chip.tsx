@@ -31,6 +31,7 @@ export default function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
+      ignoresDoubleTap={role === 'button'}
       style={styles.touchArea}
     >
       <Stack row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selected]}>

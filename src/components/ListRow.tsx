@@ -12,6 +12,7 @@ interface Props {
   subtitle?: string;
   icon?: IconName;
   onPress?(): void;
+  ignoresDoubleTap?: boolean;
   /** Sits outside the pressable area, so it may hold its own buttons. Replaces the chevron. */
   trailing?: ReactNode;
   /** Shown beneath the subtitle. */
@@ -23,6 +24,7 @@ export default function ListRow({
   subtitle,
   icon,
   onPress,
+  ignoresDoubleTap,
   trailing,
   children,
 }: Props): ReactElement {
@@ -44,7 +46,7 @@ export default function ListRow({
   return (
     <Stack row gap="sm">
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable onPress={onPress} ignoresDoubleTap={ignoresDoubleTap} style={styles.content}>
           {content}
         </Touchable>
       ) : (

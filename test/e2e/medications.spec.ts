@@ -76,6 +76,32 @@ test('a dose taken on Home can be undone and skipped from the centre button', as
   await expect(page.getByTestId('dose-row')).toContainText('Skipped');
 });
 
+test('a double tap on Home does not mark the following dose', async ({ app, page }) => {
+  const followingMedication = createMedicationRecord({ name: 'Prednisolone', times: ['09:00'] });
+  await app.signIn({ records: [createMedicationRecord(), followingMedication] });
+  await app.setClock('2026-06-01T08:10:00');
+  await app.getButton('Taken: Azathioprine').hover();
+  const { x, y } = await app.getButton('Taken: Azathioprine').boundingBox();
+  const session = await page.context().newCDPSession(page);
+  // Both taps have this timestamp, however long the page takes to render between them.
+  const touch = {
+    x: x + 20,
+    y: y + 20,
+    timestamp: Date.now() / 1000,
+    button: 'left',
+    clickCount: 1,
+  };
+  async function sendTap() {
+    await session.send('Input.dispatchMouseEvent', { ...touch, type: 'mousePressed' });
+    await session.send('Input.dispatchMouseEvent', { ...touch, type: 'mouseReleased' });
+  }
+
+  await sendTap();
+  await expect(app.getButton('Taken: Prednisolone')).toBeVisible();
+  await sendTap();
+  expect(await app.listRecords('doseLog')).toHaveLength(1);
+});
+
 test('opening SOS closes a toast, which would cover the emergency call button', async ({
   app,
   page,

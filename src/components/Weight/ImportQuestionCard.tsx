@@ -81,11 +81,16 @@ export default function ImportQuestionCard({ question, onAnswer }: Props): React
           key={value}
           title={label}
           subtitle={description}
+          ignoresDoubleTap
           onPress={() => onAnswer({ [question.answer]: value })}
         />
       ))}
       {question.answer === 'person' && (
-        <ListRow title="They are all mine" onPress={() => onAnswer({ ownsAllReadings: true })} />
+        <ListRow
+          title="They are all mine"
+          ignoresDoubleTap
+          onPress={() => onAnswer({ ownsAllReadings: true })}
+        />
       )}
     </Card>
   );

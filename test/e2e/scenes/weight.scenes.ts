@@ -74,7 +74,7 @@ export const scenes = [
     name: 'import-preview',
     async open(app) {
       await openImportQuestion(app);
-      await app.tap('They are all mine');
+      await app.holdButton('They are all mine');
       await app.tap('Kilograms');
       await expect(app.getButton('Add 2 readings')).toBeVisible();
     },
