@@ -48,13 +48,19 @@ export default function Toast({
         {message}
       </AppText>
       {action && (
-        <Touchable onPress={handleAction}>
+        <Touchable ignoresDoubleTap onPress={handleAction}>
           <AppText variant="label" color={foreground} align="center" style={styles.action}>
             {action.label}
           </AppText>
         </Touchable>
       )}
-      <IconButton icon="close" label="Dismiss" color={foreground} onPress={onClose} />
+      <IconButton
+        icon="close"
+        label="Dismiss"
+        color={foreground}
+        ignoresDoubleTap
+        onPress={onClose}
+      />
     </Stack>
   );
 }

@@ -7,6 +7,12 @@ import {
   setNotificationPermissions,
 } from './dailyCareDriver';
 
+async function takeDueDoseOnHome(app) {
+  await app.signIn({ records: [createMedicationRecord()] });
+  await app.setClock('2026-06-01T08:10:00');
+  await app.tap('Taken: Azathioprine');
+}
+
 test('acceptance 03: offline, SOS shows name, diagnosis, medicines and emergency contact', async ({
   app,
   page,
@@ -65,9 +71,7 @@ test('a dose taken on Home can be undone and skipped from the centre button', as
   app,
   page,
 }) => {
-  await app.signIn({ records: [createMedicationRecord()] });
-  await app.setClock('2026-06-01T08:10:00');
-  await app.tap('Taken: Azathioprine');
+  await takeDueDoseOnHome(app);
   await expect(page.getByTestId('next-dose')).toContainText('Tomorrow');
   await app.openTab('Log something');
   await app.tap(/^Dose/);
@@ -106,9 +110,7 @@ test('opening SOS closes a toast, which would cover the emergency call button', 
   app,
   page,
 }) => {
-  await app.signIn({ records: [createMedicationRecord()] });
-  await app.setClock('2026-06-01T08:10:00');
-  await app.tap('Taken: Azathioprine');
+  await takeDueDoseOnHome(app);
   await expect(page.getByTestId('toast')).toBeVisible();
   await app.tap('SOS');
   // The timeout is shorter than the toast's own duration.
