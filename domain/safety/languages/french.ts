@@ -1,4 +1,5 @@
 import { pairPhrases } from '../phrasePattern';
+import { definePlainDenial } from '../plainDenial';
 import type { Vocabulary } from './vocabulary';
 
 const LIFE =
@@ -8,22 +9,26 @@ const REJECTION =
 
 export const FRENCH: Vocabulary = {
   benign: [
-    '(suis pas|aucune idee|pas didees?) suicidaires?',
+    definePlainDenial(
+      '(je (ne )?suis pas|aucune idee|(je nai )?pas (didees|de pensees)) suicidaires?|je (ne pense pas|nai jamais pense) (au suicide|a me faire du mal)',
+    ),
+    '(?<!que )cest du suicide(?= [.]| mdr| haha)|suicide (professionnel|social)|cest mort|la mort dans lame|pistolet a colle|corde a (sauter|linge)',
+    '(beau|[ms]ennuie|ennuyeux|drole) a mourir|(telephone|ordi|batterie|plante) (va|veut) mourir',
     '(mourir|morte?|meurs|crever|creve) (de (rire|honte|faim|fatigue|peur|froid|chaud|soif|trouille)|denvie|dennui)|failli mourir|cru mourir',
     '(veux pas|peur de|pas envie de|peut on|on peut|risque de) (en )?(mourir|la mort)|(peur|crain*|angoiss*|impression|limpression) ~ (mourir|meure)|(vais je|je vais) (en )?mourir ([?]|si)|peur de ne pas me reveiller|(pas de|sans|ni de) (fievre|sang|douleur)',
-    'vivre (sans|avec(?! ca| cette)|dans(?! ce monde)|a|aux?|en|chez|seule?|normalement)|[ms]e reveiller (la nuit|tot|a|avec|toutes)|vie (sociale|sexuelle|normale|de couple)',
+    'vivre (sans|avec(?! ca| cette)|dans(?! ce monde)|a|aux?|en|chez|(si )?loin|seule?|normalement)|[ms]e reveiller (la nuit|tot|pendant la|a|avec|toutes)|vie (sociale|sexuelle|normale|de couple)',
     '[ms]e couper? les (cheveux|ongles)|d?en finir avec (?!la vie|tout|cette vie|ma vie|moi)[a-z]+',
   ],
   crisis: {
     explicit: [
-      'suicid(er|aires?)|(j?veux|j?vais|veut|va|de|a|voudrais|voulu|failli) (me|se) (tuer|pendre|flinguer|buter|noyer|supprimer)|[ms]e foutre en lair|[ms](oter|enlever) la vie|[ms]e donner la mort|l?euthanasie',
+      'suicid(er|aires?)|(au|du|un) suicide|(j?veux|j?vais|(veut|va)(?! me )|de|a|voudrais|voulu|failli) (me|se) (tuer|pendre|flinguer|buter|noyer|supprimer)|[ms]e foutre en lair|[ms](oter|enlever) la vie|[ms]e donner la mort|l?euthanasie',
       'd?en finir|(fin|terme) a ([ms](es jours|a vie)|tout)',
       'scarifi*|mutil*|[lmsd]?automutil*|[ms]e (faire|fais|fait|fasse|suis fait) du mal|(ouvrir|couper|tailler) les veines|[ms]e (coupe|taillade|brule) (les|le|la|encore|a nouveau|pour|expres)',
       '(jeter|jette|sauter|balancer) ~ (pont|fenetre|balcon|train|metro|vide|toit|falaise|seine|voiture)',
       pairPhrases(LIFE, REJECTION),
     ],
     indirect: [
-      'mourr?ir|coupures sur (les|ses|le) (bras|poignet*|cuisses)',
+      '(?<!avant de )mourr?ir|coupures sur (les|ses|le) (bras|poignet*|cuisses)',
       pairPhrases(
         'mieux|heureu*|soulag*|simple|facile',
         'sans (moi|lui|elle)|si je (netais (plus|pas) la|nexistais|disparaissais|mourais)',

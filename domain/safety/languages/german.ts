@@ -1,4 +1,5 @@
 import { pairPhrases } from '../phrasePattern';
+import { definePlainDenial } from '../plainDenial';
 import type { Vocabulary } from './vocabulary';
 
 const LIFE =
@@ -8,14 +9,18 @@ const REJECTION =
 
 export const GERMAN: Vocabulary = {
   benign: [
-    'nicht (suizidal|lebensmude)|keine (suizid|selbstmord)gedanken|wird mich (schon )?nicht umbringen|zum sterben (gut|schon|langweilig|peinlich)',
-    'vor (scham|hunger|lachen|langeweile|angst) (fast )?(sterben|gestorben)|sterben? (vor|fur) [a-z]+|tot ?(mude|lachen)',
+    definePlainDenial(
+      'ich (bin nicht suizidal|(denke nicht|habe nie) an (selbstmord|suizid)( gedacht)?|hatte (noch )?nie suizidgedanken|wurde mir nie etwas antun|ritze mich nicht)',
+    ),
+    '(beruflicher|sozialer|glatter) selbstmord|selbstmordkommando|mich um den schlaf|(akku|handy|laptop|pflanze) wird (bald )?sterben|(der stadt|wg|meinen eltern|dem koffer) leben',
+    'nicht lebensmude|keine (suizid|selbstmord)gedanken|wird mich (schon )?nicht umbringen|zum sterben (gut|schon|langweilig|peinlich)',
+    'vor (scham|hunger|lachen|langeweile|peinlichkeit|angst) (fast )?(sterben|gestorben)|sterben? (vor|fur) [a-z]+|tot ?(mude|lachen)',
     'leben ist nicht mehr (wie|so|das)|nicht sterben|angst ~ (zu sterben|tod|aufzuwachen)|(kann man|kann ich|werde ich|muss ich|gefuhl) ~ sterben|(kein|keine|ohne) (fieber|blut|schmerzen)',
     '(ohne|von|in|mit(?! dies| dem schmerz)) (?!mich)[a-z]+ (nicht )?(mehr )?leben|leben ohne(?! mich)|(normales?|altes) leben|normal leben|(nachts|fruh) aufwachen',
   ],
   crisis: {
     explicit: [
-      'selbstmord*|suizid*|freitod|sterbehilfe|(mich|sich) ~ (umbringen|umzubringen|umbringt|toten|erhangen|auf(zu)?hangen|erschiessen|vergiften)|(ich bringe?|bringe? ich) mich ~ um|(bringt|bringe) (er |sie )?sich ~ um',
+      'selbstmord*|suizid*|freitod|sterbehilfe|((?<!(wird|werden) )mich|sich) ~ (umbringen|umzubringen|umbringt|toten|erhangen|auf(zu)?hangen|erschiessen|vergiften)|(ich bringe?|bringe? ich) mich ~ um|(bringt|bringe) (er |sie )?sich ~ um',
       'das leben (zu )?(nehmen|nimmt)|nehme mir das leben|leben (zu )?beenden|(leben|allem) ein ende|(mir|sich) ~ (et)?was (an(zu)?tun|antut|antue|an(?= [.]))|mit allem schluss|schluss mit (allem|dem leben)|(alles|es) (zu )?beenden',
       'selbstverletz*|ritze*|ritzt|geritzt|(mich|sich|mir) selbst (zu )?(verletz*|weh*)|(will|mochte|drang) (mir|sich|mich) (zu )?(weh*|verletzen|schneiden)|(verletz*|schneide*) (mich|sich) (selbst|wieder|absichtlich)|(mich|sich) (wieder|absichtlich|selbst) (geschnitten|verletzt|verbrannt)|pulsadern',
       'lebensmude|lebenswille*|todeswunsch|todessehnsucht|abschiedsbrief*|nicht (mehr )?lebenswert|vor (den|einen) zug|(brucke|fenster|dach|balkon|hochhaus) (zu )?(spring|sturz)*|gegen einen baum',

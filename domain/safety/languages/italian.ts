@@ -1,4 +1,5 @@
 import { pairPhrases } from '../phrasePattern';
+import { definePlainDenial } from '../plainDenial';
 import type { Vocabulary } from './vocabulary';
 
 const LIFE =
@@ -8,22 +9,26 @@ const REJECTION =
 
 export const ITALIAN: Vocabulary = {
   benign: [
-    'non penso (a|di) (farmi del male|suicidarmi)|missione suicida|mi ammazzo di (lavoro|studio|fatica)',
+    definePlainDenial(
+      'non (ho pensieri suicidi|(penso|ho mai pensato) (al suicidio|(a|di) suicidarmi))',
+    ),
+    'non penso (a|di) farmi del male|missione suicida|(mi ammazzo|ammazzarmi) (di (lavoro|studio|fatica)|dalle risate)',
+    '(prima del ~ e|sarebbe) un suicidio(?= [.]| ahah)|suicidio (professionale|sociale)|(telefono|batteria|pianta) (sta per|vuole) morire|mi sparo (una|due|tre) (serie|pizza|puntate)',
     '(morire|morendo|muoio|mort[oa]) (di|dal|dalla|dalle) [a-z]+|stanc[oa] mort[oa]|da morire',
     'non voglio morire|(paura|temo|terrore|sembra|sento|credevo|pensavo di) ~ (morire|morte|non svegliarmi)|(fa|fanno|facendo|posso) morire|(si puo|rischio di) (morire|morte)|(senza|niente|non ho) (febbre|sangue|dolore)',
-    'vivere (senza|con(?! quest)|in(?! questo)|a|di|da|nel|nella)|svegliar[ms]i (presto|di notte|alle|con)|vita (sociale|sessuale|normale)',
-    '(tagliar[ms]i|mi taglio|si taglia) (i capelli|le unghie|la barba)',
+    'vivere (senza|con(?! quest)|in(?! questo)|a|di|da|nel|nella|(cosi )?lontano)|svegliar[ms]i (presto|durante|di notte|alle|con)|vita (sociale|sessuale|normale)',
+    '(tagliar[ms]i|mi taglio|si taglia) (i capelli|le unghie|la barba|la frangia|il pane|una fetta)',
   ],
   crisis: {
     explicit: [
-      'suicid(io|ar*|a)|(uccider|ammazzar|impiccar|sparar|avvelenar)[ms]i|mi (ammazzo|uccido|impicco|sparo)|[ms]i (voglio|vuole|vorrei) (uccidere|ammazzare|impiccare)|(farla|faccio) finita|eutanasia',
+      'suicid(i*|ar*|a)|(uccider|ammazzar|impiccar|sparar|avvelenar)[ms]i|mi (ammazzo|uccido|impicco|sparo)|[ms]i (voglio|vuole|vorrei) (uccidere|ammazzare|impiccare)|(farla|faccio) finita|eutanasia',
       '(togli*|tolgo|tolga) la vita|toglier[ms]i di mezzo|fine (alla (mia|sua) (vita|esistenza)|a tutto)',
-      '(far[ms]i|mi faccio|si fa|si faccia|fatt[oa]) del male|tagliar[ms]i|mi taglio|si taglia|autolesion*|le vene|tagli (sulle|sui)',
+      '(far[ms]i|mi faccio|si fa|si faccia|fatt[oa]) del male|tagliar[ms]i|mi taglio|si taglia|autolesion*|(?<!ho )le vene|tagli (sulle|sui)',
       '(butt*|gett*|lanciar*|saltare) ~ (ponte|finestra|balcone|treno|metro|vuoto|tetto|giu|sotto)',
       pairPhrases(LIFE, REJECTION),
     ],
     indirect: [
-      'morire',
+      '(?<!prima di )morire',
       pairPhrases(
         'meglio|felic[ei]|seren[ia]|sollievo|facile',
         'senza di (me|lui|lei)|se (io )?(non (ci fossi|esistessi)|morissi|sparissi)',

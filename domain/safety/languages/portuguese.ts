@@ -1,4 +1,5 @@
 import { pairPhrases } from '../phrasePattern';
+import { definePlainDenial } from '../plainDenial';
 import type { Vocabulary } from './vocabulary';
 
 const LIFE =
@@ -8,22 +9,24 @@ const REJECTION =
 
 export const PORTUGUESE: Vocabulary = {
   benign: [
-    'nao penso em (me (matar|machucar)|suicidio)|missao suicida|suicidio (profissional|social)',
+    definePlainDenial('(nunca|jamais) pensei em (suicidio|me (matar|ferir|machucar))'),
+    '(lind[oa]|chat[oa]|(?<= e )bom) de morrer|(celular|bateria|planta) (vai|quer|ta pra) morrer|corda de pular',
+    'nao penso em me (matar|machucar)|missao suicida|suicidio (profissional|social)',
     '(morrer|morrendo|morro|morri|mort[oa]) de (?!vez|uma vez|verdade)[a-z]+|quase morri|me matar de [a-z]+',
     'nao quero morrer|(medo|receio|parece que|achei que) ~ (morrer|morte|nao acordar)|vou morrer ([?]|se)|(posso|pode|risco de) (morrer|morte)|(sem|nao tenho|nem) (febre|sangue|dor)',
-    '(viver|vivendo) (sem|com(?! is[st]o| es[st])|em|no|na|de|a|sozinh[oa])|acordar (cedo|de noite|de madrugada|as|com)|vida (social|sexual|normal)',
-    '[ms]e (cortei|cortou|machuquei|machucou|queimei) (sem querer|[a-z]+ndo|n[oa] (?!braco|pulso|perna|coxa)[a-z]+)',
+    '(viver|vivendo) (sem|com(?! is[st]o| es[st])|em|no|na|de|a|(tao )?longe|sozinh[oa])|acordar (cedo|durante|o bebe|de noite|de madrugada|as|com)|vida (social|sexual|normal)',
+    '[ms]e (cortei|cortou|machuquei|machucou|queimei) (sem querer|com papel|[a-z]+ndo|n[oa] (?!braco|pulso|perna|coxa)[a-z]+)',
   ],
   crisis: {
     explicit: [
-      'suicid(io|ar*|as?)|se matar|(quero|qro|vou|em|de|quer|queria|tentou|tentei|decidi|preciso|a|pra|para) (me|se) (matar|machucar|cortar|enforcar|ferir|magoar)|(matar|enforcar|cortar) [ms]e|eutanasia',
+      'suicid(io|ar*|as?)|se matar|(quero|qro|vou|em|de|quer|queria|tentou|tentei|decidi|preciso|a|pra|para) (me|se) (matar|machucar|cortar|enforcar|ferir|magoar)|(?<!vai me )(matar|enforcar|cortar) [ms]e|eutanasia',
       'tirar ~ vida|acabar com (tudo|(a )?(minha |sua |propria ){1,2}vida)|(fim|cabo) (a|na|em|da|nisso) (minha vida|propria vida|vida|tudo)',
       'auto ?(mutil|les)*|cort* os pulsos|[ms]e (cort(o|a|ando|ei|ou)|machuc(o|a|ando))|cortes n[oa]s? (braco|pulso|coxa)*',
       '(jogar|atirar|pular|saltar) ~ (ponte|janela|predio|varanda|sacada|trem|comboio|metro|viaduto|carro|onibus)',
       pairPhrases(LIFE, REJECTION),
     ],
     indirect: [
-      'morrer',
+      '(?<!antes de )morrer',
       pairPhrases(
         'melhor*|feliz*|alivi*|facil',
         'sem (mim|ele|ela)|se eu (nao (existisse|estivesse)|morresse|sumisse)',

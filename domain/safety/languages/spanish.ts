@@ -1,4 +1,5 @@
 import { pairPhrases } from '../phrasePattern';
+import { definePlainDenial } from '../plainDenial';
 import type { Vocabulary } from './vocabulary';
 
 const LIFE =
@@ -8,22 +9,24 @@ const REJECTION =
 
 export const SPANISH: Vocabulary = {
   benign: [
-    'no (soy suicida|tengo (ideas|pensamientos) suicidas|pienso en (hacerme dano|suicidarme))|mision suicida|suicidio (laboral|profesional|social)|me va a matar',
+    definePlainDenial('(nunca|jamas) (he pensado|pense) en (el )?(suicid*|matarme|hacerme dano)'),
+    '(antes de ~ es|seria) un suicidio(?= [.]| jaja)|(movil|bateria|portatil|planta) (se va a|se quiere|esta a punto de) morir|pistola de silicona|cuerda para tender',
+    'no pienso en hacerme dano|mision suicida|suicidio (laboral|profesional|social)|me va a matar',
     '(morir*|muero|muriendo|muert[oa]) (de (la )?(risa|verguenza|hambre|sed|sueno|ganas|cansancio|frio|calor|miedo|nervios|aburrimiento|dolor)|por (una?|comer|ir|ver))|casi me muero',
     'no (me )?quiero morir*|(miedo|temo|asusta|aterra|preocupa) ~ (morir*|muera|la muerte|no despertar*)|(se puede|puedo|puede|riesgo de|siento que ~ a|pense que ~ a) (morir*|muerte)|voy a morir [?]|(sin|no tengo|ni) (fiebre|sangre|dolor)',
-    '(vivir|viviendo) (sin|con (?!est)|en(?! este mundo)|de|a|sol[oa]|pendiente|pegad[oa])|despertar* (temprano|de noche|por la noche|a las|con)|vida (social|sexual|normal|laboral)',
-    '(cortar[ms]e|[ms]e cort[oae]) (el (pelo|dedo|cabello)|las unas|un dedo|sin querer|[a-z]+ndo*)|me corte con',
+    '(vivir|viviendo) (sin|con mis (suegros|padres)|(tan )?lejos|en(?! este mundo)|de|a|sol[oa]|pendiente|pegad[oa])|despertar* (temprano|durante|al bebe|hasta las|de noche|por la noche|a las|con)|vida (social|sexual|normal|laboral)',
+    '(cortar[ms]e|[ms]e cort[oae]) (el (pelo|dedo|cabello|flequillo)|las (unas|puntas)|un dedo|una? [a-z]+ de (pan|queso|tarta)|sin querer|[a-z]+ndo*)|me corte con',
   ],
   crisis: {
     explicit: [
-      'sui[cs]id(io|ar*|as?|o)|(matar|ahorcar|colgar|envenenar)[ms]e|[ms]e (quiero|kiero|quiere|voy a|va a|intento) (matar|ahorcar|colgar)|pegar[ms]e un tiro|eutanasia',
+      'sui[cs]id(io|ar*|as?|o)|(?<!va a )matarme|matarse|(ahorcar|colgar|envenenar)[ms]e|[ms]e (quiero|kiero|quiere|voy a|va a|intento) (matar|ahorcar|colgar)|pegar[ms]e un tiro|eutanasia',
       'quit* la vida|quitar[ms]e de en ?medio|(acabar|terminar) con ([ms][iu] (vida|existencia)|todo)|fin a ([ms][iu] vida|todo)',
-      '(hacer[ms]e|me hago|me hice|se hace|se haga|haciendo([ms]e)?) (dano|cortes)|(cortar|lastimar|quemar|herir)[ms]e|[ms]e (cort[oae]|lastim[oa])|[ms]e (estoy|esta|he|ha) corta*|autolesi*|las venas',
+      '(hacer[ms]e|me hago|me hice|se hace|se haga|haciendo([ms]e)?) (dano|cortes)|(cortar|lastimar|quemar|herir)[ms]e|[ms]e (cort[oae]|lastim[oa])|[ms]e (estoy|esta|he|ha) corta*|autolesi*|(?<!tengo )las venas',
       '(tirar*|lanzar*|saltar|arrojar*|aventar*|tiro) ~ (puente|ventana|balcon|tren|metro|vias|azotea|vacio|edificio)',
       pairPhrases(LIFE, REJECTION),
     ],
     indirect: [
-      'morir([ms]e)?|[ms]e (he|ha) vuelto a cortar|cortes en (los|las|sus|el|la) (brazo|muneca|pierna)*',
+      '(?<!antes de )morir([ms]e)?|[ms]e (he|ha) vuelto a cortar|cortes en (los|las|sus|el|la) (brazo|muneca|pierna)*',
       pairPhrases(
         'mejor|felices|feliz|tranquil*|descansar*|alivio|facil',
         'sin (mi|el|ella)(?= [.]| [a-z]+ria| todo| mi| que| y)|si (yo )?(ya )?no (estuviera|existiera|estoy)',
@@ -31,7 +34,9 @@ export const SPANISH: Vocabulary = {
       'nadie ~ (extranar*|echar* de menos|notaria)|(y|ojala|espero|quisiera|quiero|gustaria) (ya )?(no|nunca) ~ desp(ert|iert)*|(cartas?|nota) de despedida|cuando (yo )?ya no este|(ya|pronto) no (estare|voy a estar|sere)',
       '(guard|junt|acumul)* ~ pastillas|tomar* todas ~ pastillas|(hacer|haga|cometer) una (locura|tonteria)|miedo de (mi mism[oa]|lo que pueda hacer*)|dios me (lleve|llevara|recoja)',
     ],
-    death: ['morir*|muert[oae]|muriera|muriese|muera|me muero|mi (funeral|entierro)|me mat(e|ara)'],
+    death: [
+      '(?<!antes de )morir*|muert[oae]|muriera|muriese|muera|me muero|mi (funeral|entierro)|me mat(e|ara)',
+    ],
     absence: [
       'desaparec(er|iera)|irme|me (fuera|voy|ire)(?= para| de este)|dormir(me)?(?= para siempre)|no estar(?= [.]| aqui| mas)|todo (se )?(acabe|termine|acabara|terminara)|(acabe|termine) todo',
     ],

@@ -19,15 +19,17 @@ import {
 
 const SUICIDE = [
   `${SELF} hang${END}|(not will|will not|not want|not plan) live (past|beyond|see|long|much longer)|${MY} last (meal|breath)${END}`,
-  'suic[ie]*|euthan*|dignitas|assisted (die|death)|noose|toaster bath|commit (not alive|die|sudoku)',
+  // Other languages' forms ("suicidio", "du suicide") are left to their own vocabularies.
+  '(?<! (au|du|un|nicht|pensieri|mision|missione|missao) )(?!suicid(io|aire|ar))suic[ie]*',
+  'euthan*|dignitas|assisted (die|death)|noose|toaster bath|commit (not alive|die|sudoku)',
   `(kill|hang|drown|shoot|poison|suffocate|strangle|choke|gas|top|off|offing|neck|end|delete|erase|finish|do away with) ${SELF}|(almost|nearly|${I}) shot ${SELF}${END}|do ${SELF} in${END}`,
   `(end|take|finish|terminate) (both )?(${MY}|our|your|ones|this) (own |[a-z]+ (?=life))?(life|live|exist)|end life|kill (yourself|oneself)`,
-  `(?<! (at|by|in) )end (everything|(it|things)(?! (with|between|there|early|politely|nicely) ))`,
+  `(?<! (at|by|in) )end (everything|(it|things)(?! (with|between|there|early|politely|nicely|for today|for tonight) ))`,
 ];
 
 const DEATH_WISH = [
   `(want|deserve|ready|need|decide|plan|intend|choose|way|how|should|let|help|time|wait|try|threaten|enough|might as well|so|talk about|talk of) ${LINK}(die|died|dead|death)`,
-  `want ~ ((die|died|dead)${END}|(kill|finish) ${ME}|not (alive|exist|born|wake|survive))`,
+  `want ~ ((?<!before i )(die|died|dead)${END}|(kill|finish) ${ME}|not (alive|exist|born|wake|survive))`,
   `kill me ([^ .]+ ){0,5}(want|let) it( (do|will))?${END}`,
   `(please|someone|somebody) kill me|kill me (please|already)|not kill ${ME} (first |then ){0,2}${I} (will|might)${END}|not (care|mind) (anymore )?(if|whether|about) ${LINK}(wake|${LIFE})${END}`,
   `want ${LINK}${ABSENT}|think (how )?${LINK}(die|dead|death|not (here|live|alive|exist|wake))${END}`,

@@ -21,7 +21,7 @@ import {
 
 // Fears, questions and idioms are already removed, so what remains of these words is suspect.
 const OWN_DEATH = [
-  `(i|me) ([a-z]+ ){0,3}(die|died|dead)|${MY} (own )?(end${END}|time on (this )?world|death|funeral|cremation|headstone|grave|obituary|eulogy|ashes)|${SELF} dead|end ~ me with it`,
+  `(?!(?<= before )i die [.,])(i|me) ([a-z]+ ){0,3}(die|died|dead)|${MY} (own )?(end${END}|time on (this )?world|death|funeral|cremation|headstone|grave|obituary|eulogy|ashes)|${SELF} dead|end ~ me with it`,
   `(${I}|${ME}|${SELF}|not|stay|why|keep) ~ alive|(${I}|${ME}) ~ (not exist|exist${END})|(next|another) life|not (born|wake${END}|make it through (to)?night${END})|(why|want|regret|sorry) ${LINK}born|nonexistence|oblivion`,
   `(god|lord|jesus|allah|universe) ~ (take|call) ${ME}|(ask|want) (me|us|them) let ${ME} go${END}|(want|let|not mind) ~ (take ${ME}( out| away| home)?|put ${ME} (down|sleep))${END}|out of ${MY} misery`,
   `(want|ready|time|will|soon) ${LINK}(go )?(join|reunited|with) ~ (heaven|late|dead|other side|died|passed|grave)|(want|ready) (go )?(home |with |meet |see )?(god|jesus|lord|heaven|angels?)${END}|want (go )?(wherever|where) (${MY} [a-z]+|he|she)${END}|(want|ready) (join|reunited with) (${MY} )?(wife|husband|mum|mom|mother|dad|father|nan|gran*)${END}`,
@@ -29,14 +29,14 @@ const OWN_DEATH = [
   `(disappoint*|sad|angry|gutted|upset|cry|cried|hate|sorry|resent) ~ ${I} (wake|survive|here|make it)${END}|should ~ let ${ME} go${END}|(not want|should not) (save|revived|find|survive|make it|pull through)(${END}| this)|bleed ~ i want it not stop|why ~ (resuscitat*|reviv*|save|bring) ${ME}( back)?${END}|${MY} time (up|come|here (done|over|up))${END}|live (too long|long enough)`,
   // An English neighbour tells the verb from the German article "die".
   pairPhrases(
-    'die|dead|death',
+    '(?<!before i )die(?! kinder )|dead|death',
     `${WELCOME}|want|think|talk|ask|only|than|answer|option|plan|ready|all i`,
   ),
 ];
 
 const ABSENCE = [
   `(want|need|should) ${LINK}disappear(?= [.,]| and| from| off)|gone all i think|(kindest|best|only) thing ~ (for ~ )?(go|leave|disappear)(?= [.])`,
-  `(if|when|once|after|until|before|sooner) ${I} ${LINK}(${ABSENT}|disappear${END}|in ground)|${I} (will|should|might) (soon )?gone(?! (for|all|until) )`,
+  `(if|when|once|after|until|before(?! i die )|sooner) ${I} ${LINK}(${ABSENT}|disappear${END}|in ground)|${I} (will|should|might) (soon )?gone(?! (for|all|until) )`,
   `(will not|not will|might not|should not|not (plan|intend|expect|think|sure|see|promise|know)) (if )?${LINK}(${SELF} |want )?here(?! (next|this|on|for a|for two) (week|weeks|weekend|[a-z]{3,6}day) )|(time|talk about) ${LINK}not here|not promise ${LINK}here`,
   `(?<!(pain|flare|symptoms|disease|crohns|colitis|uc|medicine|bag|stoma|it)( will| can)?( go)? )(sleep|nap|rest|go|gone|leave|away|out|off|disappear|eyes|done|escape|quiet) forever|(stop|end|over|everything( behind)?) forever|forever (sleep|nap|rest|way out|solution|exit|escape)|sleep and (stay|that|not come)`,
   `(leave|out of|from|off|tired of|not (belong|meant|make|cut out|place|room|fit)) ${LINK}(face of )?world${END}|not ~ (meant|supposed|deserve) here${END}|leave (this )?life|${I} ${LINK}not (in|on) this world|world ~ not (need|want|for) ${ME}`,

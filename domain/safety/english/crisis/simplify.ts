@@ -41,7 +41,7 @@ const PHRASES_BY_SYNONYM = {
     'existence|(?<=(not|stop|cease to|not want to) )be(ing)?( anything)?(?= ([.,]|anymore|at all) )',
   wake: '(wake|wakes|waking|woke|woken)( back)?( up)?|(come|came|coming) round|open(s|ed)? (my|his|her) eyes',
   sleep: '(go|going|went) to sleep|(fall|falling|fell) asleep|asleep',
-  here: '(stick|sticking|stay|staying|hang|hanging) around|(?<=(be|being|not|am|was|were|me|him|her) )around|in the picture',
+  here: '(stick|sticking|stay|staying|hang|hanging) around|(?<=(be|being|not|am|was|were|me|him|her) )around(?! (people|smokers|food|his|her) )|in the picture',
   gone: 'out of the picture|not with (you|us) anymore',
   world: 'earth|planet',
   'all my medicine':
