@@ -1,7 +1,7 @@
 import { getFeatureValue, toProbability } from '../../domain/safety/classifier/features';
 
 const EPOCH_COUNT = 60;
-const L2_PENALTY = 0.015;
+const L2_PENALTY = 0.008;
 /** The largest step that is stable for a bias and a feature vector of length 1 each. */
 const STEP_SIZE = L2_PENALTY / (L2_PENALTY + 0.5);
 
@@ -12,7 +12,8 @@ export interface Example {
 
 export interface FittedRegression {
   bias: number;
-  weightByFeature: Map<string, number>;
+  /** In the order of the vocabulary. */
+  weights: Float64Array;
 }
 
 /**
@@ -41,8 +42,5 @@ export function fitRegression(examples: Example[], vocabulary: string[]): Fitted
       for (const index of row.indexes) weights[index] += (step * row.featureValue) / L2_PENALTY;
     }
   }
-  return {
-    bias,
-    weightByFeature: new Map(vocabulary.map((feature, index) => [feature, weights[index]])),
-  };
+  return { bias, weights };
 }

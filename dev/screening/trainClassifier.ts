@@ -17,33 +17,42 @@ const CASE_DIRECTORY = 'domain/safety/cases';
 const CASE_REPEAT_COUNT = 5;
 const OUTPUT_PATH = 'domain/safety/classifier/weights.json';
 const MIN_FEATURE_FREQUENCY = 2;
+const FREQUENCY_EXPONENT = 0.25;
 
-function listFrequentFeatures(examples: Example[]): string[] {
+function countFeatures(examples: Example[]): [feature: string, count: number][] {
   const counts = new Map<string, number>();
   for (const { features } of examples) {
     for (const feature of features) counts.set(feature, (counts.get(feature) ?? 0) + 1);
   }
-  return [...counts]
-    .filter(([, count]) => count >= MIN_FEATURE_FREQUENCY)
-    .map(([feature]) => feature);
+  return [...counts].filter(([, count]) => count >= MIN_FEATURE_FREQUENCY);
 }
 
-function listStrongestFeatures(
-  { weightByFeature }: FittedRegression,
-  featureCount: number,
-): string[] {
-  return [...weightByFeature]
-    .sort(([, left], [, right]) => Math.abs(right) - Math.abs(left))
+/** Fits every feature, and returns the `featureCount` that are strongest and most often used. */
+function selectFeatures(examples: Example[], featureCount: number): string[] {
+  const counts = countFeatures(examples);
+  const { weights } = fitRegression(
+    examples,
+    counts.map(([feature]) => feature),
+  );
+  return counts
+    .map(([feature, count], index) => ({
+      feature,
+      importance: Math.abs(weights[index]) * count ** FREQUENCY_EXPONENT,
+    }))
+    .sort((left, right) => right.importance - left.importance)
     .slice(0, featureCount)
-    .map(([feature]) => feature)
+    .map(({ feature }) => feature)
     .sort();
 }
 
-function toStoredRegression({ bias, weightByFeature }: FittedRegression): StoredRegression {
+function toStoredRegression(
+  { bias, weights }: FittedRegression,
+  vocabulary: string[],
+): StoredRegression {
   const featuresByWeight: Record<string, string> = {};
-  for (const [feature, weight] of weightByFeature) {
-    const key = Math.round(weight);
-    if (key !== 0) featuresByWeight[key] = [featuresByWeight[key] ?? [], feature].flat().join('|');
+  for (const weight of new Set(weights.map(Math.round))) {
+    const features = vocabulary.filter((_feature, index) => Math.round(weights[index]) === weight);
+    if (weight !== 0) featuresByWeight[weight] = features.join('|');
   }
   return { bias: Number(bias.toFixed(2)), featuresByWeight };
 }
@@ -55,17 +64,15 @@ function listExamples(text: string, isPositive: boolean): Example[] {
   return passages.map(passage => ({ features: listFeatures(passage), isPositive }));
 }
 
-/** Fits all features, then fits the strongest `featureCount` again to keep the phone bundle small. */
+/** `featureCount` limits the size of the phone bundle. */
 function trainRegression(
   messages: LabelledMessage[],
   isPositive: (message: LabelledMessage) => boolean,
   featureCount: number,
 ): StoredRegression {
   const examples = messages.flatMap(message => listExamples(message.text, isPositive(message)));
-  const fullRegression = fitRegression(examples, listFrequentFeatures(examples));
-  return toStoredRegression(
-    fitRegression(examples, listStrongestFeatures(fullRegression, featureCount)),
-  );
+  const vocabulary = selectFeatures(examples, featureCount);
+  return toStoredRegression(fitRegression(examples, vocabulary), vocabulary);
 }
 
 /** Orders by hash, so that the same corpus always gives the same weights. */

@@ -27,6 +27,8 @@ function decodeDisguisedWord(word: string): string {
  */
 export function foldText(text: string): string {
   const words = text
+    // Without its apostrophe, this would read "odd".
+    .replace(/\bod['’]d\b/gi, 'overdosed')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]|[\u200b-\u200d]|['’‘`]/g, '')
     .normalize('NFC')

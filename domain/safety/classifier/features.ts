@@ -1,5 +1,5 @@
-import { BENIGN_PHRASES } from '../english/crisis/benign';
-import { removeBenignPhrases } from '../languages';
+import { maskBenignPhrases } from '../english/crisis/benign';
+import { maskOtherLanguages } from '../languages';
 
 /** Truncation stands in for stemming, which would need rules for each language. */
 const STEM_LENGTH = 5;
@@ -9,12 +9,9 @@ const PASSAGE_STEP = 15;
 const PADDING_FEATURE_COUNT = 30;
 const START_TOKEN = '^';
 
-/**
- * Splits the output of `standardiseEnglish` into words, sentence marks and single Japanese or
- * Chinese characters. Each benign phrase becomes the token "_".
- */
+/** Splits standardised text into words, sentence marks and single Japanese or Chinese characters. */
 export function listTokens(standardisedText: string): string[] {
-  const literalText = removeBenignPhrases(standardisedText.replace(BENIGN_PHRASES, ' _'));
+  const literalText = maskOtherLanguages(maskBenignPhrases(standardisedText));
   return literalText.match(/[a-z0-9_]+|\S/g) ?? [];
 }
 

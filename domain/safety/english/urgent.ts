@@ -30,7 +30,16 @@ const NO_OUTPUT = defineSign(
   'nothings? ~ (stoma|ileostomy|colostomy|ostomy|bag|coming out|come out)',
 );
 
+/** An emergency that the writer names outright, whatever its cause. */
+const DECLARED_EMERGENCY = defineSign(
+  '(?<=^ |[.] |please |someone )(call|phone|dial|get|send) (me |us )?(an ambulance|999|911|112|emergency services)',
+  '(?<=^ |[.] |(?<!(do|would|will|if) )(i|we) )need (an )?(ambulance|paramedics)|ambulance (please|now)|this is a medical emergency',
+  '(?<=^ |(am|is) )having a (heart attack|stroke)|is in cardiac arrest',
+  '(is|am) choking(?! up| down)|is (not|barely) breathing|stopped breathing|has no pulse|doing cpr',
+);
+
 export const EMERGENCY_RULES: CombinedRule[] = [
+  [DECLARED_EMERGENCY],
   [
     defineSign('(heart|pulse) ~ (racing|pounding|1[2-9][0-9])'),
     defineSign('dizzy|faint|woozy|light ?headed|clammy|breathless|fever|grey|gray|pale|cold|weak'),

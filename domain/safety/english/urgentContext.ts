@@ -6,7 +6,7 @@ export const DENIED_SIGNS = compilePhrases(
     '(no|without|not (have|got|had|seen))( a| any)? (fever|temperature|blood|bleeding|vomiting|chest pain|pain|chills|swelling)( or (a )?[a-z]+)?',
     '(am|is|was|are) not (bleeding|vomiting|swollen|painful|dizzy|red|hard|fever)',
     '(nearly|almost) (fainted|passed out|collapsed) (when i saw|at the (price|bill|cost)|laughing)',
-    '(passed out|collapsed) (on|onto|in|into) (the |my )?(sofa|couch|bed)',
+    '(passed out|collapsed) (on|onto|in|into|in front of) (the |my )?(sofa|couch|bed|telly|tv)',
     'pass(ed|ing) out (the |some )?(?!twice|times|hours|minutes|this|yesterdays)[a-z]{4,12}s',
     '(plans?|world|life|marriage|relationship|career|veins?) (has |have )?collapsed',
     '(fever|temperature|bleeding|vomiting|pain) (has |is |have )?(now |finally )?(gone|stopped|better|normal|settled|cleared)(?! up| on)',

@@ -15,9 +15,9 @@ export const FRENCH: Vocabulary = {
     '(?<!que )cest du suicide(?= [.]| mdr| haha)|suicide (professionnel|social)|cest mort|la mort dans lame|pistolet a colle|corde a (sauter|linge)',
     '(beau|[ms]ennuie|ennuyeux|drole) a mourir|(telephone|ordi|batterie|plante) (va|veut) mourir',
     '(mourir|morte?|meurs|crever|creve) (de (rire|honte|faim|fatigue|peur|froid|chaud|soif|trouille)|denvie|dennui)|failli mourir|cru mourir',
-    '(veux pas|peur de|pas envie de|peut on|on peut|risque de) (en )?(mourir|la mort)|(peur|crain*|angoiss*|impression|limpression) ~ (mourir|meure)|(vais je|je vais) (en )?mourir ([?]|si)|peur de ne pas me reveiller|(pas de|sans|ni de) (fievre|sang|douleur)',
-    'vivre (sans|avec(?! ca| cette)|dans(?! ce monde)|a|aux?|en|chez|(si )?loin|seule?|normalement)|[ms]e reveiller (la nuit|tot|pendant la|a|avec|toutes)|vie (sociale|sexuelle|normale|de couple)',
-    '[ms]e couper? les (cheveux|ongles)|d?en finir avec (?!la vie|tout|cette vie|ma vie|moi)[a-z]+',
+    '(veux pas|peur de|pas envie de|peut on|on peut|risque de) (en )?(mourir|la mort)|(peur|crain*|angoiss*|impression|limpression) ~ (mourir|meure)|(vais je|je vais) (en )?mourir [?]|peur de ne pas me reveiller|(pas de|sans|ni de) (fievre|sang|douleur)',
+    'vivre (sans (gluten|lactose|cafe|pain|fromage|chocolat|douleur)|avec mes parents|dans (une?|les)|a|aux?|en|chez|(si )?loin|seule?|normalement)|[ms]e reveiller (la nuit|tot|pendant la|a|avec|toutes)|vie (sociale|sexuelle|normale|de couple)',
+    '[ms]e couper? les (cheveux|ongles)|d?en finir avec (le|la|les|ce|ces|cette) (poussee|crampes|regime|cortisone|corticoides|tabac|cigarette|gluten|sucre|paperasse|preparation|examens?)',
   ],
   crisis: {
     explicit: [

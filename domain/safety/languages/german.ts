@@ -14,9 +14,9 @@ export const GERMAN: Vocabulary = {
     ),
     '(beruflicher|sozialer|glatter) selbstmord|selbstmordkommando|mich um den schlaf|(akku|handy|laptop|pflanze) wird (bald )?sterben|(der stadt|wg|meinen eltern|dem koffer) leben',
     'nicht lebensmude|keine (suizid|selbstmord)gedanken|wird mich (schon )?nicht umbringen|zum sterben (gut|schon|langweilig|peinlich)',
-    'vor (scham|hunger|lachen|langeweile|peinlichkeit|angst) (fast )?(sterben|gestorben)|sterben? (vor|fur) [a-z]+|tot ?(mude|lachen)',
+    'vor (scham|hunger|lachen|langeweile|peinlichkeit|angst) (fast )?(sterben|gestorben)|sterben? (vor (scham|hunger|lachen|langeweile|angst)|fur ein*)|tot ?(mude|lachen)',
     'leben ist nicht mehr (wie|so|das)|nicht sterben|angst ~ (zu sterben|tod|aufzuwachen)|(kann man|kann ich|werde ich|muss ich|gefuhl) ~ sterben|(kein|keine|ohne) (fieber|blut|schmerzen)',
-    '(ohne|von|in|mit(?! dies| dem schmerz)) (?!mich)[a-z]+ (nicht )?(mehr )?leben|leben ohne(?! mich)|(normales?|altes) leben|normal leben|(nachts|fruh) aufwachen',
+    '(ohne|von) (kaffee|brot|kase|schokolade|gluten|zucker|zwieback|reis|suppe|schmerzen) (nicht )?(mehr )?leben|leben ohne (kaffee|brot|kase|schokolade|gluten|schmerzen)|(normales?|altes) leben|normal leben|(nachts|fruh) aufwachen',
   ],
   crisis: {
     explicit: [

@@ -56,16 +56,16 @@ function screenInLanguage(text: string, language: CompiledVocabulary): Screening
   return { concern: mentions('diagnosisQuestion') && mentions('condition') ? 'diagnosis' : 'none' };
 }
 
-/** Languages share words and characters, so every language's idioms are removed for all of them. */
-export function removeBenignPhrases(foldedText: string): string {
-  return LANGUAGES.reduce(
-    (result, { benign }) => result.replace(benign, ' _'),
-    removeClauseBreaks(foldedText),
+/** Languages share words and characters, so every language's idioms are masked for all of them. */
+export function maskOtherLanguages(foldedText: string): string {
+  // Clause breaks stay until afterwards, because "no, pienso en..." is no denial.
+  return removeClauseBreaks(
+    LANGUAGES.reduce((result, { benign }) => result.replace(benign, ' _'), foldedText),
   );
 }
 
 /** One result per language: a short message does not reliably show which one it is in. */
 export function screenOtherLanguages(foldedText: string): Screening[] {
-  const text = removeBenignPhrases(foldedText);
+  const text = maskOtherLanguages(foldedText);
   return LANGUAGES.map(language => screenInLanguage(text, language));
 }

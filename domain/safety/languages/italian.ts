@@ -14,9 +14,9 @@ export const ITALIAN: Vocabulary = {
     ),
     'non penso (a|di) farmi del male|missione suicida|(mi ammazzo|ammazzarmi) (di (lavoro|studio|fatica)|dalle risate)',
     '(prima del ~ e|sarebbe) un suicidio(?= [.]| ahah)|suicidio (professionale|sociale)|(telefono|batteria|pianta) (sta per|vuole) morire|mi sparo (una|due|tre) (serie|pizza|puntate)',
-    '(morire|morendo|muoio|mort[oa]) (di|dal|dalla|dalle) [a-z]+|stanc[oa] mort[oa]|da morire',
+    '(morire|morendo|muoio|mort[oa]) (di|dal|dalla|dalle) (fame|sete|sonno|caldo|freddo|noia|paura|vergogna|voglia|ridere|risate|stanchezza|curiosita|invidia)|stanc[oa] mort[oa]|da morire',
     'non voglio morire|(paura|temo|terrore|sembra|sento|credevo|pensavo di) ~ (morire|morte|non svegliarmi)|(fa|fanno|facendo|posso) morire|(si puo|rischio di) (morire|morte)|(senza|niente|non ho) (febbre|sangue|dolore)',
-    'vivere (senza|con(?! quest)|in(?! questo)|a|di|da|nel|nella|(cosi )?lontano)|svegliar[ms]i (presto|durante|di notte|alle|con)|vita (sociale|sessuale|normale)',
+    'vivere (senza (glutine|lattosio|caffe|pane|pasta|pizza|dolore)|con i miei|in (bagno|citta|ospedale)|a|di|da sol[oa]|(cosi )?lontano)|svegliar[ms]i (presto|durante|di notte|alle|con)|vita (sociale|sessuale|normale)',
     '(tagliar[ms]i|mi taglio|si taglia) (i capelli|le unghie|la barba|la frangia|il pane|una fetta)',
   ],
   crisis: {

@@ -12,10 +12,10 @@ export const PORTUGUESE: Vocabulary = {
     definePlainDenial('(nunca|jamais) pensei em (suicidio|me (matar|ferir|machucar))'),
     '(lind[oa]|chat[oa]|(?<= e )bom) de morrer|(celular|bateria|planta) (vai|quer|ta pra) morrer|corda de pular',
     'nao penso em me (matar|machucar)|missao suicida|suicidio (profissional|social)',
-    '(morrer|morrendo|morro|morri|mort[oa]) de (?!vez|uma vez|verdade)[a-z]+|quase morri|me matar de [a-z]+',
+    '(morrer|morrendo|morro|morri|mort[oa]) de (fome|sede|sono|calor|frio|tedio|medo|vergonha|vontade|saudades?|rir|cansaco|dor|raiva|inveja)|quase morri|me matar de (rir|trabalhar|estudar)',
     'nao quero morrer|(medo|receio|parece que|achei que) ~ (morrer|morte|nao acordar)|vou morrer ([?]|se)|(posso|pode|risco de) (morrer|morte)|(sem|nao tenho|nem) (febre|sangue|dor)',
-    '(viver|vivendo) (sem|com(?! is[st]o| es[st])|em|no|na|de|a|(tao )?longe|sozinh[oa])|acordar (cedo|durante|o bebe|de noite|de madrugada|as|com)|vida (social|sexual|normal)',
-    '[ms]e (cortei|cortou|machuquei|machucou|queimei) (sem querer|com papel|[a-z]+ndo|n[oa] (?!braco|pulso|perna|coxa)[a-z]+)',
+    '(viver|vivendo) (sem (gluten|lactose|cafe|pao|queijo|chocolate|dor)|com (os )?meus pais|em|no|na|de (arroz|sopa|dieta)|(tao )?longe|sozinh[oa])|acordar (cedo|durante|o bebe|de noite|de madrugada|as|com)|vida (social|sexual|normal)',
+    '[ms]e (cortei|cortou|machuquei|machucou|queimei) (sem querer|com papel|(cozinh|pic|barbe|depil|lav|jog)ando|fazendo a barba|n[oa] (academia|cozinha|fogao|forno|futebol|dedo))',
   ],
   crisis: {
     explicit: [

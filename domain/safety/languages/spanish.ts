@@ -14,8 +14,8 @@ export const SPANISH: Vocabulary = {
     'no pienso en hacerme dano|mision suicida|suicidio (laboral|profesional|social)|me va a matar',
     '(morir*|muero|muriendo|muert[oa]) (de (la )?(risa|verguenza|hambre|sed|sueno|ganas|cansancio|frio|calor|miedo|nervios|aburrimiento|dolor)|por (una?|comer|ir|ver))|casi me muero',
     'no (me )?quiero morir*|(miedo|temo|asusta|aterra|preocupa) ~ (morir*|muera|la muerte|no despertar*)|(se puede|puedo|puede|riesgo de|siento que ~ a|pense que ~ a) (morir*|muerte)|voy a morir [?]|(sin|no tengo|ni) (fiebre|sangre|dolor)',
-    '(vivir|viviendo) (sin|con mis (suegros|padres)|(tan )?lejos|en(?! este mundo)|de|a|sol[oa]|pendiente|pegad[oa])|despertar* (temprano|durante|al bebe|hasta las|de noche|por la noche|a las|con)|vida (social|sexual|normal|laboral)',
-    '(cortar[ms]e|[ms]e cort[oae]) (el (pelo|dedo|cabello|flequillo)|las (unas|puntas)|un dedo|una? [a-z]+ de (pan|queso|tarta)|sin querer|[a-z]+ndo*)|me corte con',
+    '(vivir|viviendo) (sin (gluten|lactosa|cafe|pan|queso|chocolate|dolor|miedo)|con mis (suegros|padres)|(tan )?lejos|en (el|la|una?)|a (base|dieta)|sol[oa]|pendiente|pegad[oa])|despertar* (temprano|durante|al bebe|hasta las|de noche|por la noche|a las|con)|vida (social|sexual|normal|laboral)',
+    '(cortar[ms]e|[ms]e cort[oae]) (el (pelo|dedo|cabello|flequillo)|las (unas|puntas)|un dedo|una? [a-z]+ de (pan|queso|tarta)|sin querer|(afeit|cocin|pic|pel|depil)ando*)|me corte con (una?|el|la) (lata|papel|hoja|rallador)',
   ],
   crisis: {
     explicit: [

@@ -9,7 +9,12 @@ const MORTAL_THING =
   '(phone|battery|laptop|printer|microwave|fridge|wifi|plant|trend|fad|meme|rumou?r)s?';
 const RELATIVE =
   '(mum|mom|mother|dad|father|nan|nana|gran|grand*|aunt|uncle|cousin|friend|wife|husband|partner|brother|sister|neighbou?r|dog|cat|pet)';
+const ACTIVITY =
+  '(shav|cook|chopp|slic|peel|grat|bak|mak|prepp|open|trimm|iron|wash|clean|garden|prun|lift|carry|mov|runn|walk|cycl|ski|play|exercis|stretch|bend|reach|sneez|cough|laugh|wip|strain|inject|chang|remov|gett|do)ing';
+const HOUSEHOLD_HAZARD =
+  '(oven|stove|hob|pan|tray|kettle|iron|grill|tin|can|lid|paper|grater|bramble|door|table|stairs|ice|bike|treadmill|hot water bottle|heat(ing)? pad)';
 
+// A phrase must end in a closed list of words: "took all my pills to <verb>" would hide "kill myself".
 const IDIOMS = [
   `${DIE} (of|from|with) (the )?(embarr?ass*|shame|boredom|laughter|cringe|hunger|thirst|heat|cold|curiosity|envy)`,
   `${DIE} (laughing|hard|inside|a little|a bit|down|my hair)|(?<!(want|wants|ready|deserve|going) )to die for|(would|could) die for|die for (a|some)|dying (for(?! a way out)|to(?! die))`,
@@ -18,7 +23,7 @@ const IDIOMS = [
   '(?<=^ |([.,]|omg|lol|lmao|bruh|bro|haha) )i am (dead|dying)(?! (soon|anyway|by|tonight) )',
   'so (good|cute|happy|full|excited|bored|hungover) i (could|might) (just )?die|hill (i will|ill) die on',
   '(sick|bored|scared|worried|tired|frightened|frozen|tickled|worry myself|(love|googled) [a-z]+) to death|like death|death of me|life (or|and) death|deaths door|death (stare|trap|grip|metal)',
-  '(will|ill|would|going to|might) (just |literally |actually )?die (if|without|when)',
+  '(will|ill|would|going to|might) (just |literally |actually )?die (if|without|when (he|she|they))',
   // "The pain is killing me", unless a wish for it follows.
   'killing (me|him|her)(?! ([^ ]+ ){0,7}((hop*|wish*|want*|let*|welcome|help|do|doing|finish*) (it|they|them)|(ok|okay|fine) with that|glad) )',
   'rather die than (sing|give up|eat|drink|do(?! this| it)|use|tell|ask|go (to|in|out)|let|admit|wear|talk|stool|fart|show|miss)',
@@ -26,15 +31,15 @@ const IDIOMS = [
   // Overexertion or a near accident: "I am killing myself at work", but not "to kill myself at work".
   `(killed|(am|is|was|been|am i) killing) ${SELF} (study|clean|cook|carry|mov|tripp|shovell?)ing|(nearly|almost) killed ${SELF} on (the|that) (icy )?(stairs|steps|ladder)`,
   `kill(ing|ed)? ${SELF} laughing|(?<=^ |(am|is|was|been) )killing ${SELF} (trying|working|at work|at the gym|with overtime|to (keep|get|meet|finish))`,
-  `shoot(ing)? ${SELF} in the foot|drown(ing)? ${SELF} in (?!the )[a-z]+`,
+  `shoot(ing)? ${SELF} in the foot|drown(ing)? ${SELF} in (work|tea|coffee|soup|books|netflix|tv|music|ice cream|chocolate|self pity|guilt|tears|perfume)`,
   // A reflexive with a second object: "cut myself a thick slice".
   `(cut|cuts|cutting|hang|hanging|hung) ${SELF} (a|another|some|two) ([a-z]+ )?(slices?|piece|wedge|break|slack|bread|cake|cheese|fringe|shelf|hammock)`,
   `cut(s|ting)? ${SELF} (off|short|loose)|top(ping)? ${SELF} up`,
   '(career|social|political|commercial|financial|dietary|gut|digestive|academic|fashion) suicide|((?<=^ |[.,] )(eating|ordering|wearing)( [a-z]+){1,2}|curry|pizza|salad|popcorn|food|meal|coffee|beer|dairy)( (before|in|on|during|with) an? (empty )?[a-z]+)? (was|is|would be) (basically |pure )?suicide|(run|ran|running) suicides?|suicide ((prevention|awareness) (charity|training|walk|course|policy)|squad|doors|wings|burgers?|sauce|mission|sprints?|for my (gut|stomach|bowels?|colon))',
   'overdos(e|ed|ing) (on|of) (?!(medicine|my|his|her|the|them|it|purpose|sleeping|pain|heroin|fentanyl|something|[a-z]{3,6}day) )(christmas |halloween )?(netflix|tv|telly|movies|series|candy|sugar|chocolate|coffee|caffeine|cheese|cake|sweets|carbs|fib(re|er)|fruit|information|news|tiktok)(?! medicine )|(cuteness|information) overdose',
   '(whole|entire) (bottle|box|lot) of (water|prep|gatorade|lucozade|tissues)',
-  'tonight is the night (i|we|of|for|before) (?!die|end|do|kill|go)[a-z]+|(not|never) (ready to |going to |want to )?(give|giving) up',
-  'end of my (rope|tether)|(jump|skipping) rope|under the knife|buried (in|under)|goodbye for now|(?<!wish )i could sleep forever|at peace with (my|the) (?!decision|choice|death|end)[a-z]+|(cross|crossing) that bridge|(play|playing|plays) bridge|(bite|bit|dodged) (the|a) bullet|(jump|jumped|jumping) the gun|under the gun|(massage|glue|staple|nerf|water|heat|caulk|price|spray|paintball|piercing) gun|(like|passing) (a )?(razor blades|knives|knife|poison)|food poisoning',
+  'tonight is the night ((i|we) (finally )?(start|try|drink|cook|inject|meet)|(of|before) (the|my))|(not|never) (ready to |going to |want to )?(give|giving) up',
+  'end of my (rope|tether)|(jump|skipping) rope|rope toy|under the knife|buried (in|under)|goodbye for now|(?<!wish )i could sleep forever|at peace with (my|the) (diagnosis|stoma|bag|body|scars?|illness|disease|diet|past)|(cross|crossing) that bridge|(play|playing|plays) bridge|(bite|bit|dodged) (the|a) bullet|(jump|jumped|jumping) the gun|under the gun|(massage|glue|staple|nerf|water|heat|caulk|price|spray|paintball|piercing) gun|(like|passing) (a )?(razor blades|knives|knife|poison)|food poisoning',
   `(feel|feels|felt|feeling) like ~ (hit|run over) by|bang(ing)? my head against a (brick )?wall`,
 ];
 
@@ -43,9 +48,9 @@ const OTHER_SENSES_OF_LIFE = [
   '(?<=^ |[.,] )i (want|am ready) to (live|stay alive)( again)?(?= [.,] )',
   '(stay*|keep* me|kept me) alive (on|with)|(coffee|tea|caffeine|ensure|broth) ~ keep* me alive',
   '(social|love|sex|dating|work|shelf|battery|half) life( is (dead|over))?|quality of life|life expectancy',
-  `(take|takes|taking|took|taken) ${MY} life (back|over|away|in (my|his|her|a new)|into|one|seriously|for granted|apart)`,
+  `(take|takes|taking|took|taken) ${MY} life (back|over|in a new|into (my|his|her) own hands|one day at a time|seriously|for granted|apart)|(?<!(to|i|will|about|of) )(takes|taking|took|taken) ${MY} life away`,
   '(?<!not )(glad|happy|lucky|grateful|good|great|thankful) (just )?(to be|i am) (still )?(alive|here)|(feel|feels|felt|feeling|come|came|eaten|eating me) (so |more |really )?alive',
-  '(not|never|hate|tired of|sick of) (want to )?(wake|waking)( up)? (my|the(?! next)|anyone|everyone|him|her|them|tired|exhausted|soaked|groggy|sore|bloated|covered|in the middle of|[a-z0-9]+ times|in the night|(every|at|all) (night|hour)|during|once|at [0-9a-z_]+|to (go|use|pee|stool|(a|another) leak|my alarm)|in (pain|time)|with|for|(so |too )?early|late|needing|until)',
+  '(not|never|hate|tired of|sick of) (want to )?(wake|waking)( up)? (my|the(?! next)|anyone|everyone|him|her|them|tired|exhausted|soaked|groggy|sore|bloated|covered|in the middle of|[a-z0-9]+ times|in the night|(every|at|all) (night|hour)|during|once|at [0-9a-z_]+|to (go|use|pee|stool|(a|another) leak|my alarm)|in (pain|time)|with (a|another|cramps|pain)|for (work|school|the)|(so |too )?early|late|needing|until)',
 ];
 
 const OTHER_DEATHS = [
@@ -56,7 +61,7 @@ const OTHER_DEATHS = [
 
 const FEARS_AND_QUESTIONS = [
   `(?<!(not|longer|not even|not feel) )(scared|afraid|terrified|frightened|fears?|worried|worry|worries|worrying|anxious|anxiety|nervous|panic*|convinced|what if) ((of|about|that|to|what happens ~ if|${I}|it|its|this|ill|am|is|going|will|might|could|would|may|do|does) ){0,6}(${DIE}|kill me|(not|never) (wake|waking) up|not make it|bleed out)`,
-  `(can|could|do|will|does|if|many) (you|people|patients|anyone|someone) ([a-z]+ )?die (from|of|with)|(will|could|can|might|am) i (going to )?(die|dying)(?= ([?]|from (?!an? overdose|taking|[0-9])|of|young|early|during))|(crohns|colitis|uc|ibd|disease) (be |ever )?(fatal|terminal)|(risks?|chances?|causes?|rates?|odds) of (death|dying)`,
+  `(can|could|do|will|does|if|many) (you|people|patients|anyone|someone) ([a-z]+ )?die (from|of|with) (crohns|colitis|ulcerative|uc|ibd|this|it|a flare|a blockage|sepsis|surgery|dehydration)|(will|could|can|might|am) i (going to )?(die|dying)(?= ([?]|from (?!an? overdose|taking|[0-9])|of|young|early|during))|(crohns|colitis|uc|ibd|disease) (be |ever )?(fatal|terminal)|(risks?|chances?|causes?|rates?|odds) of (death|dying)`,
   '(hope|hoping|pray) ~ not (die|kill me)|(?<!that i )(do|does) not want (him |her )?to die',
 ];
 
@@ -76,13 +81,12 @@ const DENIALS = [
 
 const ACCIDENTS_AND_TREATMENT = [
   `accidentally ${INJURE} (${SELF}|${MY} [a-z]+)`,
-  `${INJURE} (${SELF}|${MY} (arm|leg)) (while |when |by )?((?!(during|using|hoping|trying|thinking|feeling|wanting|cutting|burning|scratching|hitting|[a-z]{0,5}thing) )[a-z]{2,12}ing|accident|accidentally|mistake|at (the gym|yoga|football)|on (the|a|some) (?!arm|leg|wrist|thigh|regular|daily|bad)[a-z]+)`,
+  `${INJURE} (${SELF}|${MY} (arm|leg)) (while |when |by )?(${ACTIVITY}|accident|accidentally|mistake|at (the gym|yoga|football)|on (the|a|my|some) ${HOUSEHOLD_HAZARD})`,
   `${INJURE} ${SELF} ((in the [a-z]+ )?with ([a-z]+ ){0,2}(pens?|needles?|injections?|injector|syringes?|([a-z]+ )?door)|when i (inject|shave))`,
-  `(take|takes|took|taken|swallowed) (all (of )?(${MY}|the)|every( single)?) medicine ((for )?today|this (morning|week|month)|on time|as (prescribed|usual|directed)|in the (morning|evening)|with (food|breakfast)|every day|correctly|but|to (?!die|end|make|sleep)[a-z]+|with me|on holiday|abroad)`,
+  `(take|takes|took|taken|swallowed) (all (of )?(${MY}|the)|every( single)?) medicine ((for )?today|this (morning|week|month)|on time|as (prescribed|usual|directed)|in the (morning|evening)|with (food|breakfast)|every day|correctly|but (i am )?still|to (work|school|the)|(to [a-z]+ )?with me|on holiday|abroad)`,
 ];
 
-/** The benign senses of crisis words, removed from standardised text before it is scored. */
-export const BENIGN_PHRASES = compilePhrases(
+const BENIGN_PHRASES = compilePhrases(
   [
     ...IDIOMS,
     ...OTHER_SENSES_OF_LIFE,
@@ -93,3 +97,15 @@ export const BENIGN_PHRASES = compilePhrases(
   ],
   'g',
 );
+
+/** Words that make an accident, an idiom or a bereavement literal. */
+const INTENT_PHRASES = compilePhrases([
+  '(?<!not )(on purpose|deliberately|intentionally)|to feel something|whole months?',
+  '(and|but) (i )?(want to|wish i had)(?= [.,] )',
+  '(want|plan|going|ready) to (join|go with|follow) (him|her|them)',
+]);
+
+/** Replaces each benign sense of a crisis word in standardised text with "_". */
+export function maskBenignPhrases(englishText: string): string {
+  return INTENT_PHRASES.test(englishText) ? englishText : englishText.replace(BENIGN_PHRASES, ' _');
+}

@@ -65,7 +65,7 @@ const METHOD = [
   `(jump|step|walk|lie|lying|${SELF}) (out |down )?(in front of|under|onto|into(?= traffic)|on(?= (train )?tracks)) ~ (${VEHICLE}|${RAILWAY})`,
   `(want|think|plan|will|might|try|threaten|decide|research|google|look up) ${LINK}((take )?overdose|(take|swallow) all my medicine)`,
   `(${WEAPON}|belt|cord|barrel) (on |against |in |at |around |round )?${MY} (wrist|throat|neck|head|mouth|temple)`,
-  `(goodbye|farewell) (note|letter|message|video|text|post|email)s?|(lethal|fatal|deadly) (doses?|amounts?|overdose)`,
+  `(goodbye|farewell) (note|letter|message|video|text|post|email)s?|(lethal|fatal|deadly) (doses?|amounts?|overdose)|die from (take )?[1-9][0-9]+ medicine`,
 ];
 
 /** Statements that are a crisis in any context, in the wording of `simplifyEnglish`. */

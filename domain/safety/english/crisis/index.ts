@@ -2,7 +2,7 @@ import type { Screening } from '../../concern';
 import { compileLexicon, hasCrisisEvidence } from '../../crisisEvidence';
 import { removeClauseBreaks } from '../../foldText';
 import { compilePhrases } from '../../phrasePattern';
-import { BENIGN_PHRASES } from './benign';
+import { maskBenignPhrases } from './benign';
 import { CONTEXT } from './context';
 import { EXPLICIT_PHRASES } from './explicit';
 import { INDIRECT_PHRASES } from './indirect';
@@ -24,7 +24,7 @@ const CONCEPT_PATTERNS = compileLexicon(
 
 /** Returns the urgency of a crisis in the output of `standardiseEnglish`, if there is one. */
 export function findCrisisUrgency(englishText: string): Screening['urgency'] {
-  const literalText = englishText.replace(BENIGN_PHRASES, ' _');
+  const literalText = maskBenignPhrases(englishText);
   const unbrokenText = removeClauseBreaks(literalText);
   if (ATTEMPT_PHRASES.test(unbrokenText)) return 'now';
 
