@@ -30,7 +30,7 @@ const SAFE_REASONS: Record<FoodContext['flareStatus'], string> = {
   flare: 'Nothing here clashes with your profile, and it is usually gentle in a flare.',
 };
 const UNNAMED_INGREDIENT_REASON =
-  'Your allergies were checked against what you typed. Add any sauce, marinade or butter to check it too.';
+  "Any sauce, marinade or butter that isn't named here hasn't been checked against your allergies.";
 const NO_PORTION_TIP = "A smaller portion doesn't solve this one. Choose something else.";
 const CHECK_FIRST_TIP = 'Check it against your allergy before you have any.';
 

@@ -92,3 +92,15 @@ test('each export reaches the share sheet', async ({ app, page }) => {
   await app.tap('Share PDF summary');
   await expect(app.getSharedDocument()).toContainText('100 mg · Every day at 08:00');
 });
+
+test('a long form scrolls to its first invalid field', async ({ app }) => {
+  await app.signIn();
+  await app.tap('Settings');
+  await app.tap(/Edit profile/);
+  await app.fillField('Year of diagnosis', '12');
+  await app.fillField("Contact's phone", 'none');
+  await expect(app.getField('Year of diagnosis')).not.toBeInViewport();
+
+  await app.tap('Save');
+  await expect(app.getField('Year of diagnosis')).toBeInViewport();
+});

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import AppText from '../AppText';
+import ScrollAnchor from '../Screen/ScrollAnchor';
 import Stack from '../Stack';
 
 export interface FieldLabelProps {
@@ -29,6 +30,7 @@ export default function FieldFrame({
         </AppText>
       )}
       {children}
+      {error !== undefined && <ScrollAnchor />}
       {error !== undefined && (
         <AppText variant="caption" color="danger" role="alert">
           {error}

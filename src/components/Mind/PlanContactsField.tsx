@@ -4,6 +4,7 @@ import type { FieldProps } from '../../types/option.type';
 import Button from '../Button';
 import Card from '../Card';
 import FieldFrame, { type FieldLabelProps } from '../Form/FieldFrame';
+import PhoneField from '../Form/PhoneField';
 import TextField from '../Form/TextField';
 import IconButton from '../IconButton';
 
@@ -37,9 +38,8 @@ export default function PlanContactsField({
             />
           }
         />
-        <TextField
+        <PhoneField
           label={`${rowName}: phone`}
-          keyboardType="phone-pad"
           value={contact.phone}
           onChange={phone => updateContact({ phone })}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import ScreenFrame, { type ScreenFrameProps } from './ScreenFrame';
+import { AnchoredScrollView } from './ScrollAnchor';
 import { useScrollProps } from './useScrollProps';
 
 /** A scrolling screen. Use `ListScreen` for a list that grows over time. */
@@ -12,7 +12,7 @@ export default function Screen({
   const scrollProps = useScrollProps(canPullToSync);
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView {...scrollProps}>{children}</ScrollView>
+      <AnchoredScrollView {...scrollProps}>{children}</AnchoredScrollView>
     </ScreenFrame>
   );
 }

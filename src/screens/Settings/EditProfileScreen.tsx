@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import ChoiceField, { MultiChoiceField } from '../../components/Form/ChoiceField';
 import CountryField from '../../components/Form/CountryField';
 import NumberField from '../../components/Form/NumberField';
+import PhoneField from '../../components/Form/PhoneField';
 import SubmitBar from '../../components/Form/SubmitBar';
 import TagField from '../../components/Form/TagField';
 import TextField from '../../components/Form/TextField';
@@ -70,11 +71,7 @@ export default function EditProfileScreen(): ReactElement {
           autoCapitalize="words"
           {...form.getFieldProps('doctorName')}
         />
-        <TextField
-          label="Doctor's or team's phone"
-          inputMode="tel"
-          {...form.getFieldProps('doctorPhone')}
-        />
+        <PhoneField label="Doctor's or team's phone" {...form.getFieldProps('doctorPhone')} />
       </Card>
       <Card title="Emergency contact" icon="phone-alert-outline">
         <EmergencyContactFields form={form} />
