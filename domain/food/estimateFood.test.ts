@@ -37,6 +37,8 @@ test.each([
   ['rhubarb leaves', {}, 'avoid'],
   ['rice and zorblax', {}, 'caution'],
   ['egg timer', {}, 'unknown'],
+  ['cookie jar', {}, 'unknown'],
+  ['wheel nuts', {}, 'unknown'],
   ['bread board', {}, 'unknown'],
   ['rice, a ladle of stock', {}, 'safe'],
 ])('"%s" for %j is %s', (query, overrides, expectedRating) => {

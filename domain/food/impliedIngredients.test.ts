@@ -31,8 +31,7 @@ test.each([
 ])('a recipe that the catalogue lacks may hold an allergen: "%s" for %j is %s', expectRating);
 
 test.each([
-  ['mochu', { dietType: 'vegetarian' }, 'caution'],
-  ['mochu', {}, 'safe'],
+  ['mochu', {}, 'caution'],
   ['chiken', { flareStatus: 'flare' }, 'safe'],
   ['polennta', { dietType: 'vegetarian' }, 'safe'],
 ])('a short word may be an unknown food and not a typo: "%s" for %j is %s', expectRating);

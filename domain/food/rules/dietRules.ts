@@ -1,5 +1,4 @@
 import { GUIDANCE } from './guidance';
-import { RESTRICTED_CAUTION } from './ratings';
 import type { FoodRule } from './rule.type';
 
 const LOOSENS_OUTPUT: FoodRule['ratings'] = {
@@ -130,7 +129,13 @@ export const DIET_RULES: FoodRule[] = [
   },
   {
     attributes: ['unspecified'],
-    ratings: RESTRICTED_CAUTION,
+    ratings: {
+      flare: 'caution',
+      stricture: 'caution',
+      lowResidue: 'caution',
+      lowFodmap: 'caution',
+      vegetarian: 'caution',
+    },
     reason: 'this depends on what is in it. Add the ingredients for a firmer answer.',
     guidance: GUIDANCE.practice,
   },

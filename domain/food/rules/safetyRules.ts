@@ -1,5 +1,4 @@
 import { GUIDANCE } from './guidance';
-import { RESTRICTED_CAUTION } from './ratings';
 import type { FoodRule } from './rule.type';
 
 /** Medicine interactions and infection risks. My foods never eases these. */
@@ -124,7 +123,7 @@ export const SAFETY_RULES: FoodRule[] = [
   },
   {
     attributes: ['guessedSpelling'],
-    ratings: { ...RESTRICTED_CAUTION, foodAllergy: 'caution' },
+    ratings: { always: 'caution' },
     reason: "this is our guess at the spelling. If you meant another food, it hasn't been checked.",
     guidance: GUIDANCE.practice,
   },
