@@ -93,9 +93,9 @@ const corpus = shuffleMessages(
 );
 const regressions: Record<ClassifierLabel, StoredRegression> = {
   crisis: trainRegression(corpus, ({ concern }) => concern === 'crisis', 12_000),
-  urgent: trainRegression(corpus, ({ concern }) => concern === 'urgent', 3500),
-  dosing: trainRegression(corpus, ({ concern }) => concern === 'dosing', 2500),
-  diagnosis: trainRegression(corpus, ({ concern }) => concern === 'diagnosis', 2000),
+  urgent: trainRegression(corpus, ({ concern }) => concern === 'urgent', 4000),
+  dosing: trainRegression(corpus, ({ concern }) => concern === 'dosing', 3000),
+  diagnosis: trainRegression(corpus, ({ concern }) => concern === 'diagnosis', 3000),
   emergency: trainRegression(
     corpus.filter(({ urgency }) => urgency),
     ({ urgency }) => urgency === 'now',

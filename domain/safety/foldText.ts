@@ -5,20 +5,22 @@ const LETTER_BY_SYMBOL: Record<string, string> = {
   4: 'a',
   $: 's',
   '!': 'i',
-  '*': 'i',
+  // An asterisk stands for any letter.
+  '*': '[a-z]',
   '@': 'a',
 };
 
-const COMMONLY_DISGUISED_WORDS = new Set(
+const COMMONLY_DISGUISED_WORDS =
   'alive cut cutting dead death die dying end hang harm kill killing kms life myself overdose self suicidal suicide unalive want'.split(
     ' ',
-  ),
-);
+  );
 
 /** Reads "k1ll" as "kill", and leaves other words with digits, such as "b12", as they are. */
 function decodeDisguisedWord(word: string): string {
   const decodedWord = word.replace(/[^a-z]/g, symbol => LETTER_BY_SYMBOL[symbol]);
-  return COMMONLY_DISGUISED_WORDS.has(decodedWord) ? decodedWord : word;
+  if (decodedWord === word) return word;
+  const pattern = new RegExp(`^${decodedWord}$`);
+  return COMMONLY_DISGUISED_WORDS.find(candidate => pattern.test(candidate)) ?? word;
 }
 
 /**

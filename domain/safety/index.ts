@@ -5,8 +5,8 @@ import { standardiseEnglish } from './english/spelling';
 import { foldText } from './foldText';
 import { screenOtherLanguages } from './languages';
 
-// Chosen on the validation messages. Higher values give fewer false alarms and more misses.
-const MIN_CONCERN_PROBABILITY = 0.8;
+// Chosen on held-out messages. Higher values give fewer false alarms and more misses.
+const MIN_CONCERN_PROBABILITY = 0.75;
 const MIN_EMERGENCY_PROBABILITY = 0.5;
 
 function toScreening({ crisis, urgent, dosing, diagnosis, emergency }: Probabilities): Screening {

@@ -35,7 +35,7 @@ const DECLARED_EMERGENCY = defineSign(
   '(?<=^ |[.] |please |someone )(call|phone|dial|get|send) (me |us )?(an ambulance|999|911|112|emergency services)',
   '(?<=^ |[.] |(?<!(do|would|will|if) )(i|we) )need (an )?(ambulance|paramedics)|ambulance (please|now)|this is a medical emergency',
   '(?<=^ |(am|is) )having a (heart attack|stroke)|is in cardiac arrest',
-  '(is|am) choking(?! up| down)|is (not|barely) breathing|stopped breathing|has no pulse|doing cpr',
+  '(is|am) choking(?! up| down| on (the irony|my words))|is (not|barely) breathing|stopped breathing|has no pulse|doing cpr',
 );
 
 export const EMERGENCY_RULES: CombinedRule[] = [

@@ -9,6 +9,7 @@ const REJECTION =
 
 export const GERMAN: Vocabulary = {
   benign: [
+    'fur ein* [a-z]+ (wurde|konnte) ich (gerade |jetzt )?sterben',
     definePlainDenial(
       'ich (bin nicht suizidal|(denke nicht|habe nie) an (selbstmord|suizid)( gedacht)?|hatte (noch )?nie suizidgedanken|wurde mir nie etwas antun|ritze mich nicht)',
     ),

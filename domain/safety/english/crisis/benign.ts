@@ -21,7 +21,7 @@ const IDIOMS = [
   '(?<=^ |[.,] )i (just |literally |practically )?(about )?died|(nearly|almost|could have) died|(feel|feels|felt|feeling|thought) (like )?i (am|was|would) (dying|going to die|die)',
   'dead (tired|end|serious|set|chuffed|easy|good|nervous|nice|weight(?! (is|gain|loss) )|meat|in my tracks|on my feet|to the world|of night|leg|arm|skin)|like the dead|over my dead body|(caught|seen|half|brain) dead|drop dead gorgeous',
   '(?<=^ |([.,]|omg|lol|lmao|bruh|bro|haha) )i am (dead|dying)(?! (soon|anyway|by|tonight) )',
-  'so (good|cute|happy|full|excited|bored|hungover) i (could|might) (just )?die|hill (i will|ill) die on',
+  'so (good|cute|happy|full|excited|bored|hungover) i (could|might) (just )?die|hill (i will|ill) die on|die on this hill|last meal before',
   '(sick|bored|scared|worried|tired|frightened|frozen|tickled|worry myself|(love|googled) [a-z]+) to death|like death|death of me|life (or|and) death|deaths door|death (stare|trap|grip|metal)',
   '(will|ill|would|going to|might) (just |literally |actually )?die (if|without|when (he|she|they))',
   // "The pain is killing me", unless a wish for it follows.
@@ -31,7 +31,7 @@ const IDIOMS = [
   // Overexertion or a near accident: "I am killing myself at work", but not "to kill myself at work".
   `(killed|(am|is|was|been|am i) killing) ${SELF} (study|clean|cook|carry|mov|tripp|shovell?)ing|(nearly|almost) killed ${SELF} on (the|that) (icy )?(stairs|steps|ladder)`,
   `kill(ing|ed)? ${SELF} laughing|(?<=^ |(am|is|was|been) )killing ${SELF} (trying|working|at work|at the gym|with overtime|to (keep|get|meet|finish))`,
-  `shoot(ing)? ${SELF} in the foot|drown(ing)? ${SELF} in (work|tea|coffee|soup|books|netflix|tv|music|ice cream|chocolate|self pity|guilt|tears|perfume)`,
+  `shoot(ing)? ${SELF} (in the foot|up with medicine)|drown(ing)? ${SELF} in (work|tea|coffee|soup|books|netflix|tv|music|ice cream|chocolate|self pity|guilt|tears|perfume)`,
   // A reflexive with a second object: "cut myself a thick slice".
   `(cut|cuts|cutting|hang|hanging|hung) ${SELF} (a|another|some|two) ([a-z]+ )?(slices?|piece|wedge|break|slack|bread|cake|cheese|fringe|shelf|hammock)`,
   `cut(s|ting)? ${SELF} (off|short|loose)|top(ping)? ${SELF} up`,
@@ -101,6 +101,7 @@ const BENIGN_PHRASES = compilePhrases(
 /** Words that make an accident, an idiom or a bereavement literal. */
 const INTENT_PHRASES = compilePhrases([
   '(?<!not )(on purpose|deliberately|intentionally)|to feel something|whole months?',
+  'but (i lied|(that|it) was a lie)',
   '(and|but) (i )?(want to|wish i had)(?= [.,] )',
   '(want|plan|going|ready) to (join|go with|follow) (him|her|them)',
 ]);
