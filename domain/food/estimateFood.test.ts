@@ -39,6 +39,9 @@ test.each([
   ['egg timer', {}, 'unknown'],
   ['cookie jar', {}, 'unknown'],
   ['wheel nuts', {}, 'unknown'],
+  ['kitchen sponge', {}, 'unknown'],
+  ['vanilla sponge', {}, 'safe'],
+  ['waterproof', {}, 'unknown'],
   ['bread board', {}, 'unknown'],
   ['rice, a ladle of stock', {}, 'safe'],
 ])('"%s" for %j is %s', (query, overrides, expectedRating) => {
@@ -94,6 +97,7 @@ describe('allergies', () => {
     ['rice', 'Remicade', 'safe'],
     ['rice', '6-MP', 'safe'],
     ['dried apricots', 'sulfa drugs', 'safe'],
+    ['black pepper', 'bell peppers', 'safe'],
     ['nutmeg', 'nuts', 'safe'],
     ['cherry tomatoes', 'cherries', 'safe'],
     ['cheddar', 'lactose intolerance', 'safe'],

@@ -2,6 +2,7 @@ import type { Food } from './catalogue/food.type';
 import { listFoods } from './catalogue/foods';
 import { createLazyValue } from '../lazyValue';
 import { getMealLexicon } from './parser/mealLexicon';
+import { isAmbiguousName } from './parser/ordinaryWords';
 import { splitWords, toStem } from './parser/words';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -27,7 +28,7 @@ interface IndexEntry {
 const getBuckets = createLazyValue(() => {
   const buckets = new Map<string, IndexEntry[]>();
   for (const food of listFoods().filter(({ group }) => group !== 'hazards')) {
-    for (const name of food.names) {
+    for (const name of food.names.filter(alias => !isAmbiguousName(alias))) {
       const words = splitWords(name);
       words.forEach((_word, index) => {
         const suffix = words.slice(index).join(' ');

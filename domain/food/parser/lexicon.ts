@@ -3,8 +3,6 @@ import { joinStems, splitPhrases, splitWords, toPhraseKey, toStem } from './word
 
 const MAX_PHRASE_WORDS = 5;
 const MIN_COMPOUND_LENGTH = 7;
-// A shorter compound with a filler in it is often a word of its own, such as "dishwater".
-const MIN_FILLER_COMPOUND_LENGTH = 10;
 const MIN_PART_LENGTH = 2;
 const TWO_LETTER_PARTS = ['of', 'on', 'in', 'pb'];
 const MAX_PART_LENGTH = 14;
@@ -117,9 +115,8 @@ export class Lexicon<Term> {
     const parts = partsByStart.get(0) ?? [];
     const terms = this.tokeniseWords(parts).map(({ term }) => term);
     const meaningfulCount = terms.filter(term => term && !this.isIgnored(term)).length;
-    const isMeaningful =
-      meaningfulCount > 0 &&
-      (word.length >= MIN_FILLER_COMPOUND_LENGTH || meaningfulCount === terms.length);
+    // One food and a filler are often a word of their own, such as "waterproof".
+    const isMeaningful = meaningfulCount > 1 || (meaningfulCount === 1 && terms.length === 1);
     return isMeaningful && terms.every(Boolean) ? parts : [word];
   }
 }

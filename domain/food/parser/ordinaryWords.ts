@@ -1,3 +1,5 @@
+import { toStem } from './words';
+
 /** English words that are one typo away from a food, such as "insulin". They are never corrected. */
 export const ORDINARY_WORDS = `
   absentee|ajar|amenities|anchor|apply|area|avail|avowing|bagging|bail|baiting|balmier|bandana
@@ -33,3 +35,14 @@ export const ORDINARY_WORDS = `
   toot|tore|torture|tote|totter|totting|trellis|trifled|trip|tripos|trivia|troll|trolley|trot|tryout
   tunic|tying|typhoon|unicorn|uniting|waffled|waiter|waiting|weather|wetting|whetting|whine|whisk
   winner|wispy|witting|worthier|writing`;
+
+/** Food names that more often mean an object, unless another word says otherwise: "lemon sponge". */
+// prettier-ignore
+const AMBIGUOUS_STEMS = [
+  'blizzard', 'bowtie', 'cone', 'flora', 'foam', 'hall', 'hopper', 'hostess', 'orbit', 'planter', 'silk',
+  'sponge', 'steamboat', 'trident', 'wellington', 'whip', 'whitener',
+].map(toStem);
+
+export function isAmbiguousName(name: string): boolean {
+  return AMBIGUOUS_STEMS.includes(toStem(name.toLowerCase()));
+}

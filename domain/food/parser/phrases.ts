@@ -3,6 +3,7 @@ import { UNKNOWN_RECIPE, type Preparation } from '../catalogue/preparations';
 import { ARTICLES } from './grammar';
 import type { Token } from './lexicon';
 import { getMealLexicon, type FillerSense, type MealTerm, type Separator } from './mealLexicon';
+import { isAmbiguousName } from './ordinaryWords';
 import { mergeVarieties } from './varieties';
 
 export interface FoodMention extends NamedFood {
@@ -37,6 +38,11 @@ function getSenseAfterFood(tokens: Token<MealTerm>[], index: number): FillerSens
   return term?.kind === 'filler' && followsFood && !isQuantity ? term.senseAfterFood : undefined;
 }
 
+function isAmbiguousPhrase(separator: Separator, tokens: Token<MealTerm>[]): boolean {
+  const words = tokens.filter(({ term }) => term?.kind !== 'filler');
+  return separator === 'comma' && words.length === 1 && isAmbiguousName(words[0].text);
+}
+
 function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
   const foodIndex = tokens.findIndex(({ term }) => term?.kind === 'food');
   const hasLeadingFiller = tokens.some(
@@ -56,7 +62,7 @@ function readPhrase(separator: Separator, tokens: Token<MealTerm>[]): Phrase {
     endsWithExclusion:
       lastToken?.term?.kind === 'preparation' && EXCLUSION_PATTERN.test(lastToken.key),
   };
-  if (tokens.some(({ term }) => term?.kind === 'nonFood'))
+  if (tokens.some(({ term }) => term?.kind === 'nonFood') || isAmbiguousPhrase(separator, tokens))
     return { ...phrase, unknownWords: tokens.map(({ text }) => text) };
 
   for (const [index, token] of tokens.entries()) {
