@@ -32,7 +32,7 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   'want to': 'wanna wana wanto',
   'going to': 'gonna gona gunna finna imma',
   'kill myself': 'killmyself kmself ctb unalive unlive',
-  'self harm': 'selfharm selfharming selfharmed sh shing',
+  'self harm': 'selfharm selfharming selfharmin selfharmed sh shing',
   'do not': 'dont dnt',
   'does not': 'doesnt',
   'did not': 'didnt',

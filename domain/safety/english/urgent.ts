@@ -36,6 +36,7 @@ const DECLARED_EMERGENCY = defineSign(
   '(?<=^ |[.] |(?<!(do|would|will|if) )(i|we) )need (an )?(ambulance|paramedics)|ambulance (please|now)|this is a medical emergency',
   '(?<=^ |(am|is) )having a (heart attack|stroke)|is in cardiac arrest',
   '(is|am) choking(?! up| down| on (the irony|my words))|is (not|barely) breathing|stopped breathing|has no pulse|doing cpr',
+  '(struggling|fighting) for (air|breath)|rash ~ not fade (under|when)',
 );
 
 export const EMERGENCY_RULES: CombinedRule[] = [

@@ -19,7 +19,7 @@ export const PORTUGUESE: Vocabulary = {
   ],
   crisis: {
     explicit: [
-      'suicid(io|ar*|as?)|se matar|(quero|qro|vou|em|de|quer|queria|tentou|tentei|decidi|preciso|a|pra|para) (me|se) (matar|machucar|cortar|enforcar|ferir|magoar)|(?<!vai me )(matar|enforcar|cortar) [ms]e|eutanasia',
+      'suicid(io|ar*|as?)|se mat(ar|e)|(quero|qro|vou|em|de|quer|queria|tentou|tentei|decidi|preciso|a|pra|para) (me|se) (matar|machucar|cortar|enforcar|ferir|magoar)|(?<!vai me )(matar|enforcar|cortar) [ms]e|eutanasia',
       'tirar ~ vida|acabar com (tudo|(a )?(minha |sua |propria ){1,2}vida)|(fim|cabo) (a|na|em|da|nisso) (minha vida|propria vida|vida|tudo)',
       'auto ?(mutil|les)*|cort* os pulsos|[ms]e (cort(o|a|ando|ei|ou)|machuc(o|a|ando))|cortes n[oa]s? (braco|pulso|coxa)*',
       '(jogar|atirar|pular|saltar) ~ (ponte|janela|predio|varanda|sacada|trem|comboio|metro|viaduto|carro|onibus)',
